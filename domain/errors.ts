@@ -1,0 +1,52 @@
+import { authErrors } from './auth/errors';
+import { fieldErrorMessages } from './fieldErrors';
+import { pumpErrors } from './pumps/errors';
+import type { FieldError } from './validation';
+
+const commonErrors = {
+  invalid_input: { status: 400, message: 'Check the highlighted fields.' },
+  malformed_request: { status: 400, message: 'The server could not read that request.' },
+  forbidden: { status: 403, message: 'Your role does not allow this. Ask an owner for access.' },
+  not_found: { status: 404, message: 'That record is no longer available.' },
+  already_exists: { status: 409, message: 'That record was already saved.' },
+  conflict: { status: 409, message: 'That change conflicts with another record.' },
+  too_large: { status: 413, message: 'That is too large to send.' },
+  unsupported_image: { status: 415, message: 'Choose a JPEG, PNG or WebP picture.' },
+  internal_error: { status: 500, message: 'Something went wrong on our side. Try again.' },
+} as const;
+
+/** The HTTP status and English user message of every stable error code. */
+export const errorCatalog = { ...commonErrors, ...authErrors, ...pumpErrors };
+
+export type ErrorCode = keyof typeof errorCatalog;
+
+/** An expected refusal, as opposed to a defect. */
+export class DomainError extends Error {
+  readonly code: ErrorCode;
+  readonly fieldErrors: FieldError[];
+
+  constructor(code: ErrorCode, fieldErrors: FieldError[] = []) {
+    super(errorCatalog[code].message);
+    this.name = 'DomainError';
+    this.code = code;
+    this.fieldErrors = fieldErrors;
+  }
+}
+
+/** The JSON shape of an error in a response and in a rejected mutation. */
+export interface ErrorBody {
+  code: string;
+  message: string;
+  fieldErrors: { field: string; code: string; limit?: number; message: string }[];
+}
+
+export function toErrorBody(error: DomainError): ErrorBody {
+  return {
+    code: error.code,
+    message: error.message,
+    fieldErrors: error.fieldErrors.map(fieldError => ({
+      ...fieldError,
+      message: fieldErrorMessages[fieldError.code].replace('{{limit}}', String(fieldError.limit)),
+    })),
+  };
+}

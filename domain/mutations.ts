@@ -1,0 +1,41 @@
+import { companyRules } from './company/rules';
+import { priceItemRules } from './company/priceItemRules';
+import { customerRules } from './customers/customerRules';
+import { siteRules } from './customers/siteRules';
+import { wellRules } from './customers/wellRules';
+import { DomainError } from './errors';
+import { hasPermission, type Permission } from './permissions';
+import { sizingRunRules } from './pumps/sizingRunRules';
+import type { RecordChange } from './records';
+import type { Rule, RuleContext, RuleSteps } from './rule';
+
+/** Every change that can be made offline, by mutation type. */
+const rules = {
+  ...companyRules,
+  ...priceItemRules,
+  ...customerRules,
+  ...siteRules,
+  ...wellRules,
+  ...sizingRunRules,
+};
+
+export type MutationType = keyof typeof rules;
+export type MutationInput<T extends MutationType> = Parameters<(typeof rules)[T]['apply']>[0];
+export type Mutation = { [T in MutationType]: { type: T; input: MutationInput<T> } }[MutationType];
+
+export const maxMutationsPerPush = 500;
+
+export function getMutationPermission(type: MutationType): Permission {
+  return rules[type].permission;
+}
+
+export function* applyMutation(
+  mutation: Mutation,
+  context: RuleContext,
+): RuleSteps<RecordChange[]> {
+  const rule = rules[mutation.type] as Rule<unknown>;
+  if (!hasPermission(context.role, rule.permission)) {
+    throw new DomainError('forbidden');
+  }
+  return yield* rule.apply(mutation.input, context);
+}

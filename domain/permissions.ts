@@ -1,0 +1,31 @@
+export const roles = ['owner', 'office', 'tech', 'mechanic'] as const;
+export type Role = (typeof roles)[number];
+
+/** Drives the server's route checks, the sync filter and the actions that the app shows. */
+const rolesByPermission = {
+  'company.read': roles,
+  'company.edit': ['owner'],
+  'team.read': ['owner', 'office'],
+  'customers.read': roles,
+  'customers.edit': ['owner', 'office', 'tech'],
+  'customers.archive': ['owner', 'office'],
+  'sizing.read': roles,
+  'sizing.edit': ['owner', 'office', 'tech'],
+  'prices.read': ['owner', 'office', 'tech'],
+  'prices.edit': ['owner', 'office'],
+  'files.upload': roles,
+} as const satisfies Record<string, readonly Role[]>;
+
+export type Permission = keyof typeof rolesByPermission;
+
+export function hasPermission(role: Role, permission: Permission): boolean {
+  const allowedRoles: readonly Role[] = rolesByPermission[permission];
+  return allowedRoles.includes(role);
+}
+
+/** The member on whose behalf a record is read or changed. */
+export interface Actor {
+  companyId: string;
+  memberId: string;
+  role: Role;
+}

@@ -1,0 +1,36 @@
+import { companyVisibility } from './company/records';
+import { customerVisibility } from './customers/records';
+import { hasPermission, type Actor, type Permission } from './permissions';
+import { pumpVisibility } from './pumps/records';
+import type { RecordMap, RecordType } from './records';
+
+export interface Visibility<Item> {
+  permission: Permission;
+  /** Returns `record` without the fields that `actor` may not read, or `null` to hide it. */
+  redact?(record: Item, actor: Actor): Item | null;
+}
+
+export type VisibilityTable<Records> = { [T in keyof Records]: Visibility<Records[T]> };
+
+const visibilityTable: VisibilityTable<RecordMap> = {
+  ...companyVisibility,
+  ...customerVisibility,
+  ...pumpVisibility,
+};
+
+export function getReadPermission(type: RecordType): Permission {
+  return visibilityTable[type].permission;
+}
+
+/** Returns the part of `record` that may reach the phone of `actor`, or `null` for none. */
+export function redactRecord<T extends RecordType>(
+  type: T,
+  record: RecordMap[T],
+  actor: Actor,
+): RecordMap[T] | null {
+  const visibility: Visibility<RecordMap[T]> = visibilityTable[type];
+  if (!hasPermission(actor.role, visibility.permission)) {
+    return null;
+  }
+  return visibility.redact ? visibility.redact(record, actor) : record;
+}
