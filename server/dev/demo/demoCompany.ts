@@ -1,0 +1,61 @@
+import type { Actor } from '@domain/permissions';
+import { hashPassword } from '../../src/features/auth/secrets';
+import { addMember, createCompany } from '../../src/features/company/membership';
+import { runCompanyWrite } from '../../src/records/companyWrite';
+import type { Services } from '../../src/services';
+import { seedCompanySetup } from './companySetup';
+import { seedCustomers } from './customers';
+import { demoLogins, demoPassword, type DemoLogin } from './logins';
+import type { SeedContext } from './seedContext';
+import { seedSizing } from './sizing';
+
+export async function insertUser({ database }: Services, login: DemoLogin): Promise<string> {
+  const { name, email, smsPhone } = login;
+  const passwordHash = await hashPassword(demoPassword);
+  const user = await database
+    .insertInto('users')
+    .values({ name, email, smsPhone, passwordHash, secondStepMethod: 'sms' })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return user.id;
+}
+
+async function seedTeam(services: Services): Promise<SeedContext['actors']> {
+  const owner = await createCompany(
+    services.database,
+    await insertUser(services, demoLogins.owner),
+    {
+      name: 'Ridgeline Pump & Well',
+      timeZone: 'America/Chicago',
+    },
+  );
+  async function seedMember(login: DemoLogin): Promise<Actor> {
+    const userId = await insertUser(services, login);
+    return runCompanyWrite(services.database, owner.companyId, write =>
+      addMember(write, userId, login.role),
+    );
+  }
+  return {
+    owner,
+    office: await seedMember(demoLogins.office),
+    firstTech: await seedMember(demoLogins.firstTech),
+    secondTech: await seedMember(demoLogins.secondTech),
+    mechanic: await seedMember(demoLogins.mechanic),
+  };
+}
+
+/** Seeds once. Drop the database to start again from fresh demo data. */
+export async function seedDemoCompany(services: Services): Promise<void> {
+  const existingOwner = await services.database
+    .selectFrom('users')
+    .select('id')
+    .where('email', '=', demoLogins.owner.email)
+    .executeTakeFirst();
+  if (existingOwner) {
+    return;
+  }
+  const context: SeedContext = { services, actors: await seedTeam(services) };
+  await seedCompanySetup(context);
+  const wells = await seedCustomers(context);
+  await seedSizing(context, wells);
+}

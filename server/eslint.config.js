@@ -1,0 +1,34 @@
+import eslint from '@eslint/js';
+import { defineConfig } from 'eslint/config';
+import typescriptEslint from 'typescript-eslint';
+
+export default defineConfig(
+  { ignores: ['dist', 'src/db/schema.ts'] },
+  eslint.configs.recommended,
+  typescriptEslint.configs.recommended,
+  {
+    files: ['{src,dev,scripts}/**/*.ts'],
+    ignores: ['**/*.test.ts'],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-misused-promises': 'error',
+    },
+  },
+  {
+    files: ['src/**/*.ts'],
+    ignores: ['**/*.test.ts'],
+    rules: {
+      'no-console': 'error',
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            { group: ['**/dev/*', '**/test/*'], message: 'src/ must not import dev/ or test/.' },
+          ],
+        },
+      ],
+    },
+  },
+);

@@ -1,0 +1,24 @@
+import { DomainError } from '@domain/errors';
+import compression from 'compression';
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+import { handleError } from './http/errorHandler';
+import { createOperationRouter } from './http/operationRouter';
+import { createRequestLogger } from './http/requestLogger';
+import { operations } from './operations';
+import type { Services } from './services';
+
+export function createApp(services: Services): Express {
+  const app = express();
+  app.set('trust proxy', services.config.TRUSTED_PROXY_COUNT);
+  app.set('etag', false);
+  app.use(createRequestLogger(services.logger));
+  app.use(helmet());
+  app.use(compression());
+  app.use(createOperationRouter(operations, services));
+  app.use(() => {
+    throw new DomainError('not_found');
+  });
+  app.use(handleError);
+  return app;
+}

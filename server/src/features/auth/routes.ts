@@ -1,0 +1,117 @@
+import { secondStepMethods } from '@domain/auth/credentials';
+import { maxLengths } from '@domain/validation';
+import { z } from 'zod';
+import { defineOperation, type Operation } from '../../http/operation';
+import { rawTextSchema, textSchema } from '../../http/schemas';
+import { consumeAttempt } from './attemptLimits';
+import { chooseSecondStep, resendSmsCode } from './challenges';
+import {
+  accountSchema,
+  challengeSchema,
+  challengeTokenSchema,
+  codeSchema,
+  emailSchema,
+} from './schemas';
+import { createSession, deleteSession, loadAccount } from './sessions';
+import { startSignIn, verifySecondStep } from './signIn';
+import { confirmSignUp, startSignUp } from './signUp';
+
+export const authOperations: Operation[] = [
+  defineOperation({
+    id: 'signUp',
+    summary: 'Start creating an account, and mail a confirmation code',
+    method: 'post',
+    path: '/auth/sign-up',
+    access: 'public',
+    body: z.strictObject({ name: textSchema, email: emailSchema, password: rawTextSchema }),
+    status: 202,
+    response: z.object({ signUpToken: z.string() }),
+    async handle({ services, request, body }) {
+      await consumeAttempt(services, 'ipAddress', request.ip ?? '');
+      return { signUpToken: await startSignUp(services, body) };
+    },
+  }),
+  defineOperation({
+    id: 'confirmSignUp',
+    summary: 'Create the account with the mailed code',
+    method: 'post',
+    path: '/auth/confirm-email',
+    access: 'public',
+    body: z.strictObject({ signUpToken: challengeTokenSchema, code: codeSchema }),
+    response: challengeSchema,
+    handle: ({ services, body }) => confirmSignUp(services, body.signUpToken, body.code),
+  }),
+  defineOperation({
+    id: 'login',
+    summary: 'Check the password, and start the second step',
+    method: 'post',
+    path: '/auth/login',
+    access: 'public',
+    body: z.strictObject({ email: emailSchema, password: rawTextSchema }),
+    response: challengeSchema,
+    async handle({ services, request, body }) {
+      await consumeAttempt(services, 'ipAddress', request.ip ?? '');
+      return startSignIn(services, body);
+    },
+  }),
+  defineOperation({
+    id: 'chooseSecondStep',
+    summary: 'Choose SMS or an authenticator app, at the first sign-in',
+    method: 'post',
+    path: '/auth/second-step',
+    access: 'public',
+    body: z.strictObject({
+      challengeToken: challengeTokenSchema,
+      method: z.enum(secondStepMethods),
+      phone: textSchema.max(maxLengths.phone).optional(),
+    }),
+    response: challengeSchema,
+    handle: ({ services, body }) => chooseSecondStep(services, body),
+  }),
+  defineOperation({
+    id: 'resendCode',
+    summary: 'Text a new code in place of the previous one',
+    method: 'post',
+    path: '/auth/resend',
+    access: 'public',
+    body: z.strictObject({ challengeToken: challengeTokenSchema }),
+    handle: ({ services, body }) => resendSmsCode(services, body.challengeToken),
+  }),
+  defineOperation({
+    id: 'verify',
+    summary: 'Check the six-digit code, and return a session token',
+    method: 'post',
+    path: '/auth/verify',
+    access: 'public',
+    body: z.strictObject({
+      challengeToken: challengeTokenSchema,
+      code: codeSchema,
+      deviceName: textSchema.max(maxLengths.name).optional(),
+    }),
+    response: z.object({ token: z.string(), account: accountSchema }),
+    async handle({ services, body }) {
+      const userId = await verifySecondStep(services, body.challengeToken, body.code);
+      return {
+        token: await createSession(services.database, userId, body.deviceName ?? ''),
+        account: await loadAccount(services.database, userId),
+      };
+    },
+  }),
+  defineOperation({
+    id: 'logout',
+    summary: 'End this session',
+    method: 'post',
+    path: '/auth/logout',
+    access: 'signedIn',
+    handle: ({ services, session }) => deleteSession(services.database, session.id),
+  }),
+  defineOperation({
+    id: 'getAccount',
+    summary: "Get the caller's account and membership",
+    method: 'get',
+    path: '/account',
+    access: 'signedIn',
+    response: accountSchema,
+    handle: ({ services, session }) => loadAccount(services.database, session.userId),
+  }),
+];

@@ -1,0 +1,35 @@
+import { secondStepMethods } from '@domain/auth/credentials';
+import { roles } from '@domain/permissions';
+import { z } from 'zod';
+import { textSchema } from '../../http/schemas';
+
+export const emailSchema = textSchema.toLowerCase();
+export const challengeTokenSchema = z.string().max(100);
+export const codeSchema = z.string().trim().max(100);
+
+export const accountSchema = z
+  .object({
+    userId: z.string(),
+    name: z.string(),
+    email: z.string(),
+    membership: z
+      .object({ companyId: z.string(), memberId: z.string(), role: z.enum(roles) })
+      .nullable(),
+  })
+  .meta({ id: 'Account' });
+
+export const challengeSchema = z
+  .object({
+    challengeToken: z.string(),
+    method: z
+      .enum(secondStepMethods)
+      .nullable()
+      .meta({ description: 'Null until the user has chosen a second step' }),
+    availableMethods: z.array(z.enum(secondStepMethods)),
+    phoneLastDigits: z.string().nullable(),
+    authenticatorSetup: z.object({ secret: z.string(), uri: z.string() }).nullable(),
+  })
+  .meta({ id: 'SignInChallenge' });
+
+export type Account = z.infer<typeof accountSchema>;
+export type Challenge = z.infer<typeof challengeSchema>;

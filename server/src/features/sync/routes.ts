@@ -1,0 +1,34 @@
+import { z } from 'zod';
+import { defineOperation, type Operation } from '../../http/operation';
+import { pullChanges } from './pull';
+import { pushMutations, type MutationHandlers } from './push';
+import { cursorTextSchema, pullPageSchema, pushRequestSchema, pushResponseSchema } from './schemas';
+
+export function createSyncOperations(featureOperations: Operation[]): Operation[] {
+  const handlers: MutationHandlers = new Map(
+    featureOperations.flatMap(({ id, mutation }) => (mutation ? [[id, mutation]] : [])),
+  );
+  return [
+    defineOperation({
+      id: 'pullChanges',
+      summary: 'Get the records that changed after a cursor, in version order',
+      method: 'get',
+      path: '/sync',
+      access: 'company.read',
+      query: z.strictObject({ since: cursorTextSchema.optional() }),
+      response: pullPageSchema,
+      handle: ({ services, actor, query }) => pullChanges(services.database, actor, query.since),
+    }),
+    defineOperation({
+      id: 'pushMutations',
+      summary: 'Apply queued mutations in order. A repeated mutation ID returns its stored result.',
+      method: 'post',
+      path: '/sync',
+      access: 'company.read',
+      body: pushRequestSchema,
+      maxBodyBytes: 5_000_000,
+      response: pushResponseSchema,
+      handle: ({ services, actor, body }) => pushMutations(services, actor, handlers, body),
+    }),
+  ];
+}

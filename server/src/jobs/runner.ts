@@ -1,0 +1,51 @@
+import {
+  Logger,
+  parseCronItems,
+  run,
+  runMigrations,
+  runOnce,
+  type Runner,
+  type RunnerOptions,
+} from 'graphile-worker';
+import type { Pool } from 'pg';
+import { deleteExpiredCredentialsJob } from '../features/auth/cleanupJob';
+import type { Services } from '../services';
+import type { BackgroundJob } from './job';
+import { sendMailJob, sendSmsJob } from './messageJobs';
+
+const backgroundJobs: BackgroundJob<unknown>[] = [
+  sendMailJob,
+  sendSmsJob,
+  deleteExpiredCredentialsJob,
+];
+
+function buildRunnerOptions(services: Services): RunnerOptions {
+  return {
+    pgPool: services.pool,
+    concurrency: 4,
+    noHandleSignals: true,
+    // The metadata argument is dropped because it holds the payload, which can be a sign-in code.
+    logger: new Logger(() => (level, message) => {
+      services.logger[level === 'error' ? 'error' : 'debug'](message);
+    }),
+    taskList: Object.fromEntries(
+      backgroundJobs.map(job => [job.name, (payload: unknown) => job.run(payload, services)]),
+    ),
+  };
+}
+
+export function migrateJobQueue(pool: Pool): Promise<void> {
+  return runMigrations({ pgPool: pool, logger: new Logger(() => () => undefined) });
+}
+
+export function startJobRunner(services: Services): Promise<Runner> {
+  const cronItems = backgroundJobs.flatMap(({ name, schedule, maxAttempts }) =>
+    schedule ? [{ task: name, match: schedule, options: { maxAttempts } }] : [],
+  );
+  return run({ ...buildRunnerOptions(services), parsedCronItems: parseCronItems(cronItems) });
+}
+
+/** Runs the jobs that are due, then returns. */
+export function runDueJobs(services: Services): Promise<void> {
+  return runOnce({ ...buildRunnerOptions(services), concurrency: 1 });
+}

@@ -1,0 +1,20 @@
+import type { Pool } from 'pg';
+import { pino, type Logger } from 'pino';
+import type { Config } from './config';
+import { createDatabase, createPool, type Database } from './db/database';
+import type { Gateways } from './gateways/gateways';
+
+/** What handlers and jobs depend on. */
+export interface Services {
+  config: Config;
+  gateways: Gateways;
+  logger: Logger;
+  pool: Pool;
+  database: Database;
+}
+
+export function createServices(config: Config, gateways: Gateways): Services {
+  const logger = pino({ level: config.LOG_LEVEL });
+  const pool = createPool(config.DATABASE_URL, logger);
+  return { config, gateways, logger, pool, database: createDatabase(pool) };
+}

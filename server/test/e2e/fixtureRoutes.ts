@@ -1,0 +1,56 @@
+import { randomInt, randomUUID } from 'node:crypto';
+import express, { Router } from 'express';
+import { insertUser } from '../../dev/demo/demoCompany';
+import { demoPassword } from '../../dev/demo/logins';
+import { createSession, loadAccount } from '../../src/features/auth/sessions';
+import { addMember, createCompany } from '../../src/features/company/membership';
+import { runCompanyWrite } from '../../src/records/companyWrite';
+
+/** Lets the end-to-end tests arrange members and read PostgreSQL without going through the app. */
+export function createFixtureRouter(services) {
+  const { database, pool } = services;
+
+  async function openSession(userId) {
+    const { smsPhone } = await database
+      .selectFrom('users')
+      .select('smsPhone')
+      .where('id', '=', userId)
+      .executeTakeFirstOrThrow();
+    return {
+      token: await createSession(database, userId, 'Test phone'),
+      account: await loadAccount(database, userId),
+      password: demoPassword,
+      smsPhone,
+    };
+  }
+
+  return Router()
+    .use(express.json())
+    .post('/members', async (request, response) => {
+      const { companyId, role, name } = request.body;
+      const smsPhone = `+1737${randomInt(2_000_000, 9_999_999)}`;
+      const userId = await insertUser(services, {
+        name,
+        email: `${randomUUID()}@example.com`,
+        smsPhone,
+        role,
+      });
+      if (companyId) {
+        await runCompanyWrite(database, companyId, write => addMember(write, userId, role));
+      } else {
+        await createCompany(database, userId, { name: 'Test Wells', timeZone: 'America/Chicago' });
+      }
+      response.json(await openSession(userId));
+    })
+    .post('/sessions', async (request, response) => {
+      const user = await database
+        .selectFrom('users')
+        .select('id')
+        .where('email', '=', request.body.email)
+        .executeTakeFirstOrThrow();
+      response.json(await openSession(user.id));
+    })
+    .post('/query', async (request, response) => {
+      response.json((await pool.query(request.body.sql, request.body.values)).rows);
+    });
+}

@@ -1,0 +1,10 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  resolve: { tsconfigPaths: true },
+  test: {
+    globalSetup: './test/globalSetup.ts',
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+  },
+});
