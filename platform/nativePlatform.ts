@@ -1,0 +1,35 @@
+import { randomUUID } from 'expo-crypto';
+import { Platform } from 'react-native';
+import type { AppPlatform } from './appPlatform';
+import { createNetInfoConnectivity } from './connectivity';
+import { createCrashReporter } from './crashReporter';
+import { nativeImagePicker } from './imagePicker';
+import { nativeKeychain } from './keychain';
+import { nativeLocalFiles } from './localFiles';
+import { nativeLocator } from './location';
+import { openEncryptedStorage } from './storage';
+
+function getDeviceName(): string {
+  if (Platform.OS === 'android') {
+    return `${Platform.constants.Manufacturer} ${Platform.constants.Model}`;
+  }
+  return Platform.OS === 'ios' && Platform.isPad ? 'iPad' : 'iPhone';
+}
+
+export function createNativePlatform(settings: {
+  apiUrl: string;
+  sentryDsn?: string;
+}): AppPlatform {
+  return {
+    apiUrl: settings.apiUrl,
+    deviceName: getDeviceName(),
+    generateId: randomUUID,
+    openStorage: openEncryptedStorage,
+    keychain: nativeKeychain,
+    connectivity: createNetInfoConnectivity(),
+    localFiles: nativeLocalFiles,
+    imagePicker: nativeImagePicker,
+    locator: nativeLocator,
+    crashReporter: createCrashReporter(settings.sentryDsn),
+  };
+}

@@ -1,0 +1,53 @@
+import type { ErrorBody } from '../../domain/errors';
+import type { Keychain } from '../../platform/keychain';
+import type { KeyValueStorage } from '../../platform/storage';
+import type { ApiSchemas } from '../../services/apiClient';
+import { readJson, writeJson } from '../jsonStorage';
+
+export type Account = ApiSchemas['Account'];
+
+export interface Session {
+  token: string;
+  account: Account;
+}
+
+/** Fixed for the life of a store: a change of session opens a new store. */
+export interface SessionState {
+  account: Account | null;
+  /** Why the server ended the previous session, to be shown at sign-in. */
+  endReason: ErrorBody | null;
+}
+
+const tokenSecretName = 'session-token';
+const sessionKey = 'session';
+
+export async function readSession(
+  deviceStorage: KeyValueStorage,
+  keychain: Keychain,
+): Promise<{ token: string | null; state: SessionState }> {
+  const stored = readJson<SessionState>(deviceStorage, sessionKey);
+  // The iOS keychain outlives an uninstall, so a token without its account is ignored.
+  const token = stored?.account ? await keychain.getSecret(tokenSecretName) : null;
+  const account = token && stored ? stored.account : null;
+  return { token, state: { account, endReason: stored?.endReason ?? null } };
+}
+
+export async function writeSession(
+  deviceStorage: KeyValueStorage,
+  keychain: Keychain,
+  { token, account }: Session,
+): Promise<void> {
+  // The old account goes first, so that a crash cannot pair it with the new token.
+  deviceStorage.remove(sessionKey);
+  await keychain.setSecret(tokenSecretName, token);
+  writeJson(deviceStorage, sessionKey, { account, endReason: null });
+}
+
+export async function clearSession(
+  deviceStorage: KeyValueStorage,
+  keychain: Keychain,
+  endReason: ErrorBody | null,
+): Promise<void> {
+  await keychain.deleteSecret(tokenSecretName);
+  writeJson(deviceStorage, sessionKey, { account: null, endReason });
+}
