@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSheetChoice } from '../hooks/useSheetChoice';
+import { useToggle } from '../hooks/useToggle';
+import { Icon, type IconName } from './Icon';
+import { IconAction } from './IconAction';
+import { ListRow } from './ListRow';
+import { ModalSheet, type SheetProps } from './ModalSheet';
+
+export interface MenuItem {
+  title: string;
+  icon: IconName;
+  onPress(): void;
+  isDestructive?: boolean;
+}
+
+interface MenuProps {
+  title: string;
+  /** `false` stands for an item that this member or record does not have. */
+  items: (MenuItem | false)[];
+}
+
+export function MenuSheet({ title, items, isOpen, onClose }: MenuProps & SheetProps): ReactElement {
+  const { choose, onHidden } = useSheetChoice(onClose);
+  return (
+    <ModalSheet title={title} isOpen={isOpen} onClose={onClose} onHidden={onHidden}>
+      <View>
+        {items
+          .filter(item => item !== false)
+          .map(item => (
+            <ListRow
+              key={item.title}
+              title={item.title}
+              titleColor={item.isDestructive ? 'error' : 'text'}
+              leading={
+                <Icon name={item.icon} size={22} color={item.isDestructive ? 'error' : 'primary'} />
+              }
+              hasChevron={false}
+              onPress={() => choose(item.onPress)}
+            />
+          ))}
+      </View>
+    </ModalSheet>
+  );
+}
+
+/** The "…" button of a heading, with its sheet. Renders nothing when there are no items. */
+export function OverflowMenu({ title, items }: MenuProps): ReactElement | null {
+  const { t } = useTranslation();
+  const menu = useToggle();
+  if (!items.some(Boolean)) {
+    return null;
+  }
+  return (
+    <>
+      <IconAction
+        icon="ellipsis-horizontal"
+        variant="plain"
+        label={t('common.moreActions')}
+        onPress={menu.open}
+      />
+      <MenuSheet title={title} items={items} isOpen={menu.isOpen} onClose={menu.close} />
+    </>
+  );
+}

@@ -1,0 +1,108 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import Modal from 'react-native-modal';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useThemedStyles } from '../hooks/useThemedStyles';
+import { layout } from '../styles/layout';
+import { radii, sizes, spacing } from '../styles/tokens';
+import type { Palette } from '../theme';
+import { AppText } from './AppText';
+import { IconAction } from './IconAction';
+
+export interface SheetProps {
+  isOpen: boolean;
+  onClose(): void;
+}
+
+interface ModalSheetProps extends SheetProps {
+  title: string;
+  /** Runs after the closing animation. iOS cannot present a sheet or a picker before then. */
+  onHidden?(): void;
+  /** Pinned above the scrolling content. */
+  header?: ReactNode;
+  /** Pinned below the scrolling content. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function ModalSheet(props: ModalSheetProps): ReactElement {
+  const { title, isOpen, onClose, onHidden, header, footer, children } = props;
+  const { t } = useTranslation();
+  const styles = useThemedStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      isVisible={isOpen}
+      onBackdropPress={onClose}
+      onBackButtonPress={onClose}
+      onModalHide={() => onHidden?.()}
+      animationInTiming={220}
+      animationOutTiming={160}
+      backdropOpacity={0.5}
+      backdropTransitionOutTiming={1}
+      supportedOrientations={['portrait', 'landscape']}
+      statusBarTranslucent
+      style={styles.modal}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.frame, { marginTop: insets.top + spacing.large }]}
+      >
+        <View style={[styles.sheet, { paddingBottom: insets.bottom + spacing.page }]}>
+          <View style={styles.handle} />
+          <View style={styles.titleRow}>
+            <AppText role="heading" variant="pushedTitle" color="primary" style={layout.fill}>
+              {title}
+            </AppText>
+            <IconAction
+              icon="close"
+              variant="plain"
+              color="muted"
+              label={t('common.close')}
+              onPress={onClose}
+            />
+          </View>
+          {header}
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={layout.stack}>
+            {children}
+          </ScrollView>
+          {footer}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const createStyles = (palette: Palette) =>
+  StyleSheet.create({
+    modal: { margin: 0, justifyContent: 'flex-end' },
+    frame: {
+      flexShrink: 1,
+      width: '100%',
+      maxWidth: sizes.portraitContentWidth,
+      alignSelf: 'center',
+    },
+    sheet: {
+      flexShrink: 1,
+      gap: spacing.small,
+      paddingHorizontal: spacing.page,
+      paddingTop: spacing.small,
+      borderTopLeftRadius: radii.sheet,
+      borderTopRightRadius: radii.sheet,
+      backgroundColor: palette.surface,
+    },
+    handle: {
+      width: 40,
+      height: 5,
+      alignSelf: 'center',
+      borderRadius: radii.pill,
+      backgroundColor: palette.border,
+    },
+    titleRow: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      marginRight: -10,
+      marginTop: -spacing.small,
+    },
+  });

@@ -1,0 +1,71 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useThemedStyles } from '../hooks/useThemedStyles';
+import { useWindowLayout } from '../hooks/useWindowLayout';
+import { layout } from '../styles/layout';
+import { spacing } from '../styles/tokens';
+import type { Palette } from '../theme';
+import { ScreenHeading, type ScreenHeadingProps } from './ScreenHeading';
+import { SyncBanner } from './SyncBanner';
+import { useSyncRefreshControl } from './useSyncRefreshControl';
+
+export interface ScreenLayoutProps extends ScreenHeadingProps {
+  /** `scroll` suits most screens, `refresh` adds pull to sync, and `fixed` holds its own list. */
+  body?: 'scroll' | 'refresh' | 'fixed';
+  /** The main action, pinned to the bottom. List the screen under `fullScreens` in its stack. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function ScreenLayout({
+  body = 'scroll',
+  footer,
+  children,
+  ...heading
+}: ScreenLayoutProps): ReactElement {
+  const styles = useThemedStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const refreshControl = useSyncRefreshControl();
+  const column = [styles.column, { maxWidth: useWindowLayout().maxContentWidth }];
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <SafeAreaView edges={['top', 'left', 'right']} style={layout.fill}>
+        <View style={[column, styles.top]}>
+          <ScreenHeading {...heading} />
+          <SyncBanner />
+        </View>
+        {body === 'fixed' ? (
+          <View style={[column, layout.fill, layout.stack]}>{children}</View>
+        ) : (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            refreshControl={body === 'refresh' ? refreshControl : undefined}
+            contentContainerStyle={[
+              column,
+              styles.content,
+              { paddingBottom: spacing.large + (footer ? 0 : insets.bottom) },
+            ]}
+          >
+            {children}
+          </ScrollView>
+        )}
+      </SafeAreaView>
+      {footer ? (
+        <SafeAreaView edges={['bottom', 'left', 'right']} style={styles.footer}>
+          <View style={[column, styles.footerContent]}>{footer}</View>
+        </SafeAreaView>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const createStyles = (palette: Palette) =>
+  StyleSheet.create({
+    screen: { flex: 1, backgroundColor: palette.background },
+    column: { width: '100%', alignSelf: 'center', paddingHorizontal: spacing.page },
+    top: { paddingTop: spacing.medium, paddingBottom: 10, gap: spacing.small },
+    content: { flexGrow: 1, gap: spacing.medium },
+    footer: { borderTopWidth: 1, borderTopColor: palette.border, backgroundColor: palette.surface },
+    footerContent: { paddingVertical: spacing.medium, gap: spacing.small },
+  });

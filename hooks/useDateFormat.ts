@@ -1,0 +1,18 @@
+import { toCalendarDate, type CalendarDate } from '../domain/calendar';
+import { useCompany } from '../store/session/hooks';
+import { formatDate } from '../utils/format';
+
+export interface DateFormat {
+  formatDay(date: CalendarDate): string;
+  formatDayOfInstant(instant: string): string;
+}
+
+/** Formats dates as "Today", "May 11" or "May 11, 2019", in the company's time zone. */
+export function useDateFormat(): DateFormat {
+  const { timeZone } = useCompany();
+  const today = toCalendarDate(new Date().toISOString(), timeZone);
+  return {
+    formatDay: date => formatDate(date, today),
+    formatDayOfInstant: instant => formatDate(toCalendarDate(instant, timeZone), today),
+  };
+}

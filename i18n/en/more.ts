@@ -1,0 +1,14 @@
+export const more = {
+  title: 'More',
+  tools: 'Tools',
+  company: 'Company',
+  thisPhone: 'This phone',
+  signOut: {
+    title: 'Sign out?',
+    message:
+      'Your company’s records are removed from this phone. You need a signal to sign in again.',
+    unsentMessage_one: '{{count}} change has not been sent. Signing out erases it for good.',
+    unsentMessage_other: '{{count}} changes have not been sent. Signing out erases them for good.',
+    eraseAndSignOut: 'Erase and sign out',
+  },
+};

@@ -1,0 +1,45 @@
+import type { MutationType } from '../../domain/mutations';
+import { customerMutationTitles } from './customers';
+import { setupMutationTitles } from './setup';
+import { sizingMutationTitles } from './sizing';
+
+const mutations: Record<MutationType, string> = {
+  ...customerMutationTitles,
+  ...setupMutationTitles,
+  ...sizingMutationTitles,
+};
+
+export const sync = {
+  title: 'Sync',
+  mutations,
+  failures: {
+    unreachable: 'Offline — will send when connected',
+    server: 'The server has a problem — will keep trying',
+    device: 'This phone could not store an update. Check its free space.',
+  },
+  waiting: 'Waiting to send',
+  notSaved: 'Not saved',
+  review: 'Review',
+  rejectedCount_one: '{{count}} change was not saved',
+  rejectedCount_other: '{{count}} changes were not saved',
+  queuedCount_one: '{{count}} change is waiting to send',
+  queuedCount_other: '{{count}} changes are waiting to send',
+  upToDate: 'Everything is sent',
+  upToDateMessage: 'Changes that you make with no signal wait here, and send by themselves.',
+  subtitle: 'Changes made on this phone',
+  unsent: 'Unsent',
+  syncNow: 'Sync now',
+  fix: 'Fix',
+  photo: 'Photo',
+  uploading: 'Uploading, {{percent}}%',
+  moreQueued: 'And {{count}} more',
+  discardTitle: 'Discard this change?',
+  discardMessage: 'It was never saved to your company, and cannot be brought back.',
+  download: {
+    title: 'Getting your company',
+    heading: 'Downloading your records',
+    message: 'They stay on this phone, so you can work with no signal.',
+    progress: '{{formattedCount}} records so far',
+    failed: 'The download stopped. It continues from where it was.',
+  },
+};
