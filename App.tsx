@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { AppThemeProvider } from './components/AppThemeProvider';
+import { CrashBoundary } from './components/CrashBoundary';
+import { StoreProvider } from './components/StoreProvider';
+import { ToastHost } from './components/ToastHost';
+import { i18n } from './i18n';
+import { RootNavigator } from './navigation/RootNavigator';
+import type { AppPlatform } from './platform/appPlatform';
+
+export function App({ platform }: { platform: AppPlatform }): ReactElement {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <I18nextProvider i18n={i18n}>
+          <AppThemeProvider>
+            <CrashBoundary onError={platform.crashReporter.reportError}>
+              <StoreProvider platform={platform}>
+                <RootNavigator />
+              </StoreProvider>
+            </CrashBoundary>
+            <ToastHost />
+          </AppThemeProvider>
+        </I18nextProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

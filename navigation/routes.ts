@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+import type { AuthRoutes } from '../screens/auth/Stack';
+import type { CustomerRoutes } from '../screens/customers/Stack';
+import type { MoreRoutes } from '../screens/more/Stack';
+import type { SetupRoutes } from '../screens/setup/Stack';
+import type { SizingRoutes } from '../screens/sizing/Stack';
+import type { SyncRoutes } from '../screens/sync/Stack';
+import type { TodayRoutes } from '../screens/today/Stack';
+
+/** The parameters of every screen. They carry IDs, never records. */
+export type Routes = AuthRoutes &
+  CustomerRoutes &
+  MoreRoutes &
+  SetupRoutes &
+  SizingRoutes &
+  SyncRoutes &
+  TodayRoutes;
+
+export type AppNavigation = NativeStackNavigationProp<Routes>;
+
+export interface ScreenProps<Name extends keyof Routes> {
+  route: { params: Routes[Name] };
+}
+
+type ScreenComponents = { [Name in keyof Routes]?: ComponentType<ScreenProps<Name>> };
+
+/** The screens of one feature. Every tab can push them, so Back returns to where the user was. */
+export interface FeatureStack {
+  /** Shown above the tab bar. */
+  screens?: ScreenComponents;
+  /** Editors and other screens with a pinned action, which hide the tab bar. */
+  fullScreens?: ScreenComponents;
+}
+
+export function useAppNavigation(): AppNavigation {
+  return useNavigation<AppNavigation>();
+}

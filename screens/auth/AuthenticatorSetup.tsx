@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ActionButton } from '../../components/ActionButton';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { openExternalUrl } from '../../utils/externalLinks';
+
+export function AuthenticatorSetup({ secret, uri }: { secret: string; uri: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <View>
+        <AppText variant="secondary">{t('auth.code.setupKey')}</AppText>
+        <AppText variant="amount" selectable testID="setup-key">
+          {secret.replace(/(.{4})(?!$)/g, '$1 ')}
+        </AppText>
+      </View>
+      <ActionButton
+        title={t('auth.code.openAuthenticator')}
+        icon="open-outline"
+        variant="secondary"
+        isCompact
+        onPress={() => openExternalUrl(uri)}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptySectionText } from '../../components/EmptySectionText';
+import { ScreenLayout } from '../../components/ScreenLayout';
+import { Section } from '../../components/Section';
+import { TwoPane } from '../../components/TwoPane';
+import { UnavailableScreen } from '../../components/UnavailableScreen';
+import { useDateFormat } from '../../hooks/useDateFormat';
+import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import { useRecord } from '../../store/records/hooks';
+import { usePermission } from '../../store/session/hooks';
+import { joinDetails } from '../../utils/format';
+import { ContactCard } from './ContactCard';
+import { ArchivedNotice, RecordMenu } from './RecordActions';
+import { SiteCard } from './SiteCard';
+import { useCustomerSites } from './useCustomerRecords';
+
+export function CustomerDetail({ route }: ScreenProps<'CustomerDetail'>): ReactElement {
+  const { customerId } = route.params;
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { formatDayOfInstant } = useDateFormat();
+  const canEdit = usePermission('customers.edit');
+  const customer = useRecord('customer', customerId);
+  const sites = useCustomerSites(customerId);
+
+  if (!customer) {
+    return <UnavailableScreen title={t('customers.customer')} reason="missing" />;
+  }
+  return (
+    <ScreenLayout
+      title={customer.name}
+      subtitle={joinDetails(t('customers.detail.since'), formatDayOfInstant(customer.createdAt))}
+      actions={
+        <RecordMenu
+          type="customer"
+          record={customer}
+          name={customer.name}
+          onEdit={() => navigation.navigate('CustomerEditor', { customerId })}
+        />
+      }
+      body="refresh"
+    >
+      <ArchivedNotice type="customer" record={customer} />
+      <TwoPane
+        first={<ContactCard customer={customer} />}
+        second={
+          <Section
+            title={t('customers.detail.sites')}
+            note={canEdit ? t('customers.detail.addSite') : undefined}
+            onNotePress={() => navigation.navigate('SiteEditor', { customerId })}
+          >
+            {sites.map(site => (
+              <SiteCard key={site.id} site={site} />
+            ))}
+            {sites.length === 0 && <EmptySectionText text={t('customers.detail.noSites')} />}
+          </Section>
+        }
+      />
+    </ScreenLayout>
+  );
+}

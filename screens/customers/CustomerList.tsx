@@ -1,0 +1,85 @@
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Hairline } from '../../components/Card';
+import { ListPlaceholder } from '../../components/ListPlaceholder';
+import { Notice } from '../../components/Notice';
+import { SearchField } from '../../components/SearchField';
+import { useSyncRefreshControl } from '../../components/useSyncRefreshControl';
+import { useAppNavigation } from '../../navigation/routes';
+import type { DirectoryEntry } from '../../store/customers/directory';
+import { searchDirectory } from '../../store/customers/search';
+import { spacing } from '../../styles/tokens';
+import { CustomerRow } from './CustomerRow';
+
+function getInitial(entry: DirectoryEntry | undefined): string | undefined {
+  return entry && (/^[a-z]/.exec(entry.sortKey)?.[0].toUpperCase() ?? '#');
+}
+
+interface CustomerListProps {
+  directory: DirectoryEntry[];
+  footer?: ReactElement | null;
+}
+
+export function CustomerList({ directory, footer }: CustomerListProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const refreshControl = useSyncRefreshControl();
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query);
+  const { entries, isApproximate } = useMemo(
+    () => searchDirectory(directory, deferredQuery),
+    [directory, deferredQuery],
+  );
+  const handlePress = useCallback(
+    (customerId: string) => navigation.navigate('CustomerDetail', { customerId }),
+    [navigation],
+  );
+
+  function renderItem({ item, index }: { item: DirectoryEntry; index: number }): ReactElement {
+    const startsLetter = !deferredQuery && getInitial(item) !== getInitial(entries[index - 1]);
+    return (
+      <>
+        {startsLetter && (
+          <AppText variant="sectionTitle" color="primary" style={index > 0 && styles.letter}>
+            {getInitial(item)}
+          </AppText>
+        )}
+        {!startsLetter && index > 0 && <Hairline />}
+        <CustomerRow entry={item} onPress={handlePress} />
+      </>
+    );
+  }
+
+  return (
+    <>
+      <SearchField value={query} onChange={setQuery} placeholder={t('customers.list.search')} />
+      {isApproximate && entries.length > 0 && (
+        <Notice tone="primary" text={t('customers.list.approximate')} />
+      )}
+      <FlashList
+        data={entries}
+        keyExtractor={entry => entry.customer.id}
+        renderItem={renderItem}
+        ListEmptyComponent={
+          <ListPlaceholder
+            icon="search-outline"
+            title={t('customers.list.noMatchTitle')}
+            message={t('common.noMatches')}
+          />
+        }
+        ListFooterComponent={footer}
+        refreshControl={refreshControl}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  letter: { marginTop: spacing.small },
+});

@@ -1,0 +1,36 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { ListRow } from '../../components/ListRow';
+import { RecordSyncBadge } from '../../components/RecordSyncBadge';
+import type { PriceItem } from '../../domain/company/records';
+import { formatCents, joinDetails } from '../../utils/format';
+
+interface PriceItemRowProps {
+  item: PriceItem;
+  onPress?(item: PriceItem): void;
+}
+
+export const PriceItemRow = memo(function PriceItemRow({
+  item,
+  onPress,
+}: PriceItemRowProps): ReactElement {
+  const { t } = useTranslation();
+  const isSoldEach = item.unit === t('setup.priceItem.defaultUnit');
+  return (
+    <ListRow
+      title={item.name}
+      subtitle={joinDetails(
+        isSoldEach ? t('setup.priceBook.each') : t('setup.priceBook.perUnit', { unit: item.unit }),
+        !item.taxable && t('setup.priceBook.noTax'),
+      )}
+      trailing={
+        <>
+          <RecordSyncBadge type="priceItem" id={item.id} />
+          <AppText variant="amount">{formatCents(item.priceCents)}</AppText>
+        </>
+      }
+      onPress={onPress && (() => onPress(item))}
+    />
+  );
+});

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { StatusBadge } from '../../components/StatusBadge';
+
+interface LockedBrandRowProps {
+  brand: string;
+  /** The brand's matching models, or `undefined` when the server has not named them. */
+  modelNames: string[] | undefined;
+  onPress(): void;
+}
+
+export function LockedBrandRow({ brand, modelNames, onPress }: LockedBrandRowProps): ReactElement {
+  const { t } = useTranslation();
+
+  function formatMatches(names: string[]): string {
+    return names.length === 0
+      ? t('sizing.brands.noLockedMatches')
+      : t('sizing.brands.lockedMatches', { count: names.length, names: names.join(', ') });
+  }
+
+  return (
+    <ListRow
+      title={brand}
+      leading={<Icon name="lock-closed-outline" color="muted" />}
+      trailing={<StatusBadge tone="primary" label={t('sizing.brands.unlock')} />}
+      hasChevron={false}
+      onPress={onPress}
+    >
+      <AppText variant="secondary" numberOfLines={2}>
+        {modelNames ? formatMatches(modelNames) : t('sizing.brands.locked')}
+      </AppText>
+    </ListRow>
+  );
+}

@@ -1,0 +1,109 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { OverflowMenu } from '../../components/MenuSheet';
+import { Notice } from '../../components/Notice';
+import { ScreenLayout } from '../../components/ScreenLayout';
+import { TwoPane } from '../../components/TwoPane';
+import { UnavailableScreen } from '../../components/UnavailableScreen';
+import { useDateFormat } from '../../hooks/useDateFormat';
+import { useSubmitMutations } from '../../hooks/useSubmitMutations';
+import { useToggle } from '../../hooks/useToggle';
+import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import { selectUsableModel } from '../../store/catalog/selectors';
+import { useAppSelector } from '../../store/hooks';
+import { useRecord } from '../../store/records/hooks';
+import { usePermission } from '../../store/session/hooks';
+import { joinDetails } from '../../utils/format';
+import { PumpCards } from './PumpCards';
+import { SizingInputsCard } from './SizingInputsCard';
+import { formatHp, formatModelName } from './sizingText';
+import { TdhCard } from './TdhCard';
+
+export function SavedSizing({ route }: ScreenProps<'SavedSizing'>): ReactElement {
+  const { runId } = route.params;
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const submit = useSubmitMutations();
+  const { formatDayOfInstant } = useDateFormat();
+  const canEdit = usePermission('sizing.edit');
+  const run = useRecord('sizingRun', runId);
+  const author = useRecord('member', run?.memberId);
+  const model = useAppSelector(state => selectUsableModel(state, run?.chosenModel?.id));
+  const deleteSheet = useToggle();
+
+  function handleDelete(): void {
+    if (submit({ type: 'deleteSizingRun', input: { id: runId } })) {
+      navigation.goBack();
+    }
+  }
+
+  if (!run) {
+    return <UnavailableScreen title={t('sizing.saved.title')} reason="missing" />;
+  }
+  const { chosenModel, inputs, tdhFt } = run;
+  const handleSizeAgain = (): void =>
+    navigation.navigate('Sizing', { wellId: run.wellId ?? undefined, sourceRunId: runId });
+  return (
+    <ScreenLayout
+      title={chosenModel ? formatModelName(chosenModel) : t('sizing.saved.title')}
+      subtitle={joinDetails(
+        chosenModel && formatHp(chosenModel.hp),
+        formatDayOfInstant(run.createdAt),
+        author?.name,
+      )}
+      actions={
+        <OverflowMenu
+          title={t('sizing.saved.title')}
+          items={[
+            canEdit && {
+              title: t('sizing.saved.sizeAgain'),
+              icon: 'speedometer-outline',
+              onPress: handleSizeAgain,
+            },
+            canEdit && {
+              title: t('sizing.saved.delete'),
+              icon: 'trash-outline',
+              isDestructive: true,
+              onPress: deleteSheet.open,
+            },
+          ]}
+        />
+      }
+    >
+      {chosenModel && !model && (
+        <Notice
+          tone="neutral"
+          icon="lock-closed-outline"
+          text={t('sizing.saved.curveLocked', { brand: chosenModel.brand })}
+        />
+      )}
+      <TwoPane
+        first={
+          <>
+            <TdhCard inputs={inputs} />
+            <SizingInputsCard run={run} />
+          </>
+        }
+        second={
+          chosenModel && (
+            <PumpCards
+              model={model}
+              headFt={chosenModel.headFt}
+              duty={{ gpm: inputs.flowGpm, headFt: tdhFt }}
+            />
+          )
+        }
+      />
+      <ConfirmSheet
+        title={t('sizing.saved.deleteTitle')}
+        message={t('sizing.saved.deleteMessage')}
+        confirmTitle={t('common.delete')}
+        isDestructive
+        isOpen={deleteSheet.isOpen}
+        onClose={deleteSheet.close}
+        onConfirm={handleDelete}
+      />
+    </ScreenLayout>
+  );
+}

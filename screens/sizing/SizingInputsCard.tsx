@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/Card';
+import { DetailText } from '../../components/DetailText';
+import { MetricRow, MetricTile } from '../../components/MetricTile';
+import { findPipeOption } from '../../domain/pumps/pipeOptions';
+import type { SizingRun } from '../../domain/pumps/records';
+import { formatNumber, joinDetails } from '../../utils/format';
+import { formatPipeDetail, formatPipeName } from './sizingText';
+
+/** The inputs that the head's breakdown does not already show. */
+export function SizingInputsCard({ run }: { run: SizingRun }): ReactElement {
+  const { t } = useTranslation();
+  const { inputs } = run;
+  return (
+    <Card>
+      <MetricRow>
+        <MetricTile
+          label={t('sizing.fields.flowGpm')}
+          value={formatNumber(inputs.flowGpm)}
+          unit={t('common.units.gpm')}
+        />
+        <MetricTile
+          label={t('sizing.fields.psi')}
+          value={formatNumber(inputs.psi)}
+          unit={t('common.units.psi')}
+        />
+        <MetricTile
+          label={t('sizing.fields.pipeLenFt')}
+          value={formatNumber(inputs.pipeLenFt)}
+          unit={t('common.units.feet')}
+        />
+      </MetricRow>
+      <DetailText
+        label={t('sizing.fields.pipe')}
+        value={joinDetails(
+          formatPipeName(findPipeOption(run.pipeOptionId)),
+          formatPipeDetail(inputs),
+        )}
+      />
+    </Card>
+  );
+}
