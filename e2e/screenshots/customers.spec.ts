@@ -1,0 +1,72 @@
+import { test } from '../support/fixtures';
+import { openWell } from '../support/phone';
+
+test.beforeEach(async ({ phone, backend }) => phone.launch(await backend.openDemoSession('ray')));
+
+test('customers', async ({ phone, capture }) => {
+  await phone.openTab('Customers');
+  await capture('customers-list');
+  await phone.page.getByRole('searchbox').fill('zzzz');
+  await capture('customers-no-match');
+  await phone.page.getByRole('searchbox').fill('whitfeild');
+  await capture('customers-typo');
+  await phone.tapText('Dana Whitfield');
+  await capture('customers-detail');
+  await phone.tapText('4182 Quarry Ridge Rd');
+  await capture('customers-site');
+  await phone.tapText('House well');
+  await capture('customers-well');
+  await phone.tap('More actions');
+  await capture('customers-well-menu');
+  await phone.tap('Edit well');
+  await phone.fill({ 'Static level': '300', Yield: '12,5' });
+  await phone.tap('Save');
+  await capture('customers-well-editor-error');
+  await phone.tap('Back');
+  await capture('customers-discard');
+});
+
+test('sizing', async ({ phone, capture }) => {
+  await openWell(phone);
+  await phone.tap('Size pump');
+  await capture('sizing-blank');
+  await phone.fill({ Flow: '10', 'Rise to tank': '15', 'Pipe length': '300' });
+  await capture('sizing-matches');
+  await phone.getButton(/Pedrollo.*match/).scrollIntoViewIfNeeded();
+  await capture('sizing-locked');
+  await phone.tap(/Grundfos · 10S10-15/);
+  await capture('sizing-pump');
+  await phone.tap('Back');
+  await phone.tap('Pipe: 1″ PE');
+  await capture('sizing-pipe');
+  await phone.tap('Close');
+  await phone.tap('Back');
+  await phone.tap(/10S10-15.*267 ft/);
+  await capture('sizing-saved');
+});
+
+test('price book', async ({ phone, capture }) => {
+  await phone.openTab('More');
+  await phone.tapText('Price book');
+  await capture('setup-price-book');
+  await phone.tapText('Service call');
+  await capture('setup-price-item');
+});
+
+test('offline', async ({ phone, capture }) => {
+  await phone.openTab('Customers');
+  await phone.setOffline(true);
+  await phone.tap('New customer');
+  await phone.fill({
+    Name: 'Aaronson-Featherstonehaugh Cattle & Irrigation Cooperative',
+    Address: '18840 Old San Antonio Stagecoach Road North',
+  });
+  await capture('customers-new');
+  await phone.tap('Save');
+  await phone.tapText('House well');
+  await capture('customers-well-unknown');
+  await phone.openTab('Customers');
+  await capture('customers-offline');
+  await phone.tap(/Offline/);
+  await capture('sync-queued');
+});

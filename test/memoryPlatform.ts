@@ -1,0 +1,72 @@
+import { randomUUID } from 'node:crypto';
+
+export function createMemoryStorage() {
+  const values = new Map();
+  const storage = {
+    /** While true, every write throws. */
+    isFull: false,
+    getString: key => values.get(key),
+    set(key, value) {
+      if (storage.isFull) {
+        throw new Error('No space left on device');
+      }
+      values.set(key, value);
+    },
+    remove: key => values.delete(key),
+    getAllKeys: () => [...values.keys()],
+    clearAll: () => values.clear(),
+  };
+  return storage;
+}
+
+/** A phone in memory. It keeps its storage when the app is opened again. */
+export function createMemoryPlatform(apiUrl) {
+  const storages = new Map();
+  const secrets = new Map();
+  const files = new Map();
+  const connectivityListeners = new Set();
+  const reportedErrors = [];
+  let isConnected = true;
+
+  function getStorage(name) {
+    if (!storages.has(name)) {
+      storages.set(name, createMemoryStorage());
+    }
+    return storages.get(name);
+  }
+
+  return {
+    apiUrl,
+    deviceName: 'Test phone',
+    generateId: () => randomUUID(),
+    openStorage: async name => getStorage(name),
+    keychain: {
+      getSecret: async name => secrets.get(name) ?? null,
+      setSecret: async (name, secret) => secrets.set(name, secret),
+      deleteSecret: async name => secrets.delete(name),
+    },
+    connectivity: {
+      subscribe(listener) {
+        connectivityListeners.add(listener);
+        listener(isConnected);
+        return () => connectivityListeners.delete(listener);
+      },
+    },
+    localFiles: {
+      importFile: async (fileId, sourceUri) => files.set(fileId, sourceUri),
+      getUri: fileId => files.get(fileId),
+      getUploadPart: fileId => (files.has(fileId) ? new Blob([files.get(fileId)]) : null),
+      deleteFile: fileId => files.delete(fileId),
+    },
+    imagePicker: { pickImage: async () => ({ outcome: 'picked', uri: 'file:///tmp/photo.jpg' }) },
+    locator: { readLocation: async () => ({ outcome: 'located', lat: 30.19021, lng: -98.08669 }) },
+    crashReporter: { reportError: error => reportedErrors.push(error) },
+
+    getStorage,
+    reportedErrors,
+    setConnected(value) {
+      isConnected = value;
+      connectivityListeners.forEach(listener => listener(value));
+    },
+  };
+}
