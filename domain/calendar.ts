@@ -35,3 +35,27 @@ export function isTimeZone(timeZone: string): boolean {
     return false;
   }
 }
+
+const dayMs = 24 * 60 * 60 * 1000;
+
+export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
+  return new Date(Date.parse(date) + dayCount * dayMs).toISOString().slice(0, 10);
+}
+
+/** Negative when `end` is before `start`. */
+export function countDaysBetween(start: CalendarDate, end: CalendarDate): number {
+  return Math.round((Date.parse(end) - Date.parse(start)) / dayMs);
+}
+
+/** The latest date on or before `date` whose weekday is `weekStartDay`, with Sunday as 0. */
+export function getWeekStart(date: CalendarDate, weekStartDay: number): CalendarDate {
+  return addDays(date, -((new Date(date).getUTCDay() - weekStartDay + 7) % 7));
+}
+
+/** The first day of the month that is `monthOffset` months after the month of `date`. */
+export function getMonthStart(date: CalendarDate, monthOffset = 0): CalendarDate {
+  const day = new Date(date);
+  return new Date(Date.UTC(day.getUTCFullYear(), day.getUTCMonth() + monthOffset))
+    .toISOString()
+    .slice(0, 10);
+}

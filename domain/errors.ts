@@ -1,6 +1,12 @@
 import { authErrors } from './auth/errors';
+import { billingErrors } from './billing/errors';
+import { crewErrors } from './crews/errors';
+import { equipmentErrors } from './equipment/errors';
 import { fieldErrorMessages } from './fieldErrors';
+import { jobErrors } from './jobs/errors';
+import { planErrors } from './plans/errors';
 import { pumpErrors } from './pumps/errors';
+import { teamErrors } from './team/errors';
 import type { FieldError } from './validation';
 
 const commonErrors = {
@@ -16,7 +22,17 @@ const commonErrors = {
 } as const;
 
 /** The HTTP status and English user message of every stable error code. */
-export const errorCatalog = { ...commonErrors, ...authErrors, ...pumpErrors };
+export const errorCatalog = {
+  ...commonErrors,
+  ...authErrors,
+  ...pumpErrors,
+  ...crewErrors,
+  ...jobErrors,
+  ...equipmentErrors,
+  ...teamErrors,
+  ...billingErrors,
+  ...planErrors,
+};
 
 export type ErrorCode = keyof typeof errorCatalog;
 

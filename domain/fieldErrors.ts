@@ -1,3 +1,10 @@
+import { billingFieldErrors } from './billing/errors';
+import { crewFieldErrors } from './crews/errors';
+import { equipmentFieldErrors } from './equipment/errors';
+import { jobFieldErrors } from './jobs/errors';
+import { planFieldErrors } from './plans/errors';
+import { pumpFieldErrors } from './pumps/errors';
+import { teamFieldErrors } from './team/errors';
 /** English user messages. `{{limit}}` is replaced by the violated bound. */
 export const fieldErrorMessages = {
   required: 'Fill this in.',
@@ -16,6 +23,13 @@ export const fieldErrorMessages = {
   invalid_time_zone: 'Choose a time zone from the list.',
   below_well_bottom: 'This is deeper than the well ({{limit}} ft).',
   above_static_level: 'This cannot be shallower than the static level ({{limit}} ft).',
+  ...crewFieldErrors,
+  ...jobFieldErrors,
+  ...equipmentFieldErrors,
+  ...teamFieldErrors,
+  ...billingFieldErrors,
+  ...planFieldErrors,
+  ...pumpFieldErrors,
 } as const;
 
 export type FieldErrorCode = keyof typeof fieldErrorMessages;

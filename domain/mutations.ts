@@ -1,13 +1,19 @@
+import { billingRules } from './billing/rules';
 import { companyRules } from './company/rules';
 import { priceItemRules } from './company/priceItemRules';
+import { crewRules } from './crews/rules';
 import { customerRules } from './customers/customerRules';
 import { siteRules } from './customers/siteRules';
 import { wellRules } from './customers/wellRules';
+import { equipmentRules } from './equipment/rules';
 import { DomainError } from './errors';
+import { jobRules } from './jobs/rules';
 import { hasPermission, type Permission } from './permissions';
-import { sizingRunRules } from './pumps/sizingRunRules';
+import { profileRules } from './profile/rules';
+import { pumpRules } from './pumps/rules';
 import type { RecordChange } from './records';
 import type { Rule, RuleContext, RuleSteps } from './rule';
+import { teamRules } from './team/rules';
 
 /** Every change that can be made offline, by mutation type. */
 const rules = {
@@ -16,7 +22,13 @@ const rules = {
   ...customerRules,
   ...siteRules,
   ...wellRules,
-  ...sizingRunRules,
+  ...pumpRules,
+  ...crewRules,
+  ...jobRules,
+  ...equipmentRules,
+  ...teamRules,
+  ...billingRules,
+  ...profileRules,
 };
 
 export type MutationType = keyof typeof rules;

@@ -1,9 +1,21 @@
+import type { BillingRecords } from './billing/records';
 import type { CompanyRecords } from './company/records';
+import type { CrewRecords } from './crews/records';
 import type { CustomerRecords } from './customers/records';
+import type { EquipmentRecords } from './equipment/records';
+import type { JobRecords } from './jobs/records';
 import type { PumpRecords } from './pumps/records';
+import type { TeamRecords } from './team/records';
 
 /** Every kind of record that syncs to a phone, by its type name. */
-export type RecordMap = CompanyRecords & CustomerRecords & PumpRecords;
+export type RecordMap = CompanyRecords &
+  CustomerRecords &
+  PumpRecords &
+  CrewRecords &
+  JobRecords &
+  EquipmentRecords &
+  TeamRecords &
+  BillingRecords;
 
 export type RecordType = keyof RecordMap;
 export type AnyRecord = RecordMap[RecordType];

@@ -1,8 +1,13 @@
+import { billingVisibility } from './billing/records';
 import { companyVisibility } from './company/records';
+import { crewVisibility } from './crews/records';
 import { customerVisibility } from './customers/records';
+import { equipmentVisibility } from './equipment/records';
+import { jobVisibility } from './jobs/records';
 import { hasPermission, type Actor, type Permission } from './permissions';
 import { pumpVisibility } from './pumps/records';
 import type { RecordMap, RecordType } from './records';
+import { teamVisibility } from './team/records';
 
 export interface Visibility<Item> {
   permission: Permission;
@@ -16,6 +21,11 @@ const visibilityTable: VisibilityTable<RecordMap> = {
   ...companyVisibility,
   ...customerVisibility,
   ...pumpVisibility,
+  ...crewVisibility,
+  ...jobVisibility,
+  ...equipmentVisibility,
+  ...teamVisibility,
+  ...billingVisibility,
 };
 
 export function getReadPermission(type: RecordType): Permission {

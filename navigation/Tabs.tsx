@@ -8,6 +8,7 @@ import type { ComponentType } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, type IconName } from '../components/Icon';
 import { i18n } from '../i18n';
+import { usePermission } from '../store/session/hooks';
 import { fonts } from '../styles/tokens';
 import { featureStacks } from './featureStacks';
 import type { Routes } from './routes';
@@ -58,6 +59,10 @@ function defineTab(tab: TabDefinition) {
   };
 }
 
+function useHasMoneyTab(): boolean {
+  return usePermission('documents.edit');
+}
+
 const styles = StyleSheet.create({
   // The minimum applies on phones without a home indicator, where the default bar is cramped.
   tabBar: { minHeight: 58 },
@@ -84,6 +89,21 @@ export const Tabs = createBottomTabNavigator({
       icon: 'people-outline',
       selectedIcon: 'people',
     }),
+    BoardTab: defineTab({
+      initialRouteName: 'Board',
+      label: 'board',
+      icon: 'albums-outline',
+      selectedIcon: 'albums',
+    }),
+    MoneyTab: {
+      ...defineTab({
+        initialRouteName: 'Money',
+        label: 'money',
+        icon: 'wallet-outline',
+        selectedIcon: 'wallet',
+      }),
+      if: useHasMoneyTab,
+    },
     MoreTab: defineTab({
       initialRouteName: 'More',
       label: 'more',

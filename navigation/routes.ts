@@ -2,11 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 import type { AuthRoutes } from '../screens/auth/Stack';
+import type { BillingRoutes } from '../screens/billing/Stack';
+import type { BoardRoutes } from '../screens/board/Stack';
+import type { BrandRoutes } from '../screens/brands/Stack';
+import type { CrewRoutes } from '../screens/crews/Stack';
 import type { CustomerRoutes } from '../screens/customers/Stack';
+import type { EquipmentRoutes } from '../screens/equipment/Stack';
+import type { JobRoutes } from '../screens/jobs/Stack';
 import type { MoreRoutes } from '../screens/more/Stack';
+import type { SecurityRoutes } from '../screens/security/Stack';
+import type { SettingsRoutes } from '../screens/settings/Stack';
 import type { SetupRoutes } from '../screens/setup/Stack';
 import type { SizingRoutes } from '../screens/sizing/Stack';
 import type { SyncRoutes } from '../screens/sync/Stack';
+import type { TeamRoutes } from '../screens/team/Stack';
 import type { TodayRoutes } from '../screens/today/Stack';
 
 /** The parameters of every screen. They carry IDs, never records. */
@@ -16,7 +25,16 @@ export type Routes = AuthRoutes &
   SetupRoutes &
   SizingRoutes &
   SyncRoutes &
-  TodayRoutes;
+  TodayRoutes &
+  JobRoutes &
+  CrewRoutes &
+  BoardRoutes &
+  EquipmentRoutes &
+  TeamRoutes &
+  SecurityRoutes &
+  BrandRoutes &
+  SettingsRoutes &
+  BillingRoutes;
 
 export type AppNavigation = NativeStackNavigationProp<Routes>;
 

@@ -1,12 +1,17 @@
 import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 import type { AppPlatform } from './appPlatform';
+import { nativeBarcodeScanner } from './barcodeScanner';
+import { nativeBiometrics } from './biometrics';
 import { createNetInfoConnectivity } from './connectivity';
 import { createCrashReporter } from './crashReporter';
+import { nativeDateTimePicker } from './dateTimePicker';
+import { nativeEntitlements } from './entitlements';
 import { nativeImagePicker } from './imagePicker';
 import { nativeKeychain } from './keychain';
 import { nativeLocalFiles } from './localFiles';
 import { nativeLocator } from './location';
+import { createFeedPush } from './push';
 import { openEncryptedStorage } from './storage';
 
 function getDeviceName(): string {
@@ -29,7 +34,12 @@ export function createNativePlatform(settings: {
     connectivity: createNetInfoConnectivity(),
     localFiles: nativeLocalFiles,
     imagePicker: nativeImagePicker,
+    dateTimePicker: nativeDateTimePicker,
     locator: nativeLocator,
+    barcodeScanner: nativeBarcodeScanner,
+    biometrics: nativeBiometrics,
+    push: createFeedPush(),
+    entitlements: nativeEntitlements,
     crashReporter: createCrashReporter(settings.sentryDsn),
   };
 }

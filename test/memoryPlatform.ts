@@ -1,4 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { createElement } from 'react';
+import { View } from 'react-native';
+import { createFakeBarcodeScanner } from '../dev/fakes/barcodeScanner';
+import { createFakeBiometrics } from '../dev/fakes/biometrics';
+import { createFakeEntitlements } from '../dev/fakes/entitlements';
+import { createFakePush } from '../dev/fakes/push';
 
 export function createMemoryStorage() {
   const values = new Map();
@@ -59,7 +65,15 @@ export function createMemoryPlatform(apiUrl) {
       deleteFile: fileId => files.delete(fileId),
     },
     imagePicker: { pickImage: async () => ({ outcome: 'picked', uri: 'file:///tmp/photo.jpg' }) },
+    dateTimePicker: {
+      presentation: 'inline',
+      Picker: props => createElement(View, { ...props, testID: 'date-time-picker' }),
+    },
     locator: { readLocation: async () => ({ outcome: 'located', lat: 30.19021, lng: -98.08669 }) },
+    barcodeScanner: createFakeBarcodeScanner(),
+    biometrics: createFakeBiometrics(),
+    push: createFakePush(),
+    entitlements: createFakeEntitlements(apiUrl),
     crashReporter: { reportError: error => reportedErrors.push(error) },
 
     getStorage,

@@ -53,3 +53,8 @@ export function formatInitials(name: string): string {
     .join('')
     .toUpperCase();
 }
+
+/** Formats `HH:MM` as "7:02 AM". */
+export function formatTimeOfDay(time: string): string {
+  return dayjs(`2000-01-01T${time}`).format('h:mm A');
+}

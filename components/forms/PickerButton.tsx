@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Pressable } from 'react-native';
+import { Keyboard, Pressable, View } from 'react-native';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { layout } from '../../styles/layout';
 import { AppText } from '../AppText';
@@ -10,22 +10,20 @@ import { createFieldBoxStyles, FieldFrame } from './FieldFrame';
 interface PickerButtonProps {
   label: string;
   valueText: string | undefined;
+  placeholder?: string;
+  /** A button beside the field. */
+  action?: ReactNode;
   hint?: string;
   errorText?: string;
   onPress(): void;
 }
 
 /** Looks like a field, and opens a sheet or a picker. */
-export function PickerButton({
-  label,
-  valueText,
-  hint,
-  errorText,
-  onPress,
-}: PickerButtonProps): ReactElement {
+export function PickerButton(props: PickerButtonProps): ReactElement {
+  const { label, valueText, placeholder, action, hint, errorText, onPress } = props;
   const { t } = useTranslation();
   const boxStyles = useThemedStyles(createFieldBoxStyles);
-  const shownText = valueText ?? t('common.choose');
+  const shownText = valueText ?? placeholder ?? t('common.choose');
 
   function handlePress(): void {
     Keyboard.dismiss();
@@ -34,26 +32,30 @@ export function PickerButton({
 
   return (
     <FieldFrame label={label} hint={hint} errorText={errorText}>
-      <Pressable
-        role="button"
-        aria-label={`${label}: ${shownText}`}
-        onPress={handlePress}
-        style={({ pressed }) => [
-          boxStyles.box,
-          Boolean(errorText) && boxStyles.invalid,
-          pressed && layout.pressed,
-        ]}
-      >
-        <AppText
-          variant="input"
-          color={valueText ? 'text' : 'muted'}
-          numberOfLines={1}
-          style={layout.fill}
+      <View style={layout.row}>
+        <Pressable
+          role="button"
+          aria-label={`${label}: ${shownText}`}
+          onPress={handlePress}
+          style={({ pressed }) => [
+            boxStyles.box,
+            layout.fill,
+            Boolean(errorText) && boxStyles.invalid,
+            pressed && layout.pressed,
+          ]}
         >
-          {shownText}
-        </AppText>
-        <Icon name="chevron-down" size={16} color="muted" />
-      </Pressable>
+          <AppText
+            variant="input"
+            color={valueText ? 'text' : 'muted'}
+            numberOfLines={1}
+            style={layout.fill}
+          >
+            {shownText}
+          </AppText>
+          <Icon name="chevron-down" size={16} color="muted" />
+        </Pressable>
+        {action}
+      </View>
     </FieldFrame>
   );
 }

@@ -72,7 +72,15 @@ export class MemoryApiServer {
     const actor = { companyId: this.companyId, memberId: randomUUID(), role };
     const email = `${actor.memberId}@example.com`;
     this.company.saveChanges([
-      putRecord('member', { id: actor.memberId, name, email, phone: '', role, active: true }),
+      putRecord('member', {
+        id: actor.memberId,
+        name,
+        email,
+        phone: '',
+        role,
+        active: true,
+        crewId: null,
+      }),
     ]);
     const session = {
       token: randomUUID(),

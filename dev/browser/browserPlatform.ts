@@ -4,6 +4,11 @@ import type { Keychain } from '../../platform/keychain';
 import type { Locator } from '../../platform/location';
 import type { OpenStorage } from '../../platform/storage';
 import { devApiUrl } from '../devApiUrl';
+import { createFakeBarcodeScanner } from '../fakes/barcodeScanner';
+import { createFakeBiometrics } from '../fakes/biometrics';
+import { createFakeEntitlements } from '../fakes/entitlements';
+import { createFakePush } from '../fakes/push';
+import { browserDateTimePicker } from './dateTimePicker';
 import { browserImagePicker, openBrowserLocalFiles } from './images';
 import { openIndexedDbMap } from './indexedDbMap';
 
@@ -51,7 +56,12 @@ export async function createBrowserPlatform(): Promise<AppPlatform> {
     connectivity,
     localFiles: await openBrowserLocalFiles(),
     imagePicker: browserImagePicker,
+    dateTimePicker: browserDateTimePicker,
     locator,
+    barcodeScanner: createFakeBarcodeScanner(),
+    biometrics: createFakeBiometrics(),
+    push: createFakePush(),
+    entitlements: createFakeEntitlements(devApiUrl),
     crashReporter: { reportError: error => console.error(error) },
   };
 }

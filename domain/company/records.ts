@@ -40,6 +40,7 @@ export interface Member {
   phone: string;
   role: Role;
   active: boolean;
+  crewId: string | null;
 }
 
 export interface PriceItem {

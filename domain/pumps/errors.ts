@@ -6,3 +6,5 @@ export const pumpErrors = {
   brand_locked: { status: 403, message: 'Unlock this brand to see its curves.' },
   plan_brand_chosen: { status: 409, message: 'You already chose the brand included in your plan.' },
 } as const;
+
+export const pumpFieldErrors = {} as const;

@@ -84,6 +84,12 @@ export async function createPhone(context) {
         await getField(label).fill(value);
       }
     },
+    /** Sets a date field to `YYYY-MM-DD`, or a time field to `HH:MM`. */
+    async pickDateTime(label, value) {
+      await getButton(new RegExp(`^${label}: `)).click();
+      await page.getByTestId('date-time-picker').fill(value);
+      await getButton('Done').click();
+    },
     /** Runs `openPicker`, and answers the image picker with `file`. */
     async pickImage(openPicker, file) {
       const chooser = page.waitForEvent('filechooser');

@@ -10,6 +10,7 @@ export const common = {
   back: 'Back',
   cancel: 'Cancel',
   choose: 'Choose',
+  clearField: 'Clear {{label}}',
   clearSearch: 'Clear search',
   close: 'Close',
   continue: 'Continue',

@@ -1,12 +1,22 @@
 import { errorCatalog, type ErrorCode } from '../../domain/errors';
 import { fieldErrorMessages, type FieldErrorCode } from '../../domain/fieldErrors';
+import { appLock } from './appLock';
 import { auth } from './auth';
+import { billing } from './billing';
+import { board } from './board';
+import { brands } from './brands';
 import { common } from './common';
+import { crews } from './crews';
 import { customers } from './customers';
+import { equipment } from './equipment';
+import { jobs } from './jobs';
 import { more } from './more';
+import { security } from './security';
+import { settings } from './settings';
 import { setup } from './setup';
 import { sizing } from './sizing';
 import { sync } from './sync';
+import { team } from './team';
 import { today } from './today';
 
 // The English error messages are shared with the server, so they live in `domain/`.
@@ -26,4 +36,14 @@ export const en = {
   sizing,
   sync,
   today,
+  crews,
+  jobs,
+  equipment,
+  team,
+  billing,
+  brands,
+  settings,
+  appLock,
+  security,
+  board,
 };

@@ -57,6 +57,8 @@ export const setup = {
     emptyMessage:
       'Labor, pumps, pipe and wire, each with its price and unit, ready to put on a job or a quote.',
     perUnit: 'Per {{unit}}',
+    customLine: 'Type a custom line',
+    noItems: 'Your price book has no items yet.',
     each: 'Each',
     noTax: 'no tax',
   },

@@ -1,12 +1,24 @@
 import type { MutationType } from '../../domain/mutations';
+import { billingMutationTitles } from './billing';
+import { crewMutationTitles } from './crews';
 import { customerMutationTitles } from './customers';
+import { equipmentMutationTitles } from './equipment';
+import { jobMutationTitles } from './jobs';
+import { profileMutationTitles } from './settings';
 import { setupMutationTitles } from './setup';
 import { sizingMutationTitles } from './sizing';
+import { teamMutationTitles } from './team';
 
 const mutations: Record<MutationType, string> = {
   ...customerMutationTitles,
   ...setupMutationTitles,
   ...sizingMutationTitles,
+  ...crewMutationTitles,
+  ...jobMutationTitles,
+  ...equipmentMutationTitles,
+  ...teamMutationTitles,
+  ...billingMutationTitles,
+  ...profileMutationTitles,
 };
 
 export const sync = {

@@ -12,6 +12,7 @@ export type SizingRoutes = {
   Sizing: { wellId?: string; sourceRunId?: string };
   PumpDetail: { modelId: string; draft: SizingDraft };
   SavedSizing: { runId: string };
+  CompanyCurves: undefined;
 };
 
 export const sizingStack: FeatureStack = {

@@ -1,7 +1,14 @@
 import type { MutationInput, MutationType } from '../../domain/mutations';
 import type { AppNavigation } from '../../navigation/routes';
+import { billingCorrections } from '../billing/corrections';
+import { crewCorrections } from '../crews/corrections';
 import { customerCorrections } from '../customers/corrections';
+import { equipmentCorrections } from '../equipment/corrections';
+import { jobCorrections } from '../jobs/corrections';
+import { profileCorrections } from '../settings/corrections';
 import { setupCorrections } from '../setup/corrections';
+import { sizingCorrections } from '../sizing/corrections';
+import { teamCorrections } from '../team/corrections';
 
 type OpenEditor<Input> = (navigation: AppNavigation, input: Input, rejectedId: string) => void;
 
@@ -11,6 +18,13 @@ export type Corrections = { [T in MutationType]?: OpenEditor<MutationInput<T>> }
 const corrections: Corrections = {
   ...customerCorrections,
   ...setupCorrections,
+  ...crewCorrections,
+  ...jobCorrections,
+  ...equipmentCorrections,
+  ...teamCorrections,
+  ...billingCorrections,
+  ...profileCorrections,
+  ...sizingCorrections,
 };
 
 export function findCorrection(type: MutationType): OpenEditor<unknown> | undefined {

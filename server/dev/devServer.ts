@@ -25,6 +25,7 @@ export async function startDevServer(options: DevServerOptions): Promise<Service
     PUBLIC_URL: `http://localhost:${port}`,
     SECRET_KEY: '0'.repeat(64),
     MAIL_FROM: 'Wellhead <no-reply@wellhead.example>',
+    OPERATOR_EMAIL: 'operator@wellhead.example',
     LOG_LEVEL: 'warn',
     ...process.env,
     PORT: port,

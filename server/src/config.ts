@@ -9,6 +9,7 @@ const environmentSchema = z.object({
   FILES_DIRECTORY: z.string().min(1),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().min(3),
+  OPERATOR_EMAIL: z.email(),
   KANNEL_URL: z.url({ protocol: /^https?$/ }).optional(),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),

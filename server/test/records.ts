@@ -53,3 +53,13 @@ export async function uploadImage(member) {
   await member.api.put(`/files/${id}`).attach('file', content, 'photo.jpg').expect(204);
   return id;
 }
+
+export async function createJob(member, fields = {}) {
+  const well = await createWell(member);
+  return postRecord(member, '/jobs', {
+    siteId: well.siteId,
+    wellId: well.id,
+    title: 'No water',
+    ...fields,
+  });
+}

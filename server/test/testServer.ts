@@ -23,6 +23,7 @@ export async function startTestServer(gatewayOverrides = {}) {
     SECRET_KEY: randomBytes(32).toString('hex'),
     SMTP_URL: 'smtp://127.0.0.1',
     MAIL_FROM: 'no-reply@wellhead.example',
+    OPERATOR_EMAIL: 'operator@wellhead.example',
     LOG_LEVEL: 'error',
   });
   const sentMessages = [];

@@ -3,11 +3,16 @@ import { hashPassword } from '../../src/features/auth/secrets';
 import { addMember, createCompany } from '../../src/features/company/membership';
 import { runCompanyWrite } from '../../src/records/companyWrite';
 import type { Services } from '../../src/services';
+import { seedBilling } from './billing';
 import { seedCompanySetup } from './companySetup';
+import { seedCrews } from './crews';
 import { seedCustomers } from './customers';
+import { seedEquipment } from './equipment';
+import { seedJobs } from './jobs';
 import { demoLogins, demoPassword, type DemoLogin } from './logins';
 import type { SeedContext } from './seedContext';
 import { seedSizing } from './sizing';
+import { seedTeam } from './team';
 
 export async function insertUser({ database }: Services, login: DemoLogin): Promise<string> {
   const { name, email, smsPhone } = login;
@@ -20,7 +25,7 @@ export async function insertUser({ database }: Services, login: DemoLogin): Prom
   return user.id;
 }
 
-async function seedTeam(services: Services): Promise<SeedContext['actors']> {
+async function seedMembers(services: Services): Promise<SeedContext['actors']> {
   const owner = await createCompany(
     services.database,
     await insertUser(services, demoLogins.owner),
@@ -54,8 +59,13 @@ export async function seedDemoCompany(services: Services): Promise<void> {
   if (existingOwner) {
     return;
   }
-  const context: SeedContext = { services, actors: await seedTeam(services) };
+  const context: SeedContext = { services, actors: await seedMembers(services) };
   await seedCompanySetup(context);
   const wells = await seedCustomers(context);
   await seedSizing(context, wells);
+  await seedCrews(context, wells);
+  await seedJobs(context, wells);
+  await seedEquipment(context, wells);
+  await seedTeam(context, wells);
+  await seedBilling(context, wells);
 }

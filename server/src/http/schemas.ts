@@ -8,6 +8,7 @@ export const rawTextSchema = z.string().refine(text => !text.includes('\0') && t
 export const textSchema = rawTextSchema.trim();
 export const idSchema = z.uuid().overwrite(id => id.toLowerCase());
 export const instantSchema = z.iso.datetime();
+export const dateSchema = z.iso.date();
 export const idParamsSchema = z.strictObject({ id: idSchema });
 
 export const errorBodySchema = z

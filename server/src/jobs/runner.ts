@@ -9,6 +9,8 @@ import {
 } from 'graphile-worker';
 import type { Pool } from 'pg';
 import { deleteExpiredCredentialsJob } from '../features/auth/cleanupJob';
+import { billingBackgroundJobs } from '../features/billing/backgroundJobs';
+import { notificationBackgroundJobs } from '../features/notifications/backgroundJobs';
 import type { Services } from '../services';
 import type { BackgroundJob } from './job';
 import { sendMailJob, sendSmsJob } from './messageJobs';
@@ -17,6 +19,8 @@ const backgroundJobs: BackgroundJob<unknown>[] = [
   sendMailJob,
   sendSmsJob,
   deleteExpiredCredentialsJob,
+  ...billingBackgroundJobs,
+  ...notificationBackgroundJobs,
 ];
 
 function buildRunnerOptions(services: Services): RunnerOptions {

@@ -26,6 +26,7 @@ export async function addMember(write: CompanyWrite, userId: string, role: Role)
       phone: user.smsPhone ?? '',
       role,
       active: true,
+      crewId: null,
     }),
   ]);
   await database

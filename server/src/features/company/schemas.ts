@@ -51,6 +51,7 @@ export const companyTables: RecordTables<CompanyRecords> = {
         phone: textSchema,
         role: z.enum(roles),
         active: z.boolean(),
+        crewId: idSchema.nullable(),
       })
       .meta({ id: 'Member' }),
   },

@@ -1,0 +1,5 @@
+import type { BarcodeScanner } from '../../platform/barcodeScanner';
+
+export function createFakeBarcodeScanner(): BarcodeScanner {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Biometrics } from '../../platform/biometrics';
+
+export function createFakeBiometrics(): Biometrics {
+  return {};
+}

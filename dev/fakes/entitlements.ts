@@ -1,0 +1,5 @@
+import type { Entitlements } from '../../platform/entitlements';
+
+export function createFakeEntitlements(_apiUrl: string): Entitlements {
+  return {};
+}

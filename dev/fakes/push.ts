@@ -1,0 +1,5 @@
+import type { Push } from '../../platform/push';
+
+export function createFakePush(): Push {
+  return {};
+}

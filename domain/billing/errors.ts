@@ -1,0 +1,3 @@
+export const billingErrors = {} as const;
+
+export const billingFieldErrors = {} as const;

@@ -1,0 +1,3 @@
+export const crewErrors = {} as const;
+
+export const crewFieldErrors = {} as const;

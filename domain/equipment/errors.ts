@@ -1,0 +1,3 @@
+export const equipmentErrors = {} as const;
+
+export const equipmentFieldErrors = {} as const;

@@ -1,0 +1,3 @@
+import { jobDetailRules } from './jobDetailRules';
+
+export const jobRules = { ...jobDetailRules };

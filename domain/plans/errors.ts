@@ -1,0 +1,3 @@
+export const planErrors = {} as const;
+
+export const planFieldErrors = {} as const;

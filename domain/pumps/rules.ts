@@ -1,0 +1,3 @@
+import { sizingRunRules } from './sizingRunRules';
+
+export const pumpRules = { ...sizingRunRules };

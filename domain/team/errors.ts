@@ -1,0 +1,3 @@
+export const teamErrors = {} as const;
+
+export const teamFieldErrors = {} as const;

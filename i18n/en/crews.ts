@@ -1,0 +1,3 @@
+export const crews = {};
+
+export const crewMutationTitles = {};

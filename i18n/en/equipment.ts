@@ -1,0 +1,3 @@
+export const equipment = {};
+
+export const equipmentMutationTitles = {};

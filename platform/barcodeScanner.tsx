@@ -1,0 +1,3 @@
+export type BarcodeScanner = object;
+
+export const nativeBarcodeScanner: BarcodeScanner = {};

@@ -1,0 +1,3 @@
+export type Biometrics = object;
+
+export const nativeBiometrics: Biometrics = {};

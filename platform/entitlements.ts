@@ -1,0 +1,3 @@
+export type Entitlements = object;
+
+export const nativeEntitlements: Entitlements = {};

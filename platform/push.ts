@@ -1,0 +1,5 @@
+export type Push = object;
+
+export function createFeedPush(): Push {
+  return {};
+}

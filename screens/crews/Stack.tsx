@@ -1,0 +1,5 @@
+import type { FeatureStack } from '../../navigation/routes';
+
+export type CrewRoutes = { Crews: undefined };
+
+export const crewStack: FeatureStack = { screens: {} };

@@ -1,0 +1,5 @@
+import type { FeatureStack } from '../../navigation/routes';
+
+export type SecurityRoutes = { AccountSecurity: undefined };
+
+export const securityStack: FeatureStack = { screens: {} };

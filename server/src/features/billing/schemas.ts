@@ -1,0 +1,4 @@
+import type { BillingRecords } from '@domain/billing/records';
+import type { RecordTables } from '../../records/recordTable';
+
+export const billingTables: RecordTables<BillingRecords> = {};

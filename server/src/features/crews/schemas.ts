@@ -1,0 +1,13 @@
+import type { CrewRecords } from '@domain/crews/records';
+import { z } from 'zod';
+import { idSchema, textSchema } from '../../http/schemas';
+import type { RecordTables } from '../../records/recordTable';
+
+export const crewTables: RecordTables<CrewRecords> = {
+  crew: {
+    tableName: 'crews',
+    schema: z
+      .object({ id: idSchema, name: textSchema, color: textSchema, archived: z.boolean() })
+      .meta({ id: 'Crew' }),
+  },
+};
