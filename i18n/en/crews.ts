@@ -1,3 +1,10 @@
 export const crews = {};
 
-export const crewMutationTitles = {};
+export const crewMutationTitles = {
+  createCrew: 'New crew',
+  updateCrew: 'Crew change',
+  archiveCrew: 'Archived crew',
+  restoreCrew: 'Restored crew',
+  setMemberCrew: 'Crew member change',
+  moveJob: 'Moved job',
+};
