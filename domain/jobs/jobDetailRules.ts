@@ -1,45 +1,76 @@
 import { putRecord } from '../records';
-import { requireRecord, requireUnusedId, type Rule } from '../rule';
-import { assertValid, checkText, maxLengths } from '../validation';
+import { requireRecord, requireUnusedId, type Patch, type Rule, type RuleSteps } from '../rule';
+import { assertValid, checkText, maxLengths, type Violation } from '../validation';
 import type { Job, JobFields, JobSchedule } from './records';
 import { alignStatusWithDate } from './status';
 
 export type NewJobInput = Pick<Job, 'id' | 'siteId' | 'title'> & Partial<JobFields & JobSchedule>;
 
+export const blankJob: JobFields = {
+  title: '',
+  description: '',
+  isEmergency: false,
+  wellId: null,
+  arrivalStart: null,
+  arrivalEnd: null,
+};
+
+function checkArrivalEnd({ arrivalStart, arrivalEnd }: JobFields): Violation | null {
+  return arrivalStart !== null && arrivalEnd !== null && arrivalEnd <= arrivalStart
+    ? { code: 'arrival_end_not_after_start' }
+    : null;
+}
+
+function* validateJob(job: Job): RuleSteps<void> {
+  const well = job.wellId === null ? null : yield* requireRecord('well', job.wellId);
+  assertValid({
+    title: checkText(job.title, { required: true, maxLength: maxLengths.name }),
+    description: checkText(job.description, { maxLength: maxLengths.notes }),
+    wellId: well && well.siteId !== job.siteId ? { code: 'well_at_other_site' } : null,
+    arrivalStart:
+      job.arrivalStart === null && job.arrivalEnd !== null ? { code: 'required' } : null,
+    arrivalEnd: checkArrivalEnd(job),
+  });
+}
+
+/** Builds and validates a job. Every rule that creates a job saves the result of this step. */
+export function* buildNewJob(input: NewJobInput, occurredAt: string): RuleSteps<Job> {
+  const site = yield* requireRecord('site', input.siteId);
+  const job = alignStatusWithDate({
+    ...blankJob,
+    crewId: null,
+    date: null,
+    // A new job sorts after the older jobs of its day, and an emergency before them.
+    order: Date.parse(occurredAt) * (input.isEmergency ? -1 : 1),
+    ...input,
+    customerId: site.customerId,
+    status: 'requested',
+    createdAt: occurredAt,
+    startedAt: null,
+    completedAt: null,
+  });
+  yield* validateJob(job);
+  if (job.crewId !== null) {
+    yield* requireRecord('crew', job.crewId);
+  }
+  yield* requireUnusedId('job', job.id);
+  return job;
+}
+
 const createJob: Rule<NewJobInput> = {
   permission: 'jobs.edit',
   *apply(input, { occurredAt }) {
-    const site = yield* requireRecord('site', input.siteId);
-    const job = alignStatusWithDate({
-      description: '',
-      isEmergency: false,
-      wellId: null,
-      arrivalStart: null,
-      arrivalEnd: null,
-      crewId: null,
-      date: null,
-      // A new job sorts after the older jobs of its day.
-      order: Date.parse(occurredAt),
-      ...input,
-      customerId: site.customerId,
-      status: 'requested',
-      createdAt: occurredAt,
-      startedAt: null,
-      completedAt: null,
-    });
-    assertValid({
-      title: checkText(job.title, { required: true, maxLength: maxLengths.name }),
-      description: checkText(job.description, { maxLength: maxLengths.notes }),
-    });
-    if (job.wellId !== null) {
-      yield* requireRecord('well', job.wellId);
-    }
-    if (job.crewId !== null) {
-      yield* requireRecord('crew', job.crewId);
-    }
-    yield* requireUnusedId('job', job.id);
+    return [putRecord('job', yield* buildNewJob(input, occurredAt))];
+  },
+};
+
+const updateJob: Rule<Patch<JobFields>> = {
+  permission: 'jobs.edit',
+  *apply(patch) {
+    const job = { ...(yield* requireRecord('job', patch.id)), ...patch };
+    yield* validateJob(job);
     return [putRecord('job', job)];
   },
 };
 
-export const jobDetailRules = { createJob };
+export const jobDetailRules = { createJob, updateJob };

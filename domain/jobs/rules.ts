@@ -1,3 +1,13 @@
+import { attachmentRules } from './attachmentRules';
 import { jobDetailRules } from './jobDetailRules';
+import { jobLineRules } from './jobLineRules';
+import { jobStatusRules } from './jobStatusRules';
+import { serviceRequestRules } from './serviceRequestRules';
 
-export const jobRules = { ...jobDetailRules };
+export const jobRules = {
+  ...jobDetailRules,
+  ...jobStatusRules,
+  ...jobLineRules,
+  ...attachmentRules,
+  ...serviceRequestRules,
+};

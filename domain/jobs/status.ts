@@ -32,3 +32,14 @@ export function alignStatusWithDate(job: Job): Job {
   const event = job.date === null ? 'unschedule' : 'schedule';
   return canTransitionJob(job, event) ? transitionJob(job, event) : job;
 }
+
+export const openJobStatuses: JobStatus[] = transitions.complete.from;
+
+/** Whether work on the job is still to be done. */
+export function isJobOpen(job: Job): boolean {
+  return openJobStatuses.includes(job.status);
+}
+
+export function isJobFinished(job: Job): boolean {
+  return job.status === 'done' || job.status === 'invoiced';
+}

@@ -1,4 +1,4 @@
-import { jobStatuses, type JobRecords } from '@domain/jobs/records';
+import { jobStatuses, serviceRequestStatuses, type JobRecords } from '@domain/jobs/records';
 import { z } from 'zod';
 import { dateSchema, idSchema, instantSchema, textSchema } from '../../http/schemas';
 import type { RecordTables } from '../../records/recordTable';
@@ -18,6 +18,26 @@ export const jobScheduleSchema = z.strictObject({
   crewId: idSchema.nullable(),
   date: dateSchema.nullable(),
   order: z.number(),
+});
+
+export const newJobSchema = jobFieldsSchema
+  .extend(jobScheduleSchema.shape)
+  .partial()
+  .extend({ id: idSchema, siteId: idSchema, title: textSchema });
+
+export const jobLineFieldsSchema = z.strictObject({
+  desc: textSchema,
+  qty: z.number(),
+  unit: textSchema,
+  unitCents: z.int(),
+  taxable: z.boolean(),
+});
+
+const attachmentSchema = z.object({
+  id: idSchema,
+  jobId: idSchema,
+  memberId: idSchema,
+  createdAt: instantSchema,
 });
 
 export const jobTables: RecordTables<JobRecords> = {
@@ -40,16 +60,36 @@ export const jobTables: RecordTables<JobRecords> = {
   jobLine: {
     tableName: 'jobLines',
     schema: z
+      .object({ id: idSchema, jobId: idSchema, ...jobLineFieldsSchema.shape, order: z.number() })
+      .meta({ id: 'JobLine' }),
+  },
+  jobNote: {
+    tableName: 'jobNotes',
+    schema: attachmentSchema.extend({ text: textSchema }).meta({ id: 'JobNote' }),
+  },
+  jobPhoto: {
+    tableName: 'jobPhotos',
+    schema: attachmentSchema.extend({ fileId: idSchema }).meta({ id: 'JobPhoto' }),
+  },
+  jobSignature: {
+    tableName: 'jobSignatures',
+    schema: attachmentSchema
+      .extend({ signerName: textSchema, svgPath: textSchema })
+      .meta({ id: 'JobSignature' }),
+  },
+  serviceRequest: {
+    tableName: 'serviceRequests',
+    schema: z
       .object({
         id: idSchema,
-        jobId: idSchema,
-        desc: textSchema,
-        qty: z.number(),
-        unit: textSchema,
-        unitCents: z.int(),
-        taxable: z.boolean(),
-        order: z.number(),
+        customerId: idSchema,
+        wellId: idSchema.nullable(),
+        message: textSchema,
+        isNoWater: z.boolean(),
+        status: z.enum(serviceRequestStatuses),
+        jobId: idSchema.nullable(),
+        createdAt: instantSchema,
       })
-      .meta({ id: 'JobLine' }),
+      .meta({ id: 'ServiceRequest' }),
   },
 };
