@@ -18,6 +18,11 @@ export type RuleSteps<Result> = Generator<RecordQuery, Result, readonly AnyRecor
 export interface RuleContext extends Actor {
   /** The ISO instant at which the user made the change, which can be long before it syncs. */
   occurredAt: string;
+  /**
+   * True while a phone shows the expected result of a change that the server has yet to confirm.
+   * The rule then sees only the records that the role may read, and assigns no document number.
+   */
+  isProvisional?: boolean;
 }
 
 /** Maps the current records and an input to the changed records, or throws a `DomainError`. */

@@ -102,3 +102,26 @@ export function discardRejectedEntry(entryId: string): AppThunk {
     );
   };
 }
+
+/** Throws what `submitMutations` would throw, and queues nothing. For a form with a review step. */
+export function checkMutation(mutation: Mutation): AppThunk {
+  return (_dispatch, getState) => {
+    const state = getState();
+    const occurredAt = new Date().toISOString();
+    const entry: OutboxEntry = { ...mutation, id: '', occurredAt, status: 'queued' };
+    applyEntry(state.replica.tables, entry, selectActor(state));
+  };
+}
+
+/** Withdraws an entry that is still waiting. Returns `false` when a sync may be sending it. */
+export function cancelQueuedEntry(entryId: string): AppThunk<boolean> {
+  return (dispatch, getState) => {
+    const { replica, sync } = getState();
+    const entry = replica.outbox.find(({ id }) => id === entryId);
+    if (entry?.status !== 'queued' || (sync.isSyncing && sync.isConnected)) {
+      return false;
+    }
+    dispatch(replaceOutbox(replica.outbox.filter(candidate => candidate !== entry)));
+    return true;
+  };
+}

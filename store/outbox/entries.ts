@@ -19,7 +19,11 @@ export function getTargetId({ input }: Mutation): string | undefined {
 
 /** Runs the entry's rule and adds its result to the pending layer. Throws a `DomainError`. */
 export function applyEntry(tables: RecordTables, entry: OutboxEntry, actor: Actor): RecordTables {
-  const steps = applyMutation(entry, { ...actor, occurredAt: entry.occurredAt });
+  const steps = applyMutation(entry, {
+    ...actor,
+    occurredAt: entry.occurredAt,
+    isProvisional: true,
+  });
   return addPendingChanges(tables, runRuleSteps(tables, steps));
 }
 
