@@ -59,3 +59,10 @@ export function getMonthStart(date: CalendarDate, monthOffset = 0): CalendarDate
     .toISOString()
     .slice(0, 10);
 }
+
+/** Keeps the day of the month, or takes the last day of a month that is too short for it. */
+export function addMonths(date: CalendarDate, monthCount: number): CalendarDate {
+  const sameDay = addDays(getMonthStart(date, monthCount), new Date(date).getUTCDate() - 1);
+  const lastDay = addDays(getMonthStart(date, monthCount + 1), -1);
+  return sameDay < lastDay ? sameDay : lastDay;
+}

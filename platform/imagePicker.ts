@@ -1,3 +1,4 @@
+import { Camera } from 'expo-camera';
 import { launchCamera, launchImageLibrary, type CameraOptions } from 'react-native-image-picker';
 
 export type ImageSource = 'camera' | 'library';
@@ -20,6 +21,10 @@ const pickerOptions: CameraOptions = {
 
 export const nativeImagePicker: ImagePicker = {
   async pickImage(source) {
+    // Android refuses `launchCamera` to an app that declares CAMERA and has not been granted it.
+    if (source === 'camera' && !(await Camera.requestCameraPermissionsAsync()).granted) {
+      return { outcome: 'denied' };
+    }
     const launchPicker = source === 'camera' ? launchCamera : launchImageLibrary;
     const { didCancel, errorCode, assets } = await launchPicker(pickerOptions);
     const uri = assets?.[0]?.uri;

@@ -18,6 +18,8 @@ export interface QuoteDefaults {
   taxRate: number;
   quoteTerms: string;
   quoteValidDays: number;
+  /** The default warranty on installed equipment. 0 means none. */
+  warrantyMonths: number;
 }
 
 export interface Plan {

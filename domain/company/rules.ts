@@ -21,6 +21,12 @@ function validateCompany(company: Company): void {
       max: 365,
       decimalPlaces: 0,
     }),
+    warrantyMonths: checkNumber(company.warrantyMonths, {
+      required: true,
+      min: 0,
+      max: 240,
+      decimalPlaces: 0,
+    }),
   });
 }
 
@@ -36,6 +42,7 @@ export function buildNewCompany(input: Pick<Company, 'id' | 'name' | 'timeZone'>
     taxRate: 0,
     quoteTerms: '',
     quoteValidDays: 30,
+    warrantyMonths: 12,
     hasQuoteDefaults: false,
     plan: { seats: 3, mechanics: false, connect: true },
   };

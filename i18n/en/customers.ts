@@ -10,6 +10,7 @@ export const customers = {
   list: {
     none: 'No customers yet',
     search: 'Name, phone or address',
+    searchWithSerial: 'Name, phone, address or serial',
     add: 'Add customer',
     emptyTitle: 'Add your first customer',
     emptyMessage: 'Keep each customer’s sites, wells and equipment together, even with no signal.',

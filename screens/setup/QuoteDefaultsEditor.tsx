@@ -30,6 +30,7 @@ export function QuoteDefaultsEditor({ route }: ScreenProps<'QuoteDefaultsEditor'
       taxRate: formatNumberInput(initialFields.taxRate),
       quoteValidDays: formatNumberInput(initialFields.quoteValidDays),
       quoteTerms: initialFields.quoteTerms,
+      warrantyMonths: formatNumberInput(initialFields.warrantyMonths),
     },
   });
 
@@ -57,6 +58,7 @@ export function QuoteDefaultsEditor({ route }: ScreenProps<'QuoteDefaultsEditor'
           taxRate: parseNumberInput(values.taxRate.replace(/%\s*$/, '')) ?? 0,
           quoteValidDays: parseNumberInput(values.quoteValidDays) ?? NaN,
           quoteTerms: values.quoteTerms.trim(),
+          warrantyMonths: parseNumberInput(values.warrantyMonths) ?? 0,
         })
       }
     >
@@ -81,6 +83,14 @@ export function QuoteDefaultsEditor({ route }: ScreenProps<'QuoteDefaultsEditor'
         label={t('setup.quoteDefaults.terms')}
         placeholder={t('setup.quoteDefaults.termsPlaceholder')}
         kind="multiline"
+      />
+      <TextField
+        name="warrantyMonths"
+        label={t('setup.quoteDefaults.warranty')}
+        hint={t('setup.quoteDefaults.warrantyHint')}
+        kind="integer"
+        unit={t('setup.quoteDefaults.months')}
+        selectTextOnFocus
       />
     </FormScreen>
   );

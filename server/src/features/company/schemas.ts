@@ -19,6 +19,7 @@ export const quoteDefaultsSchema = z.strictObject({
   taxRate: z.number(),
   quoteTerms: textSchema,
   quoteValidDays: z.number(),
+  warrantyMonths: z.number(),
 });
 
 export const priceItemFieldsSchema = z.strictObject({

@@ -1,4 +1,52 @@
-import type { EquipmentRecords } from '@domain/equipment/records';
+import {
+  equipmentTypes,
+  failureReasons,
+  phases,
+  wireGauges,
+  type EquipmentRecords,
+} from '@domain/equipment/records';
+import { z } from 'zod';
+import { dateSchema, idSchema, textSchema } from '../../http/schemas';
 import type { RecordTables } from '../../records/recordTable';
 
-export const equipmentTables: RecordTables<EquipmentRecords> = {};
+export const equipmentFieldsSchema = z.strictObject({
+  type: z.enum(equipmentTypes),
+  make: textSchema,
+  model: textSchema,
+  serial: textSchema,
+  photoFileId: idSchema.nullable(),
+  flowGpm: z.number().nullable(),
+  hp: z.number().nullable(),
+  volts: z.number().nullable(),
+  phase: z.enum(phases).nullable(),
+  settingDepthFt: z.number().nullable(),
+  gallons: z.number().nullable(),
+  wireGauge: z.enum(wireGauges).nullable(),
+  pipeSizeIn: z.number().nullable(),
+  lengthFt: z.number().nullable(),
+});
+
+export const equipmentHistorySchema = z.strictObject({
+  installedAt: dateSchema.nullable(),
+  warrantyEndsAt: dateSchema.nullable(),
+  pulledAt: dateSchema.nullable(),
+  failureReason: z.enum(failureReasons).nullable(),
+});
+
+export const equipmentTables: RecordTables<EquipmentRecords> = {
+  equipment: {
+    tableName: 'equipment',
+    schema: z
+      .object({
+        id: idSchema,
+        wellId: idSchema,
+        ...equipmentFieldsSchema.shape,
+        ...equipmentHistorySchema.shape,
+        serialKey: textSchema,
+        status: z.enum(['installed', 'pulled']),
+        installJobId: idSchema.nullable(),
+        pullJobId: idSchema.nullable(),
+      })
+      .meta({ id: 'Equipment' }),
+  },
+};
