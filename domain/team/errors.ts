@@ -1,3 +1,25 @@
-export const teamErrors = {} as const;
+export const teamErrors = {
+  no_seats_left: { status: 409, message: 'No seats left' },
+  last_owner: {
+    status: 409,
+    message: 'A company needs an owner. Make someone else an owner first.',
+  },
+  member_left: {
+    status: 409,
+    message: 'This person has joined another company or deleted their account.',
+  },
+  own_second_step: {
+    status: 409,
+    message: 'Change your own two-step sign-in under Account security.',
+  },
+} as const;
 
-export const teamFieldErrors = {} as const;
+export const teamFieldErrors = {
+  already_member: 'This person is already on your team.',
+  already_invited: 'This address already has an invite. Send that one again from the Team screen.',
+  invalid_invite: 'That code is wrong, has expired or was already used. Ask for a new invite.',
+  incomplete_access_code: 'Enter all {{limit}} letters and digits.',
+  wrong_password: 'That is not your password.',
+  wrong_reset_code: 'Enter the reset code that an owner gave you.',
+  wrong_company_name: 'Type the name of the company as it is shown.',
+} as const;

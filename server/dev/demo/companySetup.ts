@@ -22,7 +22,7 @@ export async function seedCompanySetup({ services, actors }: SeedContext): Promi
   await runCompanyWrite(services.database, companyId, async write => {
     const company = await runRuleSteps(write, requireRecord('company', companyId));
     await write.saveChanges([
-      putRecord('company', { ...company, plan: { ...company.plan, seats: 6 } }),
+      putRecord('company', { ...company, plan: { ...company.plan, seats: 8 } }),
     ]);
   });
   await applySeedMutations(services, actors.owner, [

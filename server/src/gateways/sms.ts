@@ -8,6 +8,12 @@ export interface SmsGateway {
   sendSms(message: SmsMessage): Promise<void>;
 }
 
+/** The GSM 03.38 default alphabet and its extension table. */
+const gsmTextPattern = /^[\n\r\f -_a-~£¥èéùìòÇØøÅåΔΦΓΛΩΠΨΣΘΞÆæßÉ¤¡ÄÖÑÜ§¿äöñüà€]*$/;
+
+/** Values of Kannel's `coding`. In 7 bits, a character outside the GSM alphabet is lost. */
+const codings = { gsm: '0', ucs2: '2' };
+
 /** `sendSmsUrl` is Kannel's `/cgi-bin/sendsms` address with `username`, `password` and `from`. */
 export function createKannelGateway(sendSmsUrl: string): SmsGateway {
   return {
@@ -16,6 +22,7 @@ export function createKannelGateway(sendSmsUrl: string): SmsGateway {
       url.searchParams.set('to', to);
       url.searchParams.set('text', text);
       url.searchParams.set('charset', 'UTF-8');
+      url.searchParams.set('coding', gsmTextPattern.test(text) ? codings.gsm : codings.ucs2);
       const response = await fetch(url, { signal: AbortSignal.timeout(15_000) });
       if (!response.ok) {
         throw new Error(`Kannel answered status ${response.status}: ${await response.text()}`);

@@ -5,11 +5,13 @@ import { hashToken } from './secrets';
 
 const windowSeconds = 15 * 60;
 
-/** The attempts allowed in one window, for one email address, account, recipient or IP address. */
+/** The attempts allowed in one window, for one email address, account, recipient, company or IP address. */
 const maxAttemptsByKind = {
   password: 9,
   code: 5,
   message: 10,
+  invite: 50,
+  inviteCode: 10,
   ipAddress: 300,
 };
 

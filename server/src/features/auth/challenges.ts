@@ -1,20 +1,29 @@
 import type { SecondStepMethod } from '@domain/auth/credentials';
 import { DomainError } from '@domain/errors';
+import { assertValid } from '@domain/validation';
 import type { Selectable } from 'kysely';
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import type { Database } from '../../db/database';
-import type { SignInChallenges, Users } from '../../db/schema';
+import type { SignInChallenges } from '../../db/schema';
 import { enqueueJob } from '../../jobs/job';
 import { sendSmsJob } from '../../jobs/messageJobs';
 import type { Services } from '../../services';
-import { consumeAttempt } from './attemptLimits';
-import type { Challenge } from './schemas';
-import { encryptSecret, generateCode, generateToken, hashCode, hashToken } from './secrets';
+import { consumeAttempt, resetAttempts } from './attemptLimits';
+import type { Challenge, SecondStepChoice } from './schemas';
+import {
+  encryptSecret,
+  generateCode,
+  generateToken,
+  hashAccessCode,
+  hashCode,
+  hashToken,
+} from './secrets';
 import { generateAuthenticatorSetup } from './totp';
+import type { User } from './users';
 
 export const codeLifetimeMinutes = 10;
 
-export type ChallengeRow = Selectable<SignInChallenges> & { email: string };
+export type ChallengeRow = Selectable<SignInChallenges> & Pick<User, 'email' | 'resetCodeHash'>;
 
 export function calculateCodeExpiry(): string {
   return new Date(Date.now() + codeLifetimeMinutes * 60_000).toISOString();
@@ -25,21 +34,25 @@ export function loadChallenge(database: Database, token: string): Promise<Challe
     .selectFrom('signInChallenges')
     .innerJoin('users', 'users.id', 'signInChallenges.userId')
     .selectAll('signInChallenges')
-    .select('users.email')
+    .select(['users.email', 'users.resetCodeHash'])
     .where('tokenHash', '=', hashToken(token))
     .where('expiresAt', '>', new Date().toISOString())
     .executeTakeFirstOrThrow(() => new DomainError('challenge_expired'));
 }
 
+export function listAvailableMethods({ gateways }: Services): SecondStepMethod[] {
+  return gateways.sms ? ['sms', 'authenticator'] : ['authenticator'];
+}
+
 function describeChallenge(
-  { gateways }: Services,
+  services: Services,
   challengeToken: string,
   { method, smsPhone }: { method: string | null; smsPhone: string | null },
 ): Challenge {
   return {
     challengeToken,
     method: method as SecondStepMethod | null,
-    availableMethods: gateways.sms ? ['sms', 'authenticator'] : ['authenticator'],
+    availableMethods: listAvailableMethods(services),
     phoneLastDigits: smsPhone?.slice(-4) ?? null,
     authenticatorSetup: null,
   };
@@ -69,10 +82,11 @@ async function sendSmsCode(services: Services, token: string, smsPhone: string):
   });
 }
 
-/** Starts the second step for a `user` who has proved the first. */
+/** Starts the second step for a `user` who has proved the first. `newPasswordHash` takes effect with it. */
 export async function startChallenge(
   services: Services,
-  user: Selectable<Users>,
+  user: User,
+  newPasswordHash?: string,
 ): Promise<Challenge> {
   const token = generateToken();
   const { secondStepMethod: method, smsPhone, encryptedTotpSecret } = user;
@@ -84,13 +98,18 @@ export async function startChallenge(
       isEnrollment: method === null,
       method,
       encryptedTotpSecret,
+      newPasswordHash,
       expiresAt: calculateCodeExpiry(),
     })
     .execute();
-  if (method === 'sms' && smsPhone) {
+  // Without a gateway the challenge still starts, so that a recovery code can answer it.
+  if (method === 'sms' && smsPhone && services.gateways.sms) {
     await sendSmsCode(services, token, smsPhone);
   }
-  return describeChallenge(services, token, { method, smsPhone });
+  return {
+    ...describeChallenge(services, token, { method, smsPhone }),
+    needsResetCode: user.resetCodeHash !== null,
+  };
 }
 
 export async function resendSmsCode(services: Services, token: string): Promise<void> {
@@ -110,15 +129,30 @@ export function parseSmsPhone(phone: string): string {
   return phoneNumber.number;
 }
 
+/** After an owner's reset, this keeps a password alone from enrolling a new second step. */
+async function assertResetCode(
+  services: Services,
+  challenge: ChallengeRow,
+  resetCode: string,
+): Promise<void> {
+  await consumeAttempt(services, 'code', challenge.userId);
+  const isMatch = hashAccessCode(resetCode, services.config.SECRET_KEY) === challenge.resetCodeHash;
+  assertValid({ resetCode: isMatch ? null : { code: 'wrong_reset_code' } });
+  await resetAttempts(services, 'code', challenge.userId);
+}
+
 /** Sets the method of an enrollment. The account keeps it only once a code from it is verified. */
 export async function chooseSecondStep(
   services: Services,
-  input: { challengeToken: string; method: SecondStepMethod; phone?: string },
+  input: SecondStepChoice & { challengeToken: string; resetCode?: string },
 ): Promise<Challenge> {
   const { challengeToken: token, method } = input;
   const challenge = await loadChallenge(services.database, token);
   if (!challenge.isEnrollment) {
     throw new DomainError('forbidden');
+  }
+  if (challenge.resetCodeHash !== null) {
+    await assertResetCode(services, challenge, input.resetCode ?? '');
   }
   if (method === 'sms') {
     const smsPhone = parseSmsPhone(input.phone ?? '');

@@ -10,6 +10,7 @@ export const deleteExpiredCredentialsJob: BackgroundJob<unknown> = {
     const idleCutoff = new Date(Date.now() - sessionIdleTimeoutMs).toISOString();
     await database.deleteFrom('signUps').where('expiresAt', '<', now).execute();
     await database.deleteFrom('signInChallenges').where('expiresAt', '<', now).execute();
+    await database.deleteFrom('passwordResets').where('expiresAt', '<', now).execute();
     await database.deleteFrom('sessions').where('lastUsedAt', '<', idleCutoff).execute();
     await database.deleteFrom('rateLimits').where('expire', '<', Date.now()).execute();
   },

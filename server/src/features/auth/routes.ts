@@ -1,16 +1,18 @@
-import { secondStepMethods } from '@domain/auth/credentials';
 import { maxLengths } from '@domain/validation';
 import { z } from 'zod';
 import { defineOperation, type Operation } from '../../http/operation';
 import { rawTextSchema, textSchema } from '../../http/schemas';
+import { accountOperations } from './accountRoutes';
 import { consumeAttempt } from './attemptLimits';
 import { chooseSecondStep, resendSmsCode } from './challenges';
+import { confirmPasswordReset, startPasswordReset } from './passwordReset';
 import {
   accountSchema,
   challengeSchema,
   challengeTokenSchema,
   codeSchema,
   emailSchema,
+  secondStepChoiceSchema,
 } from './schemas';
 import { createSession, deleteSession, loadAccount } from './sessions';
 import { startSignIn, verifySecondStep } from './signIn';
@@ -60,10 +62,9 @@ export const authOperations: Operation[] = [
     method: 'post',
     path: '/auth/second-step',
     access: 'public',
-    body: z.strictObject({
+    body: secondStepChoiceSchema.extend({
       challengeToken: challengeTokenSchema,
-      method: z.enum(secondStepMethods),
-      phone: textSchema.max(maxLengths.phone).optional(),
+      resetCode: codeSchema.optional(),
     }),
     response: challengeSchema,
     handle: ({ services, body }) => chooseSecondStep(services, body),
@@ -79,7 +80,7 @@ export const authOperations: Operation[] = [
   }),
   defineOperation({
     id: 'verify',
-    summary: 'Check the six-digit code, and return a session token',
+    summary: 'Check the six-digit code or a recovery code, and return a session token',
     method: 'post',
     path: '/auth/verify',
     access: 'public',
@@ -98,6 +99,34 @@ export const authOperations: Operation[] = [
     },
   }),
   defineOperation({
+    id: 'startPasswordReset',
+    summary: 'Mail a code for choosing a new password',
+    method: 'post',
+    path: '/auth/password-reset',
+    access: 'public',
+    body: z.strictObject({ email: emailSchema }),
+    status: 202,
+    response: z.object({ resetToken: z.string() }),
+    async handle({ services, request, body }) {
+      await consumeAttempt(services, 'ipAddress', request.ip ?? '');
+      return { resetToken: await startPasswordReset(services, body.email) };
+    },
+  }),
+  defineOperation({
+    id: 'confirmPasswordReset',
+    summary: 'Check the mailed code, and start the second step that applies the new password',
+    method: 'post',
+    path: '/auth/password-reset/confirm',
+    access: 'public',
+    body: z.strictObject({
+      resetToken: challengeTokenSchema,
+      code: codeSchema,
+      newPassword: rawTextSchema,
+    }),
+    response: challengeSchema,
+    handle: ({ services, body }) => confirmPasswordReset(services, body),
+  }),
+  defineOperation({
     id: 'logout',
     summary: 'End this session',
     method: 'post',
@@ -114,4 +143,5 @@ export const authOperations: Operation[] = [
     response: accountSchema,
     handle: ({ services, session }) => loadAccount(services.database, session.userId),
   }),
+  ...accountOperations,
 ];

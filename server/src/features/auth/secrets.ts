@@ -6,6 +6,12 @@ import {
   randomBytes,
   randomInt,
 } from 'node:crypto';
+import {
+  accessCodeAlphabet,
+  accessCodeLength,
+  formatAccessCode,
+  normalizeAccessCode,
+} from '@domain/auth/accessCode';
 import { codeLength } from '@domain/auth/credentials';
 import { hash, verify } from '@node-rs/argon2';
 
@@ -24,6 +30,18 @@ export function generateCode(): string {
 /** Keyed by the token, which is not stored, so a stolen hash cannot be searched for the code. */
 export function hashCode(code: string, challengeToken: string): string {
   return createHmac('sha256', challengeToken).update(code).digest('hex');
+}
+
+export function generateAccessCode(): string {
+  const characters = Array.from({ length: accessCodeLength }, () =>
+    accessCodeAlphabet.charAt(randomInt(accessCodeAlphabet.length)),
+  );
+  return formatAccessCode(characters.join(''));
+}
+
+/** Keyed by `secretKey`, so a copy of the database cannot be searched for the code. */
+export function hashAccessCode(code: string, secretKey: string): string {
+  return createHmac('sha256', secretKey).update(normalizeAccessCode(code)).digest('hex');
 }
 
 /** Argon2id. Passwords are normalized because keyboards differ in how they encode accents. */

@@ -2,8 +2,9 @@ import { DomainError } from '@domain/errors';
 import type { Actor, Role } from '@domain/permissions';
 import type { Request } from 'express';
 import type { Database } from '../../db/database';
-import type { Account } from './schemas';
+import type { Account, Invitation } from './schemas';
 import { generateToken, hashToken } from './secrets';
+import { loadUser } from './users';
 
 const hourMs = 60 * 60 * 1000;
 
@@ -27,16 +28,20 @@ function toMembership({ companyId, memberId, role }: MembershipColumns): Actor |
   return companyId && memberId ? { companyId, memberId, role: role as Role } : null;
 }
 
-// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Kysely infers it.
-function selectUserWithMember(database: Database) {
-  return database
+/** The user's active membership. A deactivated member has no company, and may join another. */
+export async function loadMembership(database: Database, userId: string): Promise<Actor | null> {
+  const row = await database
     .selectFrom('users')
-    .leftJoin('members', join =>
+    .innerJoin('members', join =>
       join
         .onRef('members.companyId', '=', 'users.companyId')
         .onRef('members.id', '=', 'users.memberId'),
     )
-    .select(['users.companyId', 'users.memberId', 'members.role']);
+    .select(['users.companyId', 'users.memberId', 'members.role'])
+    .where('users.id', '=', userId)
+    .where('members.active', '=', true)
+    .executeTakeFirst();
+  return row ? toMembership(row) : null;
 }
 
 /** Returns the bearer token. Only its hash is stored. */
@@ -46,9 +51,10 @@ export async function createSession(
   deviceName: string,
 ): Promise<string> {
   const token = generateToken();
+  const { companyId, memberId } = (await loadMembership(database, userId)) ?? {};
   await database
     .insertInto('sessions')
-    .values({ tokenHash: hashToken(token), userId, deviceName })
+    .values({ tokenHash: hashToken(token), userId, deviceName, companyId, memberId })
     .execute();
   return token;
 }
@@ -58,8 +64,14 @@ export async function deleteSession(database: Database, sessionId: string): Prom
 }
 
 export async function authenticateToken(database: Database, token: string): Promise<Session> {
-  const row = await selectUserWithMember(database)
-    .innerJoin('sessions', 'sessions.userId', 'users.id')
+  const row = await database
+    .selectFrom('sessions')
+    .leftJoin('members', join =>
+      join
+        .onRef('members.companyId', '=', 'sessions.companyId')
+        .onRef('members.id', '=', 'sessions.memberId'),
+    )
+    .select(['sessions.companyId', 'sessions.memberId', 'members.role'])
     .select(['sessions.id', 'sessions.userId', 'sessions.lastUsedAt', 'members.active'])
     .where('sessions.tokenHash', '=', hashToken(token))
     .executeTakeFirstOrThrow(() => new DomainError('unauthenticated'));
@@ -84,7 +96,11 @@ export async function authenticateRequest(database: Database, request: Request):
   if (!token) {
     throw new DomainError('unauthenticated');
   }
-  return authenticateToken(database, token);
+  const session = await authenticateToken(database, token);
+  if (session.isDeactivated) {
+    throw new DomainError('member_deactivated');
+  }
+  return session;
 }
 
 export function requireActor(session: Session): Actor {
@@ -97,10 +113,21 @@ export function requireActor(session: Session): Actor {
   return session.membership;
 }
 
+async function findInvitation(database: Database, email: string): Promise<Invitation | undefined> {
+  return database
+    .selectFrom('invites')
+    .innerJoin('companies', 'companies.id', 'invites.companyId')
+    .select(['companies.name as companyName', 'invites.role'])
+    .where('invites.email', '=', email)
+    .where('invites.expiresAt', '>', new Date().toISOString())
+    .orderBy('invites.sentAt', 'desc')
+    .$castTo<Invitation>()
+    .executeTakeFirst();
+}
+
 export async function loadAccount(database: Database, userId: string): Promise<Account> {
-  const row = await selectUserWithMember(database)
-    .select(['users.name', 'users.email'])
-    .where('users.id', '=', userId)
-    .executeTakeFirstOrThrow();
-  return { userId, name: row.name, email: row.email, membership: toMembership(row) };
+  const { name, email } = await loadUser(database, userId);
+  const membership = await loadMembership(database, userId);
+  const invitation = membership ? undefined : await findInvitation(database, email);
+  return { userId, name, email, membership, invitation };
 }

@@ -1,11 +1,12 @@
 import { DomainError } from '@domain/errors';
 import type { Database } from '../../db/database';
 import type { Services } from '../../services';
+import { answerChallenge } from './answerChallenge';
 import { consumeAttempt, resetAttempts } from './attemptLimits';
 import { loadChallenge, startChallenge, type ChallengeRow } from './challenges';
+import { replacePassword } from './passwords';
 import type { Challenge } from './schemas';
-import { decryptSecret, hashCode, verifyPassword } from './secrets';
-import { findTotpStep } from './totp';
+import { verifyPassword } from './secrets';
 
 /** The first step. An unknown address and a wrong password give the same error. */
 export async function startSignIn(
@@ -26,62 +27,40 @@ export async function startSignIn(
   return startChallenge(services, user);
 }
 
-/** Accepts each time step once, so that an observed code cannot be replayed. */
-async function claimTotpStep(database: Database, userId: string, step: number): Promise<boolean> {
-  const { numUpdatedRows } = await database
+async function completeEnrollment(database: Database, challenge: ChallengeRow): Promise<void> {
+  const { userId, method, smsPhone, encryptedTotpSecret } = challenge;
+  // The condition stops an older enrollment from replacing a method chosen since.
+  await database
     .updateTable('users')
-    .set({ lastTotpStep: step })
+    .set({ secondStepMethod: method, smsPhone, encryptedTotpSecret, resetCodeHash: null })
     .where('id', '=', userId)
-    .where('lastTotpStep', '<', step)
-    .executeTakeFirstOrThrow();
-  return numUpdatedRows > 0;
+    .where('secondStepMethod', 'is', null)
+    .returning('id')
+    .executeTakeFirstOrThrow(() => new DomainError('challenge_expired'));
 }
 
-async function isCodeAccepted(
-  { database, config }: Services,
-  challenge: ChallengeRow,
-  { token, code }: { token: string; code: string },
-): Promise<boolean> {
-  if (challenge.encryptedTotpSecret === null) {
-    return hashCode(code, token) === challenge.codeHash;
-  }
-  const step = findTotpStep(decryptSecret(challenge.encryptedTotpSecret, config.SECRET_KEY), code);
-  return step !== null && claimTotpStep(database, challenge.userId, step);
-}
-
-async function consumeChallenge(database: Database, challenge: ChallengeRow): Promise<void> {
-  const { tokenHash, userId, method, smsPhone, encryptedTotpSecret } = challenge;
-  await database.transaction().execute(async transaction => {
-    await transaction
-      .deleteFrom('signInChallenges')
-      .where('tokenHash', '=', tokenHash)
-      .returning('tokenHash')
-      .executeTakeFirstOrThrow(() => new DomainError('challenge_expired'));
-    if (challenge.isEnrollment) {
-      // The condition stops an older enrollment from replacing a method chosen since.
-      await transaction
-        .updateTable('users')
-        .set({ secondStepMethod: method, smsPhone, encryptedTotpSecret })
-        .where('id', '=', userId)
-        .where('secondStepMethod', 'is', null)
-        .returning('id')
-        .executeTakeFirstOrThrow(() => new DomainError('challenge_expired'));
-    }
-  });
-}
-
-/** The second step. Uses up the challenge, and returns the ID of the user who is now proved. */
+/**
+ * The second step. `code` is a six-digit code or a recovery code. Uses up the challenge, and
+ * returns the ID of the user who is now proved.
+ */
 export async function verifySecondStep(
   services: Services,
   token: string,
   code: string,
 ): Promise<string> {
   const challenge = await loadChallenge(services.database, token);
-  await consumeAttempt(services, 'code', challenge.userId);
-  if (!(await isCodeAccepted(services, challenge, { token, code }))) {
-    throw new DomainError('wrong_code');
+  const { userId, email, newPasswordHash } = challenge;
+  if (challenge.sessionId !== null) {
+    throw new DomainError('challenge_expired');
   }
-  await consumeChallenge(services.database, challenge);
-  await resetAttempts(services, 'code', challenge.userId);
-  return challenge.userId;
+  await answerChallenge(services, challenge, { token, code }, async transaction => {
+    if (challenge.isEnrollment) {
+      await completeEnrollment(transaction, challenge);
+    }
+    if (newPasswordHash !== null) {
+      await replacePassword(transaction, { id: userId, email }, newPasswordHash);
+    }
+  });
+  await resetAttempts(services, 'password', email);
+  return userId;
 }

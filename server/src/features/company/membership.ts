@@ -5,19 +5,47 @@ import type { Actor, Role } from '@domain/permissions';
 import { putRecord } from '@domain/records';
 import type { Database } from '../../db/database';
 import { runCompanyWrite, type CompanyWrite } from '../../records/companyWrite';
+import { loadMembership } from '../auth/sessions';
 
+/** Gives the member to the user, and to each of the user's sessions that has no company. */
+export async function linkUserToMember(
+  { database, companyId }: CompanyWrite,
+  userId: string,
+  memberId: string,
+): Promise<void> {
+  await database
+    .updateTable('users')
+    .set({ companyId, memberId })
+    .where('id', '=', userId)
+    .execute();
+  // Sessions from before a deactivation stay ended. Their phones sign in again.
+  await database
+    .deleteFrom('sessions')
+    .where('companyId', '=', companyId)
+    .where('memberId', '=', memberId)
+    .execute();
+  await database
+    .updateTable('sessions')
+    .set({ companyId, memberId })
+    .where('userId', '=', userId)
+    .where('memberId', 'is', null)
+    .execute();
+}
+
+/** A user who returns to the company that deactivated them gets their member record back. */
 export async function addMember(write: CompanyWrite, userId: string, role: Role): Promise<Actor> {
   const { database, companyId } = write;
   const user = await database
     .selectFrom('users')
-    .select(['name', 'email', 'smsPhone', 'memberId'])
+    .select(['name', 'email', 'smsPhone', 'companyId', 'memberId'])
     .where('id', '=', userId)
     .forUpdate()
     .executeTakeFirstOrThrow();
-  if (user.memberId !== null) {
+  if (await loadMembership(database, userId)) {
     throw new DomainError('already_in_company');
   }
-  const memberId = randomUUID();
+  const formerMemberId = user.companyId === companyId ? user.memberId : null;
+  const memberId = formerMemberId ?? randomUUID();
   await write.saveChanges([
     putRecord('member', {
       id: memberId,
@@ -29,11 +57,7 @@ export async function addMember(write: CompanyWrite, userId: string, role: Role)
       crewId: null,
     }),
   ]);
-  await database
-    .updateTable('users')
-    .set({ companyId, memberId })
-    .where('id', '=', userId)
-    .execute();
+  await linkUserToMember(write, userId, memberId);
   return { companyId, memberId, role };
 }
 
