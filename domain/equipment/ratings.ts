@@ -11,6 +11,17 @@ export const ratingNamesByType: Record<EquipmentType, RatingName[]> = {
   pipe: ['pipeSizeIn', 'lengthFt'],
 };
 
+/** The ratings that every item of one model shares, unlike its setting depth or its length. */
+export const modelRatingNames: RatingName[] = [
+  'flowGpm',
+  'hp',
+  'volts',
+  'phase',
+  'gallons',
+  'wireGauge',
+  'pipeSizeIn',
+];
+
 export const blankRatings: EquipmentRatings = {
   flowGpm: null,
   hp: null,

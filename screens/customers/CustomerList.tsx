@@ -11,7 +11,11 @@ import { useSyncRefreshControl } from '../../components/useSyncRefreshControl';
 import { useAppNavigation } from '../../navigation/routes';
 import type { DirectoryEntry } from '../../store/customers/directory';
 import { searchDirectory } from '../../store/customers/search';
+import { selectSerialMatches } from '../../store/equipment/selectors';
+import { useAppSelector } from '../../store/hooks';
 import { spacing } from '../../styles/tokens';
+import { ScanButton } from '../equipment/ScanButton';
+import { SerialMatches } from '../equipment/SerialMatches';
 import { CustomerRow } from './CustomerRow';
 
 function getInitial(entry: DirectoryEntry | undefined): string | undefined {
@@ -33,6 +37,8 @@ export function CustomerList({ directory, footer }: CustomerListProps): ReactEle
     () => searchDirectory(directory, deferredQuery),
     [directory, deferredQuery],
   );
+  const serialMatches = useAppSelector(state => selectSerialMatches(state, deferredQuery));
+  const hasSerialMatches = serialMatches.length > 0;
   const handlePress = useCallback(
     (customerId: string) => navigation.navigate('CustomerDetail', { customerId }),
     [navigation],
@@ -55,22 +61,34 @@ export function CustomerList({ directory, footer }: CustomerListProps): ReactEle
 
   return (
     <>
-      <SearchField value={query} onChange={setQuery} placeholder={t('customers.list.search')} />
-      {isApproximate && entries.length > 0 && (
+      <SearchField
+        value={query}
+        onChange={setQuery}
+        placeholder={t('customers.list.searchWithSerial')}
+        action={<ScanButton variant="plain" onScan={setQuery} />}
+      />
+      {isApproximate && entries.length > 0 && !hasSerialMatches && (
         <Notice tone="primary" text={t('customers.list.approximate')} />
       )}
       <FlashList
-        data={entries}
+        data={isApproximate && hasSerialMatches ? [] : entries}
         keyExtractor={entry => entry.customer.id}
         renderItem={renderItem}
         ListEmptyComponent={
-          <ListPlaceholder
-            icon="search-outline"
-            title={t('customers.list.noMatchTitle')}
-            message={t('common.noMatches')}
-          />
+          hasSerialMatches ? null : (
+            <ListPlaceholder
+              icon="search-outline"
+              title={t('customers.list.noMatchTitle')}
+              message={t('common.noMatches')}
+            />
+          )
         }
-        ListFooterComponent={footer}
+        ListFooterComponent={
+          <>
+            {hasSerialMatches && <SerialMatches items={serialMatches} />}
+            {footer}
+          </>
+        }
         refreshControl={refreshControl}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"

@@ -10,10 +10,10 @@ import { WellDrawing } from './WellDrawing';
 interface WellCardProps {
   well: Well;
   /** The setting depth of the installed pump, when it is known. */
-  pumpSetFt?: number | null;
+  pumpSetFt: number | null;
 }
 
-export function WellCard({ well, pumpSetFt = null }: WellCardProps): ReactElement {
+export function WellCard({ well, pumpSetFt }: WellCardProps): ReactElement {
   const { t } = useTranslation();
   const { casingIn, yieldGpm, drilledYear } = well;
   return (

@@ -1,31 +1,34 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton, ButtonRow } from '../../components/ActionButton';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { TwoPane } from '../../components/TwoPane';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
+import { summarizePump } from '../../domain/equipment/wellContents';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
-import { usePermission } from '../../store/session/hooks';
+import { useRecordsBy } from '../../store/records/hooks';
 import { joinDetails } from '../../utils/format';
+import { VisitTimeline } from '../equipment/VisitTimeline';
+import { InstalledSection, PulledSection } from '../equipment/WellEquipmentSections';
 import { WellSizingSection } from '../sizing/WellSizingSection';
 import { ArchivedNotice, RecordMenu } from './RecordActions';
 import { useWellWithParents } from './useCustomerRecords';
+import { WellActions } from './WellActions';
 import { WellCard } from './WellCard';
 
 export function WellDetail({ route }: ScreenProps<'WellDetail'>): ReactElement {
   const { wellId } = route.params;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const canSize = usePermission('sizing.edit');
   const { well, site, customer } = useWellWithParents(wellId);
+  const { settingDepthFt } = summarizePump(useRecordsBy('equipment', 'wellId', wellId));
 
-  if (!well) {
+  if (!well || !site) {
     return <UnavailableScreen title={t('customers.well')} reason="missing" />;
   }
   return (
     <ScreenLayout
       title={well.name}
-      subtitle={joinDetails(customer?.name, site?.address)}
+      subtitle={joinDetails(customer?.name, site.address)}
       actions={
         <RecordMenu
           type="well"
@@ -40,21 +43,18 @@ export function WellDetail({ route }: ScreenProps<'WellDetail'>): ReactElement {
       <TwoPane
         first={
           <>
-            <WellCard well={well} />
-            <ButtonRow>
-              {canSize && (
-                <ActionButton
-                  title={t('sizing.sizePump')}
-                  icon="speedometer-outline"
-                  variant="secondary"
-                  isCompact
-                  onPress={() => navigation.navigate('Sizing', { wellId })}
-                />
-              )}
-            </ButtonRow>
+            <WellCard well={well} pumpSetFt={settingDepthFt} />
+            <WellActions well={well} customerId={site.customerId} />
           </>
         }
-        second={<WellSizingSection wellId={wellId} />}
+        second={
+          <>
+            <InstalledSection wellId={wellId} />
+            <PulledSection wellId={wellId} />
+            <VisitTimeline wellId={wellId} />
+            <WellSizingSection wellId={wellId} />
+          </>
+        }
       />
     </ScreenLayout>
   );

@@ -1,3 +1,15 @@
+import type { AppNavigation } from '../../navigation/routes';
 import type { Corrections } from '../sync/corrections';
 
-export const equipmentCorrections: Corrections = {};
+function openLogCorrection(navigation: AppNavigation, _input: unknown, rejectedId: string): void {
+  navigation.navigate('EquipmentLogCorrection', { rejectedId });
+}
+
+export const equipmentCorrections: Corrections = {
+  installEquipment: openLogCorrection,
+  pullEquipment: openLogCorrection,
+  pullUnlistedEquipment: openLogCorrection,
+  replaceEquipment: openLogCorrection,
+  updateEquipment: (navigation, { id }, rejectedId) =>
+    navigation.navigate('EquipmentEditor', { equipmentId: id, rejectedId }),
+};
