@@ -2,13 +2,20 @@ import { createTransport } from 'nodemailer';
 
 export interface MailMessage {
   to: string;
+  replyTo?: string;
   subject: string;
   text: string;
   html: string;
 }
 
+export interface MailAttachment {
+  filename: string;
+  contentType: string;
+  content: Buffer;
+}
+
 export interface MailGateway {
-  sendMail(message: MailMessage): Promise<void>;
+  sendMail(message: MailMessage & { attachments?: MailAttachment[] }): Promise<void>;
 }
 
 export function createSmtpGateway(smtpUrl: string, from: string): MailGateway {
