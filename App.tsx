@@ -9,6 +9,7 @@ import { ToastHost } from './components/ToastHost';
 import { i18n } from './i18n';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { AppPlatform } from './platform/appPlatform';
+import { AppLockGate } from './screens/appLock/AppLockGate';
 
 export function App({ platform }: { platform: AppPlatform }): ReactElement {
   return (
@@ -18,7 +19,7 @@ export function App({ platform }: { platform: AppPlatform }): ReactElement {
           <AppThemeProvider>
             <CrashBoundary onError={platform.crashReporter.reportError}>
               <StoreProvider platform={platform}>
-                <RootNavigator />
+                <AppLockGate><RootNavigator /></AppLockGate>
               </StoreProvider>
             </CrashBoundary>
             <ToastHost />

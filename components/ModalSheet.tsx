@@ -1,8 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsContentHidden } from '../hooks/useIsContentHidden';
 import { useThemedStyles } from '../hooks/useThemedStyles';
 import { layout } from '../styles/layout';
 import { radii, sizes, spacing } from '../styles/tokens';
@@ -31,9 +32,17 @@ export function ModalSheet(props: ModalSheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const isContentHidden = useIsContentHidden();
+
+  // A sheet that opened now would be drawn above the app lock, so `isOpen` waits for the unlock.
+  const [isVisible, setIsVisible] = useState(false);
+  if (isVisible !== isOpen && !isContentHidden) {
+    setIsVisible(isOpen);
+  }
+
   return (
     <Modal
-      isVisible={isOpen}
+      isVisible={isVisible}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
       onModalHide={() => onHidden?.()}
@@ -47,7 +56,8 @@ export function ModalSheet(props: ModalSheetProps): ReactElement {
     >
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.frame, { marginTop: insets.top + spacing.large }]}
+        aria-hidden={isContentHidden}
+        style={[styles.frame, isContentHidden && styles.hidden, { marginTop: insets.top + spacing.large }]}
       >
         <View style={[styles.sheet, { paddingBottom: insets.bottom + spacing.page }]}>
           <View style={styles.handle} />
@@ -83,6 +93,7 @@ const createStyles = (palette: Palette) =>
       maxWidth: sizes.portraitContentWidth,
       alignSelf: 'center',
     },
+    hidden: { opacity: 0, pointerEvents: 'none' },
     sheet: {
       flexShrink: 1,
       gap: spacing.small,

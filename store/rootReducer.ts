@@ -1,4 +1,5 @@
 import { combineReducers, createReducer } from '@reduxjs/toolkit';
+import { appLockSlice } from './appLock/slice';
 import { catalogSlice } from './catalog/slice';
 import { preferencesSlice } from './preferences/slice';
 import { replicaReducer } from './records/replica';
@@ -14,5 +15,6 @@ export const rootReducer = combineReducers({
   sync: syncSlice.reducer,
   catalog: catalogSlice.reducer,
   uploads: uploadsSlice.reducer,
+  appLock: appLockSlice.reducer,
   preferences: preferencesSlice.reducer,
 });

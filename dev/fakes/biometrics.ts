@@ -1,5 +1,19 @@
-import type { Biometrics } from '../../platform/biometrics';
+import type { BiometricKind, Biometrics } from '../../platform/biometrics';
 
-export function createFakeBiometrics(): Biometrics {
-  return {};
+interface FakeBiometrics extends Biometrics {
+  kind: BiometricKind | null;
+  /** The outcome of each check. */
+  isRecognized: boolean;
+}
+
+export function createFakeBiometrics(): FakeBiometrics {
+  const biometrics: FakeBiometrics = {
+    kind: 'faceId',
+    isRecognized: true,
+    getKind: async () => biometrics.kind,
+    register: async () => biometrics.isRecognized,
+    verify: async () => biometrics.isRecognized,
+    unregister: async () => undefined,
+  };
+  return biometrics;
 }

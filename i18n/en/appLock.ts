@@ -1,1 +1,47 @@
-export const appLock = {};
+export const appLock = {
+  title: 'App lock',
+  on: 'On',
+  off: 'Off',
+  requirePin: 'Require a PIN',
+  requirePinHint: 'When Wellhead starts, and after {{minutes}} minutes away from it',
+  explanation:
+    'The lock is yours, on this phone only, and works with no signal. If you forget the PIN or get it wrong {{count}} times, sign in again to choose a new one. Unsent changes are kept.',
+  biometrics: {
+    faceId: 'Face ID',
+    touchId: 'Touch ID',
+    fingerprint: 'fingerprint',
+    other: 'biometrics',
+  },
+  useBiometrics: 'Use {{name}}',
+  biometricsHint: 'Your PIN still works',
+  biometricsFailed: 'That did not go through. Try again, or check your phone’s settings.',
+  prompt: 'Unlock Wellhead',
+  usePin: 'Use PIN',
+  turnOn: 'Turn on app lock',
+  changePin: 'Change PIN',
+  turnOff: 'Turn off app lock',
+  finished: { turnOn: 'App lock is on', changePin: 'PIN changed', turnOff: 'App lock is off' },
+  enterPin: 'Enter your PIN',
+  lockedHint: 'Wellhead is locked',
+  enterCurrentPin: 'Enter your current PIN',
+  choosePin: 'Choose a new PIN',
+  repeatPin: 'Enter it once more',
+  pinLength: '{{min}} to {{max}} digits',
+  pinMismatch: 'Those did not match. Start again.',
+  wrongPin_one: 'Wrong PIN. {{count}} try left.',
+  wrongPin_other: 'Wrong PIN. {{count}} tries left.',
+  forgotPin: 'Forgot your PIN?',
+  recovery: {
+    exhaustedTitle: 'Too many wrong PINs',
+    message:
+      'Sign in with your password and code, then choose a new PIN. Changes that you saved stay on this phone, even if they are not sent yet.',
+    offline: 'You need a signal to sign in.',
+    signIn: 'Sign in again',
+  },
+  pinPad: {
+    deleteDigit: 'Delete last digit',
+    submit: 'Submit PIN',
+    digitCount_one: '{{count}} digit entered',
+    digitCount_other: '{{count}} digits entered',
+  },
+};

@@ -1,7 +1,12 @@
 export const more = {
   title: 'More',
-  tools: 'Tools',
   company: 'Company',
+  serviceRequests: 'Service requests',
+  team: 'Team',
+  crews: 'Crews',
+  pumps: 'Pumps',
+  pumpBrands: 'Pump brands',
+  companyCurves: 'Company curves',
   thisPhone: 'This phone',
   signOut: {
     title: 'Sign out?',

@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { ScreenLayout } from '../../components/ScreenLayout';
+import { Section } from '../../components/Section';
+import { appVersion } from '../../constants/appVersion';
+import { useAppNavigation } from '../../navigation/routes';
+import { selectIsAppLockOn } from '../../store/appLock/slice';
+import { useAppSelector, usePlatform } from '../../store/hooks';
+import { layout } from '../../styles/layout';
+import { openExternalUrl } from '../../utils/externalLinks';
+import { MenuSection } from '../more/MenuSection';
+import { ThemeTiles } from './ThemeTiles';
+
+export function Settings(): ReactElement {
+  const { t } = useTranslation();
+  const { navigate } = useAppNavigation();
+  const { apiUrl } = usePlatform();
+  const isLockOn = useAppSelector(selectIsAppLockOn);
+  return (
+    <ScreenLayout title={t('settings.title')}>
+      <Section title={t('settings.appearance')}>
+        <ThemeTiles />
+      </Section>
+      <MenuSection
+        title={t('settings.security')}
+        links={[
+          {
+            title: t('appLock.title'),
+            subtitle: t(isLockOn ? 'appLock.on' : 'appLock.off'),
+            icon: 'lock-closed-outline',
+            onPress: () => navigate('AppLockSettings'),
+          },
+          {
+            title: t('settings.accountSecurity'),
+            subtitle: t('settings.accountSecurityHint'),
+            icon: 'shield-checkmark-outline',
+            onPress: () => navigate('AccountSecurity'),
+          },
+        ]}
+      />
+      <MenuSection
+        title={t('more.company')}
+        links={[
+          {
+            title: t('setup.details.title'),
+            icon: 'business-outline',
+            permission: 'company.edit',
+            onPress: () => navigate('CompanyDetailsEditor', {}),
+          },
+          {
+            title: t('setup.quoteDefaults.title'),
+            icon: 'document-text-outline',
+            permission: 'prices.edit',
+            onPress: () => navigate('QuoteDefaultsEditor', {}),
+          },
+          {
+            title: t('settings.plan'),
+            subtitle: t('settings.planHint'),
+            icon: 'open-outline',
+            permission: 'plan.edit',
+            onPress: () => openExternalUrl(`${apiUrl}/web`),
+          },
+        ]}
+      />
+      <MenuSection
+        title={t('settings.help')}
+        links={[
+          {
+            title: t('settings.feedback.title'),
+            subtitle: t('settings.feedback.hint'),
+            icon: 'chatbubble-ellipses-outline',
+            onPress: () => navigate('FeedbackEditor', {}),
+          },
+        ]}
+      />
+      <AppText variant="secondary" style={layout.centeredText}>
+        {t('settings.version', { version: appVersion })}
+      </AppText>
+    </ScreenLayout>
+  );
+}

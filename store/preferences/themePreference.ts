@@ -1,0 +1,18 @@
+import type { ThemeMode } from '../../theme';
+import { readJson, writeJson } from '../jsonStorage';
+import type { AppThunk } from '../types';
+
+/** Kept for the device and not for a member, so that it also applies at sign-in. */
+export type ThemePreference = ThemeMode | 'system';
+
+const themeKey = 'theme';
+
+export function readThemePreference(): AppThunk<ThemePreference> {
+  return (_dispatch, _getState, { deviceStorage }) =>
+    readJson<ThemePreference>(deviceStorage, themeKey) ?? 'system';
+}
+
+export function saveThemePreference(preference: ThemePreference): AppThunk {
+  return (_dispatch, _getState, { deviceStorage }) =>
+    writeJson(deviceStorage, themeKey, preference);
+}
