@@ -19,7 +19,9 @@ export function App({ platform }: { platform: AppPlatform }): ReactElement {
           <AppThemeProvider>
             <CrashBoundary onError={platform.crashReporter.reportError}>
               <StoreProvider platform={platform}>
-                <AppLockGate><RootNavigator /></AppLockGate>
+                <AppLockGate>
+                  <RootNavigator />
+                </AppLockGate>
               </StoreProvider>
             </CrashBoundary>
             <ToastHost />

@@ -57,7 +57,11 @@ export function ModalSheet(props: ModalSheetProps): ReactElement {
       <KeyboardAvoidingView
         behavior="padding"
         aria-hidden={isContentHidden}
-        style={[styles.frame, isContentHidden && styles.hidden, { marginTop: insets.top + spacing.large }]}
+        style={[
+          styles.frame,
+          isContentHidden && styles.hidden,
+          { marginTop: insets.top + spacing.large },
+        ]}
       >
         <View style={[styles.sheet, { paddingBottom: insets.bottom + spacing.page }]}>
           <View style={styles.handle} />

@@ -17,7 +17,10 @@ export function LockOverlay({ children }: { children: ReactNode }): ReactElement
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
           styles.content,
-          { paddingTop: insets.top + spacing.medium, paddingBottom: insets.bottom + spacing.medium },
+          {
+            paddingTop: insets.top + spacing.medium,
+            paddingBottom: insets.bottom + spacing.medium,
+          },
         ]}
       >
         <BrandMark size={48} />

@@ -30,7 +30,9 @@ export function Unlock(): ReactElement {
     return <PinRecovery title={t('appLock.recovery.exhaustedTitle')} />;
   }
   if (hasForgottenPin) {
-    return <PinRecovery title={t('appLock.forgotPin')} onCancel={() => setHasForgottenPin(false)} />;
+    return (
+      <PinRecovery title={t('appLock.forgotPin')} onCancel={() => setHasForgottenPin(false)} />
+    );
   }
   return (
     <>

@@ -36,7 +36,13 @@ export function More(): ReactElement {
       icon="ellipsis-horizontal-circle-outline"
       title={t('more.title')}
       subtitle={company.name}
-      actions={<IconAction icon="settings-outline" label={t('settings.title')} onPress={() => navigate('Settings')} />}
+      actions={
+        <IconAction
+          icon="settings-outline"
+          label={t('settings.title')}
+          onPress={() => navigate('Settings')}
+        />
+      }
     >
       {member && (
         <RowGroup>
@@ -45,64 +51,73 @@ export function More(): ReactElement {
             subtitle={member.email}
             leading={<InitialsTile name={member.name} />}
             trailing={<StatusBadge tone="primary" label={t(`common.roles.${role}`)} />}
- onPress={() => navigate('ProfileEditor', {})}
+            onPress={() => navigate('ProfileEditor', {})}
           />
         </RowGroup>
       )}
-<MenuSection title={t('more.company')} links={[
-{
-title: t('more.serviceRequests'),
-icon: 'mail-unread-outline',
-permission: 'requests.edit',
-onPress: () => navigate('ServiceRequests'),
-},
-{
-title: t('more.team'),
-icon: 'people-outline',
-permission: 'team.read',
-onPress: () => navigate('Team'),
-},
-{
-title: t('more.crews'),
-icon: 'construct-outline',
-permission: 'board.edit',
-onPress: () => navigate('Crews'),
-},
-{
-title: t('setup.priceBook.title'),
-icon: 'pricetags-outline',
-permission: 'prices.read',
-onPress: () => navigate('PriceBook', {}),
-},
-]} />
-<MenuSection title={t('more.pumps')} links={[
-{
-title: t('sizing.title'),
-icon: 'speedometer-outline',
-permission: 'sizing.edit',
-onPress: () => navigate('Sizing', {}),
-},
-{
-title: t('more.pumpBrands'),
-icon: 'key-outline',
-permission: 'sizing.edit',
-onPress: () => navigate('PumpBrands'),
-},
-{
-title: t('more.companyCurves'),
-icon: 'analytics-outline',
-permission: 'sizing.edit',
-onPress: () => navigate('CompanyCurves'),
-},
-]} />
-<MenuSection title={t('more.thisPhone')} links={[
-{
-title: t('sync.title'),
-subtitle: syncSummary,
-icon: 'sync-outline',
-onPress: () => navigate('Sync'),
-},
-]} />
+      <MenuSection
+        title={t('more.company')}
+        links={[
+          {
+            title: t('more.serviceRequests'),
+            icon: 'mail-unread-outline',
+            permission: 'requests.edit',
+            onPress: () => navigate('ServiceRequests'),
+          },
+          {
+            title: t('more.team'),
+            icon: 'people-outline',
+            permission: 'team.read',
+            onPress: () => navigate('Team'),
+          },
+          {
+            title: t('more.crews'),
+            icon: 'construct-outline',
+            permission: 'board.edit',
+            onPress: () => navigate('Crews'),
+          },
+          {
+            title: t('setup.priceBook.title'),
+            icon: 'pricetags-outline',
+            permission: 'prices.read',
+            onPress: () => navigate('PriceBook', {}),
+          },
+        ]}
+      />
+      <MenuSection
+        title={t('more.pumps')}
+        links={[
+          {
+            title: t('sizing.title'),
+            icon: 'speedometer-outline',
+            permission: 'sizing.edit',
+            onPress: () => navigate('Sizing', {}),
+          },
+          {
+            title: t('more.pumpBrands'),
+            icon: 'key-outline',
+            permission: 'sizing.edit',
+            onPress: () => navigate('PumpBrands'),
+          },
+          {
+            title: t('more.companyCurves'),
+            icon: 'analytics-outline',
+            permission: 'sizing.edit',
+            onPress: () => navigate('CompanyCurves'),
+          },
+        ]}
+      />
+      <MenuSection
+        title={t('more.thisPhone')}
+        links={[
+          {
+            title: t('sync.title'),
+            subtitle: syncSummary,
+            icon: 'sync-outline',
+            onPress: () => navigate('Sync'),
+          },
+        ]}
+      />
       <SignOutButton />
     </ScreenLayout>
   );
