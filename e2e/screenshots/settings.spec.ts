@@ -1,0 +1,34 @@
+import { enterPin, leaveAppFor, turnOnAppLock } from '../support/appLock';
+import { test } from '../support/fixtures';
+
+test('More, Settings and the app lock', async ({ phone, backend, capture }) => {
+  await phone.launch(await backend.createOwner('Maximiliana Featherstonehaugh'));
+  await phone.openTab('More');
+  await capture('settings-more');
+  await phone.tap(/Maximiliana/);
+  await capture('settings-profile');
+  await phone.tap('Back');
+  await phone.tap('Settings');
+  await capture('settings-main');
+  await phone.tapText('Send feedback');
+  await phone.tap('Add a photo');
+  await phone.pickImage(() => phone.tap('Choose from library'), 'e2e/files/logo.png');
+  await phone.getButton('Remove photo 1').waitFor();
+  await phone.tap('Send');
+  await capture('settings-feedback-error');
+  await phone.tap('Back');
+  await phone.tap('Discard');
+  await turnOnAppLock(phone, '4829');
+  await capture('settings-lock');
+  await phone.tapText('Change PIN');
+  await phone.tap('4');
+  await phone.tap('8');
+  await capture('settings-lock-change');
+  await leaveAppFor(phone, 5);
+  await enterPin(phone, '0000');
+  await phone.getText(/Wrong PIN/).waitFor();
+  await capture('settings-lock-wrong');
+  await phone.setOffline(true);
+  await phone.tap('Forgot your PIN?');
+  await capture('settings-lock-recovery');
+});
