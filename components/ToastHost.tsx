@@ -2,13 +2,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
-import { sizes, spacing } from '../styles/tokens';
+import { sizes, spacing, type Tone } from '../styles/tokens';
+import type { IconName } from './Icon';
 import { Notice } from './Notice';
 
-function renderToast(tone: 'success' | 'error', text = ''): ReactElement {
+function renderToast(tone: Tone, text = '', icon?: IconName): ReactElement {
   return (
     <View aria-live="polite" style={styles.toast}>
-      <Notice tone={tone} text={text} />
+      <Notice tone={tone} text={text} icon={icon} />
     </View>
   );
 }
@@ -16,6 +17,7 @@ function renderToast(tone: 'success' | 'error', text = ''): ReactElement {
 const toastConfig: ToastConfig = {
   success: ({ text1 }) => renderToast('success', text1),
   error: ({ text1 }) => renderToast('error', text1),
+  notification: ({ text1 }) => renderToast('primary', text1, 'notifications'),
 };
 
 /** High enough to clear the tab bar and a pinned button. */

@@ -9,3 +9,7 @@ export function showSuccessToast(text: string): void {
 export function showErrorToast(text: string): void {
   Toast.show({ type: 'error', text1: text, visibilityTime: 6000 });
 }
+
+export function showNotificationToast(text: string): void {
+  Toast.show({ type: 'notification', text1: text, visibilityTime: 8000 });
+}

@@ -33,6 +33,10 @@ export class MemoryApiServer {
   readonly requestLog: OperationId[] = [];
   /** Applies to every request until it is set to `null`. */
   fault: Fault | null = null;
+  /** While false, a long poll is never answered, so a test decides when its phone syncs. */
+  hasLiveUpdates = false;
+  readonly pushTokens: string[] = [];
+  openRequestCount = 0;
   url = '';
 
   /** A test can add or replace the handler of an operation. */
@@ -42,6 +46,11 @@ export class MemoryApiServer {
     logout: () => undefined,
     pullChanges: ({ actor, query }) => this.company.pull(actor, query.get('since')),
     pushMutations: ({ actor, body }) => this.company.push(actor, body as PushRequest),
+    waitForChanges: ({ actor, query }) => this.waitForChanges(actor, query.get('since')),
+    registerPushToken: ({ body }) => {
+      this.pushTokens.push((body as { token: string }).token);
+    },
+    takeNotifications: () => [],
     listBrands: () => [],
     matchLockedModels: () => [],
   };
@@ -88,6 +97,13 @@ export class MemoryApiServer {
     };
     this.sessions.push(session);
     return { ...session, actor };
+  }
+
+  private async waitForChanges(actor: Actor, since: string | null): Promise<object> {
+    while (!this.hasLiveUpdates || this.company.pull(actor, since).cursor === since) {
+      await once(this.company.events, 'commit');
+    }
+    return { hasChanges: true };
   }
 
   private checkPassword({
@@ -148,6 +164,8 @@ export class MemoryApiServer {
   }
 
   private async respond(request: IncomingMessage, response: ServerResponse): Promise<void> {
+    this.openRequestCount += 1;
+    response.once('close', () => (this.openRequestCount -= 1));
     const bodyText = await text(request).catch(() => '');
     if (this.fault === 'slow') {
       return;

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { EventEmitter } from 'node:events';
 import { DomainError, errorCatalog, toErrorBody } from '../../domain/errors';
 import { applyMutation, type Mutation } from '../../domain/mutations';
 import type { Actor } from '../../domain/permissions';
@@ -17,6 +18,7 @@ type QueuedMutation = PushRequest['mutations'][number];
 /** One company's records as a list of changes. It holds no business rule: it calls `domain/`. */
 export class MemoryCompany {
   pageSize = 1000;
+  readonly events = new EventEmitter().setMaxListeners(0);
   private log: { commitId: string; change: RecordChange }[] = [];
   private results = new Map<string, ApiSchemas['MutationResult']>();
 
@@ -26,6 +28,7 @@ export class MemoryCompany {
 
   saveChanges(changes: RecordChange[]): void {
     this.log.push(...changes.map(change => ({ commitId: randomUUID(), change })));
+    this.events.emit('commit');
   }
 
   /** Throws the rule's `DomainError`. */

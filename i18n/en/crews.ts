@@ -1,4 +1,44 @@
-export const crews = {};
+export const crews = {
+  title: 'Crews',
+  subtitle: 'Each crew has a column on the Board',
+  jobAssigned: 'Job for your crew: {{job}}',
+  emergencyAssigned: 'Emergency for your crew: {{job}}',
+  add: 'Add crew',
+  emptyTitle: 'Add your first crew',
+  emptyMessage:
+    'Each crew gets a column on the Board, and its members see its jobs on Today. If you work alone, you don’t need one.',
+  editCrew: 'Edit {{name}}',
+  memberCount_zero: 'No members yet',
+  memberCount_one: '{{count}} member',
+  memberCount_other: '{{count}} members',
+  noCrew: 'No crew',
+  withoutCrew: 'Not on a crew',
+  withoutCrewHint: 'Tap a person to assign',
+  chooseCrew: 'Crew for {{name}}',
+  archived: 'Archived',
+  restore: 'Restore',
+  editor: {
+    newTitle: 'New crew',
+    editTitle: 'Edit crew',
+    name: 'Name',
+    defaultName: 'Crew {{number}}',
+    color: 'Color',
+    archive: 'Archive crew',
+    archiveTitle: 'Archive {{name}}?',
+    archiveMessage:
+      'Its open jobs move to Unassigned, and its members are left without a crew. Finished jobs keep their history.',
+  },
+  colors: {
+    blue: 'Blue',
+    orange: 'Orange',
+    green: 'Green',
+    purple: 'Purple',
+    red: 'Red',
+    pink: 'Pink',
+    olive: 'Olive',
+    slate: 'Slate',
+  },
+};
 
 export const crewMutationTitles = {
   createCrew: 'New crew',

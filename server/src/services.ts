@@ -2,6 +2,7 @@ import type { Pool } from 'pg';
 import { pino, type Logger } from 'pino';
 import type { Config } from './config';
 import { createDatabase, createPool, type Database } from './db/database';
+import { CommitListener } from './features/sync/commitListener';
 import type { Gateways } from './gateways/gateways';
 
 /** What handlers and jobs depend on. */
@@ -11,10 +12,12 @@ export interface Services {
   logger: Logger;
   pool: Pool;
   database: Database;
+  commitListener: CommitListener;
 }
 
 export function createServices(config: Config, gateways: Gateways): Services {
   const logger = pino({ level: config.LOG_LEVEL });
   const pool = createPool(config.DATABASE_URL, logger);
-  return { config, gateways, logger, pool, database: createDatabase(pool) };
+  const commitListener = new CommitListener(config.DATABASE_URL, logger);
+  return { config, gateways, logger, pool, database: createDatabase(pool), commitListener };
 }

@@ -29,7 +29,8 @@ export async function startServer(
   services.logger.info({ port }, 'Listening');
 
   async function stopServer(): Promise<void> {
-    await promisify(server.close.bind(server))();
+    // Closing the listener answers the long polls, which the HTTP server waits for.
+    await Promise.all([promisify(server.close.bind(server))(), services.commitListener.close()]);
     await jobRunner.stop();
     await services.pool.end();
     process.exit(0);

@@ -12,6 +12,24 @@ import { createGateways } from '../src/gateways/gateways';
 import { runDueJobs } from '../src/jobs/runner';
 import { createServices } from '../src/services';
 
+/** Serves the app on a loopback port, as one server process does. */
+export async function startServerInstance(services) {
+  const httpServer = createApp(services).listen(0, '127.0.0.1');
+  await once(httpServer, 'listening');
+  return {
+    /** Returns an HTTP client that sends `token`, or no session without one. */
+    createClient(token?: string) {
+      const client = supertest.agent(httpServer);
+      return token ? client.auth(token, { type: 'bearer' }) : client;
+    },
+    async stop() {
+      httpServer.close();
+      await services.commitListener.close();
+      await services.pool.end();
+    },
+  };
+}
+
 /** Starts the app on a database of its own, and removes both after the test file. */
 export async function startTestServer(gatewayOverrides = {}) {
   const databaseName = `${inject('templateName')}_${randomBytes(4).toString('hex')}`;
@@ -33,12 +51,10 @@ export async function startTestServer(gatewayOverrides = {}) {
     sms: { sendSms: async message => void sentMessages.push(message) },
     ...gatewayOverrides,
   });
-  const httpServer = createApp(services).listen(0, '127.0.0.1');
-  await once(httpServer, 'listening');
+  const instance = await startServerInstance(services);
 
   afterAll(async () => {
-    httpServer.close();
-    await services.pool.end();
+    await instance.stop();
     await dropDatabase(databaseName);
     await rm(config.FILES_DIRECTORY, { recursive: true });
   });
@@ -46,11 +62,7 @@ export async function startTestServer(gatewayOverrides = {}) {
   return {
     services,
     database: services.database,
-    /** Returns an HTTP client that sends `token`, or no session without one. */
-    createClient(token?: string) {
-      const client = supertest.agent(httpServer);
-      return token ? client.auth(token, { type: 'bearer' }) : client;
-    },
+    createClient: instance.createClient,
     /** Delivers the queued mail and texts, and returns all that were sent to `recipient`. */
     async readMessages(recipient) {
       await runDueJobs(services);

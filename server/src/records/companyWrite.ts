@@ -3,6 +3,7 @@ import type { RuleSteps } from '@domain/rule';
 import AsyncLock from 'async-lock';
 import { sql } from 'kysely';
 import type { Database } from '../db/database';
+import { commitChannel } from '../features/sync/commitListener';
 import { loadRecords, writeChange, type CompanyScope } from './recordQueries';
 
 /** A transaction that holds its company's sync lock. */
@@ -36,6 +37,8 @@ async function recordCommit(scope: CompanyScope, changes: RecordChange[]): Promi
     )
     insert into sync_commits (company_id, id) select company_id, commit_id from latest
   `.execute(database);
+  // PostgreSQL delivers the notification at commit, and drops it on rollback.
+  await sql`select pg_notify(${commitChannel}, ${companyId})`.execute(database);
 }
 
 async function runLockedTransaction<Result>(

@@ -79,6 +79,11 @@ async function loadPage(scope: CompanyScope, actor: Actor, since?: string): Prom
   };
 }
 
+/** The cursor of a phone that has every change. */
+export async function loadLatestCursor(database: Database, actor: Actor): Promise<string> {
+  return encodeCursor(await loadLatestCommit({ database, companyId: actor.companyId }), actor);
+}
+
 /** Returns the next page after `since`. With `reset`, the page starts from the first record. */
 export async function pullChanges(
   database: Database,
@@ -86,7 +91,7 @@ export async function pullChanges(
   since?: string,
 ): Promise<PullPage> {
   const { companyId } = actor;
-  const latestCursor = encodeCursor(await loadLatestCommit({ database, companyId }), actor);
+  const latestCursor = await loadLatestCursor(database, actor);
   if (since === latestCursor) {
     return { changes: [], cursor: latestCursor, hasMore: false, reset: false };
   }

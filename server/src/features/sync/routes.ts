@@ -1,8 +1,10 @@
+import type { Response } from 'express';
 import { z } from 'zod';
 import { defineOperation, type Operation } from '../../http/operation';
 import { pullChanges } from './pull';
 import { pushMutations, type MutationHandlers } from './push';
 import { cursorTextSchema, pullPageSchema, pushRequestSchema, pushResponseSchema } from './schemas';
+import { waitForChanges } from './waitForChanges';
 
 export function createSyncOperations(featureOperations: Operation[]): Operation[] {
   const handlers: MutationHandlers = new Map(
@@ -18,6 +20,18 @@ export function createSyncOperations(featureOperations: Operation[]): Operation[
       query: z.strictObject({ since: cursorTextSchema.optional() }),
       response: pullPageSchema,
       handle: ({ services, actor, query }) => pullChanges(services.database, actor, query.since),
+    }),
+    defineOperation({
+      id: 'waitForChanges',
+      summary: 'Wait up to 25 s for a change after a cursor',
+      method: 'get',
+      path: '/sync/wait',
+      access: 'company.read',
+      query: z.strictObject({ since: cursorTextSchema }),
+      response: z.object({ hasChanges: z.boolean() }),
+      handle: async ({ services, actor, query, request }) => ({
+        hasChanges: await waitForChanges(services, actor, query.since, request.res as Response),
+      }),
     }),
     defineOperation({
       id: 'pushMutations',

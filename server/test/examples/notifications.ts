@@ -1,0 +1,5 @@
+export default {
+  registerPushToken: async () => ({ body: { token: 'device-token' } }),
+  takeNotifications: async () => ({}),
+  waitForChanges: async () => ({ query: { since: 'outdated-cursor' } }),
+};
