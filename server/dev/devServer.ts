@@ -6,6 +6,7 @@ import { createGateways } from '../src/gateways/gateways';
 import { createServices, type Services } from '../src/services';
 import { prepareDatabase, startServer } from '../src/startServer';
 import { startDevInbox } from './inbox';
+import { createSandboxStore } from './sandboxStore';
 
 const loopbackOrigin = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
 
@@ -33,13 +34,20 @@ export async function startDevServer(options: DevServerOptions): Promise<Service
     FILES_DIRECTORY: options.filesDirectory,
     SMTP_URL: inbox.smtpUrl,
   });
-  const services = createServices(config, { ...createGateways(config), sms: inbox.smsGateway });
+  const sandboxStore = createSandboxStore();
+  const gateways = createGateways(config);
+  const services = createServices(config, {
+    ...gateways,
+    sms: inbox.smsGateway,
+    receiptVerifiers: { ...gateways.receiptVerifiers, sandbox: sandboxStore.verifier },
+  });
   await prepareDatabase(services);
   await options.seedDatabase(services);
 
   const app = express()
     .use('/dev/inbox', inbox.router)
-    .use(cors({ origin: loopbackOrigin, maxAge: 600 }));
+    .use(cors({ origin: loopbackOrigin, maxAge: 600 }))
+    .use('/dev/store', sandboxStore.router);
   options.addRoutes?.(app, services);
   app.use(createApp(services));
   // The inbox shows sign-in codes, so other devices reach this server only when HOST says so.

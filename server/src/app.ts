@@ -2,10 +2,12 @@ import { DomainError } from '@domain/errors';
 import compression from 'compression';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
+import { isServedOverHttps } from './config';
 import { handleError } from './http/errorHandler';
 import { createOperationRouter } from './http/operationRouter';
 import { createRequestLogger } from './http/requestLogger';
 import { operations } from './operations';
+import { createPagesRouter } from './pages/pagesRouter';
 import type { Services } from './services';
 
 export function createApp(services: Services): Express {
@@ -13,9 +15,12 @@ export function createApp(services: Services): Express {
   app.set('trust proxy', services.config.TRUSTED_PROXY_COUNT);
   app.set('etag', false);
   app.use(createRequestLogger(services.logger));
-  app.use(helmet());
+  // Safari would request the stylesheet of a plain HTTP development server over HTTPS.
+  const upgradeInsecureRequests = isServedOverHttps(services.config) ? [] : null;
+  app.use(helmet({ contentSecurityPolicy: { directives: { upgradeInsecureRequests } } }));
   app.use(compression());
   app.use(createOperationRouter(operations, services));
+  app.use(createPagesRouter(services));
   app.use(() => {
     throw new DomainError('not_found');
   });

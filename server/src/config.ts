@@ -1,5 +1,21 @@
+import { createPublicKey, X509Certificate } from 'node:crypto';
 import { z } from 'zod';
 import { StartupError } from './startupError';
+
+/** Parses base64 text of DER bytes with `parseDer`, which throws on anything else. */
+function createDerSchema<Parsed>(
+  parseDer: (bytes: Buffer) => Parsed,
+  message: string,
+): z.ZodType<Parsed, string> {
+  return z.string().transform((text, context) => {
+    try {
+      return parseDer(Buffer.from(text, 'base64'));
+    } catch {
+      context.addIssue(message);
+      return z.NEVER;
+    }
+  });
+}
 
 const environmentSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'Expected a postgresql:// address'),
@@ -11,6 +27,16 @@ const environmentSchema = z.object({
   MAIL_FROM: z.string().min(3),
   OPERATOR_EMAIL: z.email(),
   KANNEL_URL: z.url({ protocol: /^https?$/ }).optional(),
+  STORE_APP_ID: z.string().min(1).default('com.wellhead.app'),
+  APP_STORE_ROOT_CERTIFICATE: createDerSchema(
+    bytes => new X509Certificate(bytes),
+    'Expected the output of: openssl base64 -A -in AppleRootCA-G3.cer',
+  ).optional(),
+  APP_STORE_ENVIRONMENT: z.enum(['Production', 'Sandbox']).default('Production'),
+  GOOGLE_PLAY_PUBLIC_KEY: createDerSchema(
+    bytes => createPublicKey({ key: bytes, format: 'der', type: 'spki' }),
+    'Expected the base64 licensing key from the Play Console',
+  ).optional(),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });
@@ -23,4 +49,8 @@ export function parseConfig(environment: NodeJS.ProcessEnv): Config {
     throw new StartupError(`Invalid environment variables:\n${z.prettifyError(result.error)}`);
   }
   return result.data;
+}
+
+export function isServedOverHttps(config: Config): boolean {
+  return new URL(config.PUBLIC_URL).protocol === 'https:';
 }
