@@ -7,6 +7,7 @@ import { expireSession } from './session/actions';
 import { readSession } from './session/sessionStorage';
 import { startSync } from './sync/startSync';
 import type { AppDispatch, RootState, StoreContext } from './types';
+import { watchUnlocks } from './unlocks/watchUnlocks';
 
 export type AppStore = Store<RootState> & { dispatch: AppDispatch; close(): void };
 
@@ -55,6 +56,7 @@ export async function openStore(
 
   if (memberId) {
     store.dispatch(loadReplica());
+    store.dispatch(watchUnlocks());
     store.dispatch(startSync());
   }
   return { ...store, close: () => lifetime.abort() } as AppStore;

@@ -1,1 +1,49 @@
-export const brands = {};
+export const brands = {
+  title: 'Pump brands',
+  subtitle: 'Unlocked curves work with no signal',
+  emptyTitle: 'No brands yet',
+  emptyMessage: 'The list of brands downloads when you have a signal.',
+  modelCount_one: '{{count}} pump',
+  modelCount_other: '{{count}} pumps',
+  statuses: {
+    locked: 'Unlock',
+    included: 'In your plan',
+    subscribed: 'Subscribed',
+    expired: 'Renew',
+  },
+  expiry: { subscribed: 'Paid until {{date}}', expired: 'Ended {{date}}' },
+  perPerson: 'A brand is unlocked for you on every phone, and not for the rest of your team.',
+  manage: 'Manage subscriptions',
+
+  locked: 'Unlock to see its curves',
+  lockedMatches_one: '{{count}} match: {{names}}',
+  lockedMatches_other: '{{count}} matches: {{names}}',
+  noLockedMatches: 'No match at this flow and head',
+
+  chooseTitle: 'Choose your included brand',
+  choosePrompt:
+    'Your plan includes the curves of one brand. They stay on this phone and work with no signal.',
+  chooseWarning: 'Your plan includes one brand at no charge. Only an owner can change it later.',
+  planBrandAvailable: 'Your plan includes one brand',
+  confirm: 'Use {{brand}}',
+
+  unlockTitle: 'Unlock {{brand}}',
+  curveCount_one: 'The curve of {{count}} pump',
+  curveCount_other: 'Curves of {{count}} pumps',
+  curvesWorkOffline: 'Kept on this phone, for sizing with no signal',
+  matchingModels: 'Pumps that match',
+  loadingPrice: 'Getting the price from the store…',
+  perMonth: 'a month',
+  subscribe: 'Subscribe',
+  renewalTerms: 'Charged to your store account. Renews every month until you cancel in the store.',
+  purchasing: 'Waiting for the store…',
+  outcomes: {
+    unlocked: '{{brand}} is unlocked',
+    cancelled: 'Purchase cancelled. You were not charged.',
+    pending: 'The store is waiting for approval. {{brand}} unlocks once the payment goes through.',
+    unconfirmed: 'You are subscribed. {{brand}} unlocks as soon as Wellhead can be reached.',
+  },
+  restore: 'Restore purchases',
+  restored: 'Restored {{brands}}',
+  nothingToRestore: 'This store account has no active subscription.',
+};

@@ -1,5 +1,6 @@
 import type { FeatureStack } from '../../navigation/routes';
+import { PumpBrands } from './PumpBrands';
 
 export type BrandRoutes = { PumpBrands: undefined };
 
-export const brandStack: FeatureStack = { screens: {} };
+export const brandStack: FeatureStack = { screens: { PumpBrands } };

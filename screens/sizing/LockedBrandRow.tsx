@@ -17,20 +17,20 @@ export function LockedBrandRow({ brand, modelNames, onPress }: LockedBrandRowPro
 
   function formatMatches(names: string[]): string {
     return names.length === 0
-      ? t('sizing.brands.noLockedMatches')
-      : t('sizing.brands.lockedMatches', { count: names.length, names: names.join(', ') });
+      ? t('brands.noLockedMatches')
+      : t('brands.lockedMatches', { count: names.length, names: names.join(', ') });
   }
 
   return (
     <ListRow
       title={brand}
       leading={<Icon name="lock-closed-outline" color="muted" />}
-      trailing={<StatusBadge tone="primary" label={t('sizing.brands.unlock')} />}
+      trailing={<StatusBadge tone="primary" label={t('brands.statuses.locked')} />}
       hasChevron={false}
       onPress={onPress}
     >
       <AppText variant="secondary" numberOfLines={2}>
-        {modelNames ? formatMatches(modelNames) : t('sizing.brands.locked')}
+        {modelNames ? formatMatches(modelNames) : t('brands.locked')}
       </AppText>
     </ListRow>
   );

@@ -22,13 +22,13 @@ export function PlanBrandButton({
   const request = useRequest(() => dispatch(choosePlanBrand(brand)).then(onChosen));
   return (
     <>
-      <AppText variant="secondary">{t('sizing.brands.chooseWarning')}</AppText>
+      <AppText variant="secondary">{t('brands.chooseWarning')}</AppText>
       {isOffline && (
         <Notice tone="warning" icon="cloud-offline-outline" text={t('common.needsConnection')} />
       )}
       <ErrorNotice text={request.errorText} />
       <ActionButton
-        title={t('sizing.brands.confirm', { brand })}
+        title={t('brands.confirm', { brand })}
         isDisabled={isOffline}
         isLoading={request.isPending}
         onPress={request.run}

@@ -15,12 +15,12 @@ export function PlanBrandSheet({ isOpen, onClose }: SheetProps): ReactElement {
   const [selectedBrand, setSelectedBrand] = useState<string | null>(null);
   return (
     <ModalSheet
-      title={t('sizing.brands.chooseTitle')}
+      title={t('brands.chooseTitle')}
       isOpen={isOpen}
       onClose={onClose}
       footer={selectedBrand && <PlanBrandButton brand={selectedBrand} onChosen={onClose} />}
     >
-      <AppText color="muted">{t('sizing.brands.choosePrompt')}</AppText>
+      <AppText color="muted">{t('brands.choosePrompt')}</AppText>
       {brands.length === 0 ? (
         <Notice tone="warning" icon="cloud-offline-outline" text={t('common.needsConnection')} />
       ) : (
@@ -29,7 +29,7 @@ export function PlanBrandSheet({ isOpen, onClose }: SheetProps): ReactElement {
             <ListRow
               key={name}
               title={name}
-              subtitle={t('sizing.brands.modelCount', { count: modelCount })}
+              subtitle={t('brands.modelCount', { count: modelCount })}
               leading={
                 <Icon
                   name={name === selectedBrand ? 'radio-button-on' : 'radio-button-off'}

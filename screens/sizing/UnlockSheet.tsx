@@ -1,10 +1,15 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Hairline } from '../../components/Card';
 import { DetailText } from '../../components/DetailText';
+import { IconTile } from '../../components/IconTile';
+import { ListRow } from '../../components/ListRow';
 import { ModalSheet, type SheetProps } from '../../components/ModalSheet';
-import { Notice } from '../../components/Notice';
-import { selectHasPlanBrand } from '../../store/catalog/selectors';
+import { selectUsableBrands } from '../../store/catalog/selectors';
 import { useAppSelector } from '../../store/hooks';
+import { RestoreButton } from '../brands/RestoreButton';
+import { SubscriptionOffer } from '../brands/SubscriptionOffer';
+import { useCanChoosePlanBrand } from '../brands/useCanChoosePlanBrand';
 import { PlanBrandButton } from './PlanBrandButton';
 
 interface UnlockSheetProps extends SheetProps {
@@ -19,15 +24,35 @@ export function UnlockSheet({
   onClose,
 }: UnlockSheetProps): ReactElement {
   const { t } = useTranslation();
-  const hasPlanBrand = useAppSelector(selectHasPlanBrand);
+  const canChoosePlanBrand = useCanChoosePlanBrand();
+  const isUnlocked = useAppSelector(state => selectUsableBrands(state).includes(brand));
+  const modelCount = useAppSelector(
+    state => state.catalog.brands.find(({ name }) => name === brand)?.modelCount ?? 0,
+  );
+
+  // A restore, or a payment that was pending, unlocks the brand through the next sync.
+  useEffect(() => {
+    if (isOpen && isUnlocked) {
+      onClose();
+    }
+  }, [isOpen, isUnlocked, onClose]);
+
   return (
-    <ModalSheet title={t('sizing.brands.unlockTitle', { brand })} isOpen={isOpen} onClose={onClose}>
-      <DetailText label={t('sizing.brands.matchingModels')} value={modelNames.join(', ')} />
-      {hasPlanBrand ? (
-        <Notice tone="primary" text={t('sizing.brands.planBrandUsed')} />
-      ) : (
-        <PlanBrandButton brand={brand} onChosen={onClose} />
-      )}
+    <ModalSheet title={t('brands.unlockTitle', { brand })} isOpen={isOpen} onClose={onClose}>
+      <ListRow
+        title={t('brands.curveCount', { count: modelCount })}
+        subtitle={t('brands.curvesWorkOffline')}
+        leading={<IconTile icon="analytics-outline" />}
+      />
+      <DetailText label={t('brands.matchingModels')} value={modelNames.join(', ')} />
+      {canChoosePlanBrand && <PlanBrandButton brand={brand} onChosen={onClose} />}
+      <Hairline />
+      <SubscriptionOffer
+        brand={brand}
+        variant={canChoosePlanBrand ? 'secondary' : 'primary'}
+        onUnlocked={onClose}
+      />
+      <RestoreButton variant="plain" />
     </ModalSheet>
   );
 }

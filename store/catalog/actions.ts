@@ -18,6 +18,25 @@ export function readCatalog(storage: KeyValueStorage): CatalogState {
   return { ...emptyCatalog, ...readJson<Catalog>(storage, catalogKey) };
 }
 
+/** Erases the cached curves of each brand that is no longer unlocked. Works offline. */
+export function removeLockedCurves(): AppThunk {
+  return (dispatch, getState, { storage, platform }) => {
+    const { catalog, replica } = getState();
+    const usableBrands = selectUsableBrands(getState());
+    const curves = catalog.curves.filter(({ brand }) => usableBrands.includes(brand));
+    if (!replica.isComplete || curves.length === catalog.curves.length) {
+      return;
+    }
+    dispatch(catalogReplaced({ ...catalog, curves }));
+    try {
+      writeJson(storage, catalogKey, { brands: catalog.brands, curves });
+    } catch (error) {
+      // A full phone must still open. The curves stay hidden, and the next launch tries again.
+      platform.crashReporter.reportError(error);
+    }
+  };
+}
+
 /** Makes the cached curves equal to the unlocked brands. Makes no request when they already are. */
 export function refreshCatalog(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { api, storage }) => {
