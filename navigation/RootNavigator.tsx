@@ -4,6 +4,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useSyncOnForeground } from '../hooks/useSyncOnForeground';
 import { useThemeMode } from '../hooks/useThemedStyles';
 import { needsCompanyScreens, signedOutScreens } from '../screens/auth/Stack';
+import { useInviteLinkListener } from '../screens/auth/useInviteLink';
 import { FirstDownload } from '../screens/sync/FirstDownload';
 import { useAppSelector } from '../store/hooks';
 import { selectAppStage, type AppStage } from '../store/session/selectors';
@@ -40,5 +41,6 @@ function createNavigationTheme(mode: ThemeMode): Theme {
 export function RootNavigator(): ReactElement {
   const mode = useThemeMode();
   useSyncOnForeground();
+  useInviteLinkListener();
   return <Navigation theme={useMemo(() => createNavigationTheme(mode), [mode])} />;
 }

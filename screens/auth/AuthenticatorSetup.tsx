@@ -5,11 +5,13 @@ import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { openExternalUrl } from '../../utils/externalLinks';
+import { QrCode } from './QrCode';
 
 export function AuthenticatorSetup({ secret, uri }: { secret: string; uri: string }): ReactElement {
   const { t } = useTranslation();
   return (
     <Card>
+      <QrCode text={uri} label={t('auth.code.qrCode')} />
       <View>
         <AppText variant="secondary">{t('auth.code.setupKey')}</AppText>
         <AppText variant="amount" selectable testID="setup-key">

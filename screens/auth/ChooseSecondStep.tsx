@@ -1,28 +1,29 @@
 import type { ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
-import { TextField } from '../../components/forms/TextField';
-import { Notice } from '../../components/Notice';
-import { SegmentedControl } from '../../components/SegmentedControl';
+import { checkAccessCode } from '../../domain/auth/accessCode';
+import { assertValid } from '../../domain/validation';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { useApi } from '../../store/hooks';
+import { AccessCodeField } from './AccessCodeField';
+import { SecondStepFields } from './SecondStepFields';
 import { StepScreen } from './StepScreen';
 
 export function ChooseSecondStep({ route }: ScreenProps<'ChooseSecondStep'>): ReactElement {
-  const { challengeToken, availableMethods } = route.params.challenge;
+  const { challengeToken, availableMethods, needsResetCode } = route.params.challenge;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const api = useApi();
   const form = useForm({
-    defaultValues: { method: availableMethods[0] ?? 'authenticator', phone: '' },
+    defaultValues: { method: availableMethods[0] ?? 'authenticator', phone: '', resetCode: '' },
   });
-  const method = useWatch({ control: form.control, name: 'method' });
 
   const handleSubmit = useFormSubmit(form, async values => {
+    assertValid({ resetCode: needsResetCode ? checkAccessCode(values.resetCode) : null });
     const challenge = await api.post('/auth/second-step', { body: { challengeToken, ...values } });
-    navigation.navigate('EnterCode', { challenge });
+    navigation.navigate('EnterCode', { challenge, isEnrollment: true });
   });
 
   return (
@@ -33,26 +34,15 @@ export function ChooseSecondStep({ route }: ScreenProps<'ChooseSecondStep'>): Re
       submitTitle={t('common.continue')}
       onSubmit={handleSubmit}
     >
-      <AppText>{t('auth.secondStep.message')}</AppText>
-      <SegmentedControl
-        options={availableMethods.map(value => ({ value, label: t(`auth.secondStep.${value}`) }))}
-        value={method}
-        onChange={value => form.setValue('method', value)}
-      />
-      {method === 'sms' ? (
-        <TextField
-          name="phone"
-          label={t('auth.secondStep.phone')}
-          kind="phone"
-          autoComplete="tel"
-        />
-      ) : (
-        <Notice
-          tone="primary"
-          icon="shield-checkmark-outline"
-          text={t('auth.secondStep.authenticatorHint')}
+      {needsResetCode && (
+        <AccessCodeField
+          name="resetCode"
+          label={t('auth.secondStep.resetCode')}
+          hint={t('auth.secondStep.resetCodeHint')}
         />
       )}
+      <AppText>{t('auth.secondStep.message')}</AppText>
+      <SecondStepFields methods={availableMethods} />
     </StepScreen>
   );
 }

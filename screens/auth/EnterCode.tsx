@@ -1,63 +1,29 @@
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
-import { AppText } from '../../components/AppText';
-import { ErrorNotice } from '../../components/Notice';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useRequest } from '../../hooks/useRequest';
-import type { ScreenProps } from '../../navigation/routes';
-import { useApi, useAppDispatch, usePlatform } from '../../store/hooks';
-import { startSession } from '../../store/session/actions';
-import { showSuccessToast } from '../../utils/toasts';
-import { AuthenticatorSetup } from './AuthenticatorSetup';
-import { CodeField, parseCode } from './CodeField';
-import { StepScreen } from './StepScreen';
+import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import { useAppDispatch } from '../../store/hooks';
+import { completeSignIn } from '../../store/session/actions';
+import { ChallengeStep } from './ChallengeStep';
 
 export function EnterCode({ route }: ScreenProps<'EnterCode'>): ReactElement {
-  const { challengeToken, method, phoneLastDigits, authenticatorSetup } = route.params.challenge;
+  const { challenge, isEnrollment } = route.params;
+  const { challengeToken } = challenge;
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
-  const api = useApi();
-  const { deviceName } = usePlatform();
-  const form = useForm({ defaultValues: { code: '' } });
-
-  const handleSubmit = useFormSubmit(form, async ({ code }) => {
-    const body = { challengeToken, code: parseCode(code), deviceName };
-    await dispatch(startSession(await api.post('/auth/verify', { body })));
-  });
-  const resend = useRequest(async () => {
-    await api.post('/auth/resend', { body: { challengeToken } });
-    showSuccessToast(t('auth.code.resent'));
-  });
-
-  const authenticatorMessage = t(
-    authenticatorSetup ? 'auth.code.addToAuthenticator' : 'auth.code.fromAuthenticator',
-  );
   return (
-    <StepScreen
-      title={t('auth.code.title')}
-      subtitle={t('auth.secondStep.subtitle')}
-      form={form}
-      submitTitle={t('auth.code.verify')}
-      onSubmit={handleSubmit}
+    <ChallengeStep
+      challenge={challenge}
+      onCode={code => dispatch(completeSignIn(challengeToken, code))}
     >
-      <AppText>
-        {method === 'sms'
-          ? t('auth.code.sentBySms', { digits: phoneLastDigits })
-          : authenticatorMessage}
-      </AppText>
-      {authenticatorSetup && <AuthenticatorSetup {...authenticatorSetup} />}
-      <CodeField onSubmit={handleSubmit} />
-      {method === 'sms' && (
+      {!isEnrollment && (
         <ActionButton
-          title={t('auth.code.resend')}
+          title={t('auth.recovery.link')}
           variant="plain"
-          isLoading={resend.isPending}
-          onPress={resend.run}
+          onPress={() => navigation.navigate('EnterRecoveryCode', { challengeToken })}
         />
       )}
-      <ErrorNotice text={resend.errorText} />
-    </StepScreen>
+    </ChallengeStep>
   );
 }

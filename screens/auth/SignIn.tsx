@@ -19,12 +19,14 @@ import { useApi, useAppSelector } from '../../store/hooks';
 import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/tokens';
 import { formatErrorBody } from '../../utils/errorText';
+import { useLinkedInviteCode } from './useInviteLink';
 
 export function SignIn(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const api = useApi();
   const endReason = useAppSelector(state => state.session.endReason);
+  const hasInvite = useLinkedInviteCode() !== null;
   const form = useForm({ defaultValues: { email: '', password: '' } });
 
   const handleSubmit = useFormSubmit(form, async ({ email, password }) => {
@@ -50,6 +52,9 @@ export function SignIn(): ReactElement {
             </AppText>
           </View>
           {endReason && <Notice tone="warning" text={formatErrorBody(endReason)} />}
+          {hasInvite && (
+            <Notice tone="primary" icon="mail-open-outline" text={t('auth.join.signInFirst')} />
+          )}
           <Form form={form}>
             <TextField name="email" label={t('auth.email')} kind="email" autoComplete="username" />
             <PasswordField
@@ -65,6 +70,13 @@ export function SignIn(): ReactElement {
             title={t('auth.createAccount')}
             variant="secondary"
             onPress={() => navigation.navigate('SignUp')}
+          />
+          <ActionButton
+            title={t('auth.passwordReset.link')}
+            variant="plain"
+            onPress={() =>
+              navigation.navigate('ForgotPassword', { email: form.getValues('email') })
+            }
           />
         </ScrollView>
       </SafeAreaView>

@@ -1,8 +1,12 @@
 import type { ApiSchemas } from '../../services/apiClient';
+import { DeleteAccount } from '../security/DeleteAccount';
+import { ChooseCompany } from './ChooseCompany';
+import { ChooseNewPassword } from './ChooseNewPassword';
 import { ChooseSecondStep } from './ChooseSecondStep';
 import { ConfirmEmail } from './ConfirmEmail';
-import { CreateCompany } from './CreateCompany';
 import { EnterCode } from './EnterCode';
+import { EnterRecoveryCode } from './EnterRecoveryCode';
+import { ForgotPassword } from './ForgotPassword';
 import { SignIn } from './SignIn';
 import { SignUp } from './SignUp';
 
@@ -11,10 +15,22 @@ export type AuthRoutes = {
   SignUp: undefined;
   ConfirmEmail: { signUpToken: string; email: string };
   ChooseSecondStep: { challenge: ApiSchemas['SignInChallenge'] };
-  EnterCode: { challenge: ApiSchemas['SignInChallenge'] };
-  CreateCompany: undefined;
+  EnterCode: { challenge: ApiSchemas['SignInChallenge']; isEnrollment?: boolean };
+  EnterRecoveryCode: { challengeToken: string };
+  ForgotPassword: { email: string };
+  ChooseNewPassword: { resetToken: string; email: string };
+  ChooseCompany: undefined;
 };
 
-export const signedOutScreens = { SignIn, SignUp, ConfirmEmail, ChooseSecondStep, EnterCode };
+export const signedOutScreens = {
+  SignIn,
+  SignUp,
+  ConfirmEmail,
+  ChooseSecondStep,
+  EnterCode,
+  EnterRecoveryCode,
+  ForgotPassword,
+  ChooseNewPassword,
+};
 
-export const needsCompanyScreens = { CreateCompany };
+export const needsCompanyScreens = { ChooseCompany, DeleteAccount };

@@ -5,7 +5,7 @@ import { SubmitButton } from '../../components/forms/SubmitButton';
 import type { ScreenHeadingProps } from '../../components/ScreenHeading';
 import { ScreenLayout } from '../../components/ScreenLayout';
 
-interface StepScreenProps<Values extends FieldValues> extends ScreenHeadingProps {
+export interface StepScreenProps<Values extends FieldValues> extends ScreenHeadingProps {
   form: UseFormReturn<Values>;
   submitTitle: string;
   onSubmit(): void;

@@ -1,4 +1,5 @@
 import type { ErrorBody } from '../../domain/errors';
+import { getPermanentRefusal } from '../../services/apiError';
 import type { AppThunk } from '../types';
 import { clearSession, writeSession, type Account, type Session } from './sessionStorage';
 
@@ -7,8 +8,15 @@ export function startSession(session: Session): AppThunk<Promise<void>> {
     restart(() => writeSession(deviceStorage, platform.keychain, session));
 }
 
-/** Continues the session with a changed account, such as after creating or joining a company. */
-export function replaceAccount(account: Account): AppThunk<Promise<void>> {
+/** Answers the second step with a six-digit code or a recovery code. */
+export function completeSignIn(challengeToken: string, code: string): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { api, platform }) => {
+    const body = { challengeToken, code, deviceName: platform.deviceName };
+    await dispatch(startSession(await api.post('/auth/verify', { body })));
+  };
+}
+
+function replaceAccount(account: Account): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { token }) => {
     if (token) {
       await dispatch(startSession({ token, account }));
@@ -16,10 +24,43 @@ export function replaceAccount(account: Account): AppThunk<Promise<void>> {
   };
 }
 
-/** The server refused the token. The member's records and outbox stay for their next sign-in. */
+/** Continues the session in the company that `request` creates or joins. */
+export function enterCompany(request: Promise<Account>): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { api }) => {
+    const account = await request.catch(async error => {
+      // An earlier attempt may have succeeded, with its response lost.
+      const currentAccount = getPermanentRefusal(error) && (await api.get('/account', {}));
+      if (!currentAccount?.membership) {
+        throw error;
+      }
+      return currentAccount;
+    });
+    await dispatch(replaceAccount(account));
+  };
+}
+
+/** For a user with no company, who may have been invited or reactivated since signing in. */
+export function refreshAccount(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { api }) => {
+    const account = await api.get('/account', {});
+    const knownCompanyName = getState().session.account?.invitation?.companyName;
+    if (account.membership || account.invitation?.companyName !== knownCompanyName) {
+      await dispatch(replaceAccount(account));
+    }
+  };
+}
+
+/** The company has ended this member's access, so none of its records may stay on the phone. */
+function endDeactivatedSession(reason: ErrorBody): AppThunk<Promise<void>> {
+  return eraseSession(reason);
+}
+
+/** Returns to sign-in. Unless they were deactivated, the member's records and outbox stay. */
 export function expireSession(reason: ErrorBody | null): AppThunk<Promise<void>> {
-  return (_dispatch, _getState, { deviceStorage, platform, restart }) =>
-    restart(() => clearSession(deviceStorage, platform.keychain, reason));
+  return (dispatch, _getState, { deviceStorage, platform, restart }) =>
+    reason?.code === 'member_deactivated'
+      ? dispatch(endDeactivatedSession(reason))
+      : restart(() => clearSession(deviceStorage, platform.keychain, reason));
 }
 
 /** Erases the member's records, outbox and photos from the phone, and returns to sign-in. */

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RowGroup } from '../../components/Card';
+import { IconTile } from '../../components/IconTile';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { ScreenLayout } from '../../components/ScreenLayout';
+import { UnavailableScreen } from '../../components/UnavailableScreen';
+import type { ScreenProps } from '../../navigation/routes';
+import { useRecord } from '../../store/records/hooks';
+import { usePermission } from '../../store/session/hooks';
+import { startCall, startEmail } from '../../utils/externalLinks';
+import { MemberAccess } from './MemberAccess';
+import { MemberAssignments } from './MemberAssignments';
+
+export function MemberDetail({ route }: ScreenProps<'MemberDetail'>): ReactElement {
+  const { t } = useTranslation();
+  const member = useRecord('member', route.params.memberId);
+  const canRead = usePermission('team.read');
+  const canEdit = usePermission('team.edit');
+
+  if (!canRead || !member) {
+    return <UnavailableScreen title={t('team.title')} reason={canRead ? 'missing' : 'forbidden'} />;
+  }
+  const { name, email, phone, active } = member;
+  // Deleting an account clears its member's email.
+  const hasAccount = email !== '';
+  return (
+    <ScreenLayout title={name} subtitle={t('team.title')} body="refresh">
+      {!active && (
+        <Notice
+          tone="warning"
+          text={t(hasAccount ? 'team.member.isDeactivated' : 'team.member.isDeleted')}
+        />
+      )}
+      {hasAccount && (
+        <RowGroup>
+          <ListRow
+            title={email}
+            leading={<IconTile icon="mail-outline" />}
+            onPress={() => startEmail(email)}
+          />
+          {phone !== '' && (
+            <ListRow
+              title={phone}
+              leading={<IconTile icon="call-outline" />}
+              onPress={() => startCall(phone)}
+            />
+          )}
+        </RowGroup>
+      )}
+      <MemberAssignments member={member} />
+      {canEdit && hasAccount && <MemberAccess member={member} />}
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { InitialsTile } from '../../components/IconTile';
+import { ListRow } from '../../components/ListRow';
+import { StatusBadge } from '../../components/StatusBadge';
+import type { Member } from '../../domain/company/records';
+import { useAppNavigation } from '../../navigation/routes';
+import { useRecord } from '../../store/records/hooks';
+import { useActor } from '../../store/session/hooks';
+import { joinDetails } from '../../utils/format';
+
+export function MemberRow({ member }: { member: Member }): ReactElement {
+  const { t } = useTranslation();
+  const { navigate } = useAppNavigation();
+  const { memberId } = useActor();
+  const crew = useRecord('crew', member.crewId);
+  return (
+    <ListRow
+      title={member.name}
+      titleColor={member.active ? 'text' : 'muted'}
+      subtitle={joinDetails(t(`common.roles.${member.role}`), crew?.name)}
+      leading={<InitialsTile name={member.name} />}
+      trailing={member.id === memberId && <StatusBadge tone="primary" label={t('team.you')} />}
+      onPress={() => navigate('MemberDetail', { memberId: member.id })}
+    />
+  );
+}
