@@ -22,7 +22,10 @@ export interface RecordEditor<Fields> {
   save(fields: Fields): void;
 }
 
-function pickChangedFields<Fields extends object>(before: Fields, after: Fields): Partial<Fields> {
+export function pickChangedFields<Fields extends object>(
+  before: Fields,
+  after: Fields,
+): Partial<Fields> {
   const entries = Object.entries(after).filter(
     ([field, value]) => value !== before[field as keyof Fields],
   );

@@ -6,6 +6,9 @@ import { alignStatusWithDate } from './status';
 
 export type NewJobInput = Pick<Job, 'id' | 'siteId' | 'title'> & Partial<JobFields & JobSchedule>;
 
+/** Makes `order` negative, so that emergencies lead the day in the order they were called in. */
+const emergencyOrderOffset = -Date.UTC(2200, 0);
+
 export const blankJob: JobFields = {
   title: '',
   description: '',
@@ -40,8 +43,8 @@ export function* buildNewJob(input: NewJobInput, occurredAt: string): RuleSteps<
     ...blankJob,
     crewId: null,
     date: null,
-    // A new job sorts after the older jobs of its day, and an emergency before them.
-    order: Date.parse(occurredAt) * (input.isEmergency ? -1 : 1),
+    // A new job sorts after the older jobs of its day.
+    order: Date.parse(occurredAt) + (input.isEmergency ? emergencyOrderOffset : 0),
     ...input,
     customerId: site.customerId,
     status: 'requested',

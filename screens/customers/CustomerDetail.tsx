@@ -10,6 +10,8 @@ import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { useRecord } from '../../store/records/hooks';
 import { usePermission } from '../../store/session/hooks';
 import { joinDetails } from '../../utils/format';
+import { CustomerBillingSection } from '../billing/CustomerBillingSection';
+import { CustomerJobsSection } from '../jobs/CustomerJobsSection';
 import { ContactCard } from './ContactCard';
 import { ArchivedNotice, RecordMenu } from './RecordActions';
 import { SiteCard } from './SiteCard';
@@ -43,18 +45,26 @@ export function CustomerDetail({ route }: ScreenProps<'CustomerDetail'>): ReactE
     >
       <ArchivedNotice type="customer" record={customer} />
       <TwoPane
-        first={<ContactCard customer={customer} />}
+        first={
+          <>
+            <ContactCard customer={customer} />
+            <Section
+              title={t('customers.detail.sites')}
+              note={canEdit ? t('customers.detail.addSite') : undefined}
+              onNotePress={() => navigation.navigate('SiteEditor', { customerId })}
+            >
+              {sites.map(site => (
+                <SiteCard key={site.id} site={site} />
+              ))}
+              {sites.length === 0 && <EmptySectionText text={t('customers.detail.noSites')} />}
+            </Section>
+          </>
+        }
         second={
-          <Section
-            title={t('customers.detail.sites')}
-            note={canEdit ? t('customers.detail.addSite') : undefined}
-            onNotePress={() => navigation.navigate('SiteEditor', { customerId })}
-          >
-            {sites.map(site => (
-              <SiteCard key={site.id} site={site} />
-            ))}
-            {sites.length === 0 && <EmptySectionText text={t('customers.detail.noSites')} />}
-          </Section>
+          <>
+            <CustomerJobsSection customerId={customerId} />
+            <CustomerBillingSection customerId={customerId} />
+          </>
         }
       />
     </ScreenLayout>

@@ -2,36 +2,85 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconAction } from '../../components/IconAction';
 import { ScreenLayout } from '../../components/ScreenLayout';
+import { TwoPane } from '../../components/TwoPane';
 import { useToday } from '../../hooks/useToday';
 import { useAppNavigation } from '../../navigation/routes';
+import { useRecord, useRecords } from '../../store/records/hooks';
 import { usePermission } from '../../store/session/hooks';
-import { formatLongDate } from '../../utils/format';
+import { formatLongDate, joinDetails } from '../../utils/format';
 import { SetupChecklist } from '../setup/SetupChecklist';
 import { useGuidedSetup } from '../setup/useGuidedSetup';
+import { CrewDay, DispatchDay } from './DaySections';
+import { EmptyDay } from './EmptyDay';
+import { JobListSection } from './JobListSection';
+import { ServiceRequestsSection, UninvoicedJobsSection } from './OfficeSections';
+import { useTodayJobs } from './useTodayJobs';
 
-export function Today(): ReactElement {
+function TodayActions(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const canSize = usePermission('sizing.edit');
+  const canBook = usePermission('jobs.edit');
+  return (
+    <>
+      {canSize && (
+        <IconAction
+          icon="speedometer-outline"
+          label={t('sizing.title')}
+          onPress={() => navigation.navigate('Sizing', {})}
+        />
+      )}
+      {canBook && (
+        <IconAction
+          icon="add"
+          label={t('jobs.newCall.title')}
+          onPress={() => navigation.navigate('NewCall', {})}
+        />
+      )}
+    </>
+  );
+}
+
+export function Today(): ReactElement {
+  const { t } = useTranslation();
   const today = useToday();
+  const isOffice = usePermission('board.edit');
+  const canReadRequests = usePermission('requests.edit');
+  const { crewId, plan, unfinishedJobs, unscheduledJobs } = useTodayJobs(today);
+  const crew = useRecord('crew', crewId);
+  const hasCrews = useRecords('crew').some(candidate => !candidate.archived);
+  const isMissingCrew = hasCrews && crewId === null;
+  const Day = isOffice && isMissingCrew ? DispatchDay : CrewDay;
   useGuidedSetup();
+
   return (
     <ScreenLayout
       icon="today-outline"
       title={t('today.title')}
-      subtitle={formatLongDate(today)}
-      actions={
-        canSize && (
-          <IconAction
-            icon="speedometer-outline"
-            label={t('sizing.title')}
-            onPress={() => navigation.navigate('Sizing', {})}
-          />
-        )
-      }
+      subtitle={joinDetails(formatLongDate(today), crew?.name)}
+      actions={<TodayActions />}
       body="refresh"
     >
-      <SetupChecklist />
+      <TwoPane
+        first={
+          plan.jobs.length === 0 ? <EmptyDay isMissingCrew={isMissingCrew} /> : <Day plan={plan} />
+        }
+        second={
+          <>
+            {canReadRequests && <ServiceRequestsSection />}
+            <JobListSection title={t('today.unfinished')} jobs={unfinishedJobs} />
+            {isOffice ? (
+              <>
+                <JobListSection title={t('today.unscheduled')} jobs={unscheduledJobs} />
+                <UninvoicedJobsSection />
+              </>
+            ) : (
+              <JobListSection title={t('today.finished')} jobs={plan.finishedJobs} />
+            )}
+            <SetupChecklist />
+          </>
+        }
+      />
     </ScreenLayout>
   );
 }

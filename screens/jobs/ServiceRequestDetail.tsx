@@ -1,0 +1,94 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ActionButton } from '../../components/ActionButton';
+import { AppText } from '../../components/AppText';
+import { Card, RowGroup } from '../../components/Card';
+import { DetailText } from '../../components/DetailText';
+import { ScreenLayout } from '../../components/ScreenLayout';
+import { Section } from '../../components/Section';
+import { StatusBadge } from '../../components/StatusBadge';
+import { UnavailableScreen } from '../../components/UnavailableScreen';
+import type { ServiceRequest } from '../../domain/jobs/records';
+import { useSubmitMutations } from '../../hooks/useSubmitMutations';
+import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import { useRecord } from '../../store/records/hooks';
+import { layout } from '../../styles/layout';
+import { joinDetails } from '../../utils/format';
+import { ContactCard } from '../customers/ContactCard';
+import { useWellWithParents } from '../customers/useCustomerRecords';
+import { JobRow } from './JobRow';
+import { JobStatusBadge } from './JobStatusBadge';
+import { formatAge } from './jobText';
+
+const tonesByStatus = { new: 'primary', converted: 'success', closed: 'neutral' } as const;
+
+function RequestActions({ request }: { request: ServiceRequest }): ReactElement {
+  const { id, customerId, wellId, status } = request;
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const submit = useSubmitMutations();
+
+  function handleClose(): void {
+    if (submit({ type: 'closeServiceRequest', input: { id } })) {
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <>
+      <ActionButton
+        title={t('jobs.requests.convert')}
+        onPress={() =>
+          navigation.navigate('NewJob', { customerId, wellId: wellId ?? undefined, requestId: id })
+        }
+      />
+      {status === 'new' && (
+        <ActionButton title={t('jobs.requests.close')} variant="secondary" onPress={handleClose} />
+      )}
+    </>
+  );
+}
+
+export function ServiceRequestDetail({ route }: ScreenProps<'ServiceRequestDetail'>): ReactElement {
+  const { t } = useTranslation();
+  const request = useRecord('serviceRequest', route.params.requestId);
+  const customer = useRecord('customer', request?.customerId);
+  const { well, site } = useWellWithParents(request?.wellId);
+  const job = useRecord('job', request?.jobId);
+
+  if (!request || !customer) {
+    return <UnavailableScreen title={t('jobs.requests.request')} reason="missing" />;
+  }
+  return (
+    <ScreenLayout
+      title={t('jobs.requests.request')}
+      subtitle={joinDetails(customer.name, formatAge(request.createdAt))}
+      footer={request.status !== 'converted' && <RequestActions request={request} />}
+    >
+      <Card>
+        <View style={layout.wrappingRow}>
+          <StatusBadge
+            tone={tonesByStatus[request.status]}
+            label={t(`jobs.requests.statuses.${request.status}`)}
+          />
+          {request.isNoWater && <StatusBadge tone="error" label={t('jobs.requests.noWater')} />}
+        </View>
+        <AppText variant="input" selectable>
+          {request.message}
+        </AppText>
+        <DetailText label={t('customers.well')} value={joinDetails(well?.name, site?.address)} />
+      </Card>
+      {job && (
+        <Section title={t('jobs.job')}>
+          <RowGroup>
+            <JobRow job={job} trailing={<JobStatusBadge status={job.status} />} />
+          </RowGroup>
+        </Section>
+      )}
+      <Section title={customer.name}>
+        <ContactCard customer={customer} />
+      </Section>
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton } from '../../components/ActionButton';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { StatusBadge } from '../../components/StatusBadge';
+import type { Job } from '../../domain/jobs/records';
+import { useAppNavigation } from '../../navigation/routes';
+import { useRecord } from '../../store/records/hooks';
+import { layout } from '../../styles/layout';
+import { spacing } from '../../styles/tokens';
+import { joinDetails } from '../../utils/format';
+import { WellSummary } from '../equipment/WellSummary';
+import { JobStatusBadge } from '../jobs/JobStatusBadge';
+import { formatArrivalWindow } from '../jobs/jobText';
+import { VisitButtons } from '../jobs/VisitButtons';
+
+export function CurrentJobCard({ job }: { job: Job }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const customer = useRecord('customer', job.customerId);
+  const site = useRecord('site', job.siteId);
+  return (
+    <Card>
+      <View>
+        <View style={styles.heading}>
+          <View style={layout.fill}>
+            <AppText variant="pushedTitle">{job.title}</AppText>
+            <AppText>{joinDetails(customer?.name, formatArrivalWindow(job))}</AppText>
+          </View>
+          <View style={styles.badges}>
+            <JobStatusBadge status={job.status} />
+            {job.isEmergency && <StatusBadge tone="error" label={t('jobs.emergency')} />}
+          </View>
+        </View>
+        <AppText variant="secondary" numberOfLines={3}>
+          {joinDetails(site?.address, site?.accessNotes)}
+        </AppText>
+      </View>
+      {job.wellId !== null && <WellSummary wellId={job.wellId} />}
+      <VisitButtons customer={customer} site={site}>
+        <ActionButton
+          title={t('today.openJob')}
+          isCompact
+          onPress={() => navigation.navigate('JobDetail', { jobId: job.id })}
+        />
+      </VisitButtons>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', gap: spacing.small, marginBottom: 2 },
+  badges: { alignItems: 'flex-end', gap: 2 },
+});

@@ -1,0 +1,47 @@
+import { shallowEqual } from 'react-redux';
+import type { CalendarDate } from '../../domain/calendar';
+import {
+  buildDayPlan,
+  listUnfinishedJobs,
+  listUnscheduledJobs,
+  type DayPlan,
+} from '../../domain/jobs/dayPlan';
+import type { Job } from '../../domain/jobs/records';
+import { openJobStatuses } from '../../domain/jobs/status';
+import { useAppSelector } from '../../store/hooks';
+import { useRecord, useRecordsBy } from '../../store/records/hooks';
+import { listRecordsBy } from '../../store/records/queries';
+import { useActor } from '../../store/session/hooks';
+import { sortNewestFirst } from '../../utils/sorting';
+
+interface TodayJobs {
+  crewId: string | null;
+  plan: DayPlan;
+  unfinishedJobs: Job[];
+  unscheduledJobs: Job[];
+}
+
+export function useTodayJobs(today: CalendarDate): TodayJobs {
+  const { memberId, role } = useActor();
+  const crewId = useRecord('member', memberId)?.crewId ?? null;
+  const viewer = { crewId, role };
+  const openJobs = useAppSelector(
+    state =>
+      openJobStatuses.flatMap(status =>
+        listRecordsBy(state.replica.tables, 'job', 'status', status),
+      ),
+    shallowEqual,
+  );
+  return {
+    crewId,
+    plan: buildDayPlan(useRecordsBy('job', 'date', today), viewer),
+    unfinishedJobs: sortNewestFirst(
+      listUnfinishedJobs(openJobs, viewer, today),
+      job => job.date ?? job.createdAt,
+    ),
+    unscheduledJobs: sortNewestFirst(
+      listUnscheduledJobs(openJobs, viewer, today),
+      job => job.createdAt,
+    ),
+  };
+}
