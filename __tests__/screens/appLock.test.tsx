@@ -69,6 +69,7 @@ test('biometrics unlock without a PIN', async () => {
 
   leaveAppFor(5);
 
+  expect(screen.getByText('Enter your PIN')).toBeOnTheScreen();
   expect(await screen.findByText('Change PIN')).toBeOnTheScreen();
 });
 

@@ -7,7 +7,7 @@ export const settings = {
   accountSecurity: 'Two-step and account',
   accountSecurityHint: 'Sign-in codes, password and devices',
   plan: 'Manage plan',
-  planHint: 'Seats and add-ons. Opens in your browser',
+  planHint: 'Seats and add-ons, on the web',
   help: 'Help',
   profile: {
     title: 'Your profile',

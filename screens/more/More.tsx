@@ -5,7 +5,6 @@ import { IconAction } from '../../components/IconAction';
 import { InitialsTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { ScreenLayout } from '../../components/ScreenLayout';
-import { StatusBadge } from '../../components/StatusBadge';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
 import { selectQueuedCount, selectRejectedCount } from '../../store/outbox/selectors';
@@ -48,9 +47,8 @@ export function More(): ReactElement {
         <RowGroup>
           <ListRow
             title={member.name}
-            subtitle={member.email}
+            subtitle={t(`common.roles.${role}`)}
             leading={<InitialsTile name={member.name} />}
-            trailing={<StatusBadge tone="primary" label={t(`common.roles.${role}`)} />}
             onPress={() => navigate('ProfileEditor', {})}
           />
         </RowGroup>
