@@ -4,7 +4,8 @@ import AsyncLock from 'async-lock';
 import { sql } from 'kysely';
 import type { Database } from '../db/database';
 import { commitChannel } from '../features/sync/commitListener';
-import { loadRecords, writeChange, type CompanyScope } from './recordQueries';
+import { loadRecords, type CompanyScope } from './recordQueries';
+import { writeChanges } from './recordWrites';
 
 /** A transaction that holds its company's sync lock. */
 export interface CompanyWrite extends CompanyScope {
@@ -58,10 +59,8 @@ async function runLockedTransaction<Result>(
     const result = await work({
       ...scope,
       async saveChanges(changes) {
-        for (const change of changes) {
-          await writeChange(scope, change);
-          savedChanges.push(change);
-        }
+        await writeChanges(scope, changes);
+        changes.forEach(change => savedChanges.push(change));
       },
     });
     if (savedChanges.length > 0) {

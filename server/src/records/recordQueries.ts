@@ -1,4 +1,4 @@
-import type { LookupField, RecordChange, RecordMap, RecordType } from '@domain/records';
+import type { LookupField, RecordMap, RecordType } from '@domain/records';
 import { sql, type Kysely, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../db/database';
 import { recordTables } from './recordTables';
@@ -48,31 +48,4 @@ export function loadRecordsByIds<T extends RecordType>(
   return selectRecords(scope, type)
     .where(sql<boolean>`id = any(${ids}::uuid[])`)
     .execute() as Promise<RecordMap[T][]>;
-}
-
-/** Writes one row. Use `CompanyWrite.saveChanges`, which also gives the change a version. */
-export async function writeChange(scope: CompanyScope, change: RecordChange): Promise<void> {
-  const { companyId } = scope;
-  const database = widenTables(scope.database);
-  const tableName: string = recordTables[change.type].tableName;
-  if (change.record === null) {
-    await database
-      .deleteFrom(tableName)
-      .where('companyId', '=', companyId)
-      .where('id', '=', change.id)
-      .execute();
-    return;
-  }
-  // Objects and arrays are stored in jsonb columns. pg would send an array as a PostgreSQL array.
-  const columns = Object.fromEntries(
-    Object.entries(change.record).map(([field, value]) => [
-      field,
-      value !== null && typeof value === 'object' ? JSON.stringify(value) : value,
-    ]),
-  );
-  await database
-    .insertInto(tableName)
-    .values({ ...columns, companyId })
-    .onConflict(conflict => conflict.columns(['companyId', 'id']).doUpdateSet(columns))
-    .execute();
 }
