@@ -33,7 +33,7 @@ module.exports = defineConfig({
   webServer: {
     command: 'npx tsx test/e2e/main.ts',
     cwd: 'server',
-    env: { PORT: port },
+    env: { PORT: port, PUBLIC_URL: baseURL },
     url: `${baseURL}/dev/inbox`,
     timeout: 120_000,
     gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 },

@@ -1,13 +1,20 @@
+import { accountingErrors } from './accounting/errors';
 import { authErrors } from './auth/errors';
 import { billingErrors } from './billing/errors';
 import { crewErrors } from './crews/errors';
 import { equipmentErrors } from './equipment/errors';
 import { fieldErrorMessages } from './fieldErrors';
+import { homeownerErrors } from './homeowners/errors';
+import { importErrors } from './imports/errors';
 import { jobErrors } from './jobs/errors';
+import { mechanicErrors } from './mechanics/errors';
+import { paymentErrors } from './payments/errors';
 import { planErrors } from './plans/errors';
 import { pumpErrors } from './pumps/errors';
 import { teamErrors } from './team/errors';
+import { timeErrors } from './time/errors';
 import type { FieldError } from './validation';
+import { wellTestErrors } from './wellTests/errors';
 
 const commonErrors = {
   invalid_input: { status: 400, message: 'Check the highlighted fields.' },
@@ -32,6 +39,13 @@ export const errorCatalog = {
   ...teamErrors,
   ...billingErrors,
   ...planErrors,
+  ...paymentErrors,
+  ...timeErrors,
+  ...wellTestErrors,
+  ...homeownerErrors,
+  ...mechanicErrors,
+  ...importErrors,
+  ...accountingErrors,
 };
 
 export type ErrorCode = keyof typeof errorCatalog;

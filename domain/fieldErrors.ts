@@ -1,10 +1,17 @@
+import { accountingFieldErrors } from './accounting/errors';
 import { billingFieldErrors } from './billing/errors';
 import { crewFieldErrors } from './crews/errors';
 import { equipmentFieldErrors } from './equipment/errors';
+import { homeownerFieldErrors } from './homeowners/errors';
+import { importFieldErrors } from './imports/errors';
 import { jobFieldErrors } from './jobs/errors';
+import { mechanicFieldErrors } from './mechanics/errors';
+import { paymentFieldErrors } from './payments/errors';
 import { planFieldErrors } from './plans/errors';
 import { pumpFieldErrors } from './pumps/errors';
 import { teamFieldErrors } from './team/errors';
+import { timeFieldErrors } from './time/errors';
+import { wellTestFieldErrors } from './wellTests/errors';
 /** English user messages. `{{limit}}` is replaced by the violated bound. */
 export const fieldErrorMessages = {
   required: 'Fill this in.',
@@ -30,6 +37,13 @@ export const fieldErrorMessages = {
   ...billingFieldErrors,
   ...planFieldErrors,
   ...pumpFieldErrors,
+  ...paymentFieldErrors,
+  ...timeFieldErrors,
+  ...wellTestFieldErrors,
+  ...homeownerFieldErrors,
+  ...mechanicFieldErrors,
+  ...importFieldErrors,
+  ...accountingFieldErrors,
 } as const;
 
 export type FieldErrorCode = keyof typeof fieldErrorMessages;

@@ -7,13 +7,17 @@ import { siteRules } from './customers/siteRules';
 import { wellRules } from './customers/wellRules';
 import { equipmentRules } from './equipment/rules';
 import { DomainError } from './errors';
+import { homeownerRules } from './homeowners/rules';
 import { jobRules } from './jobs/rules';
+import { mechanicRules } from './mechanics/rules';
 import { hasPermission, type Permission } from './permissions';
 import { profileRules } from './profile/rules';
 import { pumpRules } from './pumps/rules';
 import type { RecordChange } from './records';
 import type { Rule, RuleContext, RuleSteps } from './rule';
 import { teamRules } from './team/rules';
+import { timeRules } from './time/rules';
+import { wellTestRules } from './wellTests/rules';
 
 /** Every change that can be made offline, by mutation type. */
 const rules = {
@@ -29,6 +33,10 @@ const rules = {
   ...teamRules,
   ...billingRules,
   ...profileRules,
+  ...timeRules,
+  ...wellTestRules,
+  ...homeownerRules,
+  ...mechanicRules,
 };
 
 export type MutationType = keyof typeof rules;

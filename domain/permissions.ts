@@ -24,6 +24,14 @@ const rolesByPermission = {
   'payments.collect': ['owner', 'office', 'tech'],
   'payments.manage': ['owner', 'office'],
   'paymentAccount.edit': ['owner'],
+  'time.log': roles,
+  'time.manage': ['owner', 'office'],
+  'homeowners.edit': ['owner', 'office'],
+  'mechanics.use': roles,
+  'mechanics.edit': ['owner', 'office', 'mechanic'],
+  'imports.run': ['owner', 'office'],
+  'accounting.manage': ['owner', 'office'],
+  'company.export': ['owner'],
   'files.upload': roles,
 } as const satisfies Record<string, readonly Role[]>;
 

@@ -1,11 +1,17 @@
+import type { AccountingRecords } from './accounting/records';
 import type { BillingRecords } from './billing/records';
 import type { CompanyRecords } from './company/records';
 import type { CrewRecords } from './crews/records';
 import type { CustomerRecords } from './customers/records';
 import type { EquipmentRecords } from './equipment/records';
+import type { HomeownerRecords } from './homeowners/records';
 import type { JobRecords } from './jobs/records';
+import type { MechanicRecords } from './mechanics/records';
+import type { PaymentRecords } from './payments/records';
 import type { PumpRecords } from './pumps/records';
 import type { TeamRecords } from './team/records';
+import type { TimeRecords } from './time/records';
+import type { WellTestRecords } from './wellTests/records';
 
 /** Every kind of record that syncs to a phone, by its type name. */
 export type RecordMap = CompanyRecords &
@@ -15,7 +21,13 @@ export type RecordMap = CompanyRecords &
   JobRecords &
   EquipmentRecords &
   TeamRecords &
-  BillingRecords;
+  BillingRecords &
+  PaymentRecords &
+  TimeRecords &
+  WellTestRecords &
+  HomeownerRecords &
+  MechanicRecords &
+  AccountingRecords;
 
 export type RecordType = keyof RecordMap;
 export type AnyRecord = RecordMap[RecordType];

@@ -1,13 +1,19 @@
+import { accountingVisibility } from './accounting/records';
 import { billingVisibility } from './billing/records';
 import { companyVisibility } from './company/records';
 import { crewVisibility } from './crews/records';
 import { customerVisibility } from './customers/records';
 import { equipmentVisibility } from './equipment/records';
+import { homeownerVisibility } from './homeowners/records';
 import { jobVisibility } from './jobs/records';
+import { mechanicVisibility } from './mechanics/records';
+import { paymentVisibility } from './payments/records';
 import { hasPermission, type Actor, type Permission } from './permissions';
 import { pumpVisibility } from './pumps/records';
 import type { RecordMap, RecordType } from './records';
 import { teamVisibility } from './team/records';
+import { timeVisibility } from './time/records';
+import { wellTestVisibility } from './wellTests/records';
 
 export interface Visibility<Item> {
   permission: Permission;
@@ -26,6 +32,12 @@ const visibilityTable: VisibilityTable<RecordMap> = {
   ...equipmentVisibility,
   ...teamVisibility,
   ...billingVisibility,
+  ...paymentVisibility,
+  ...timeVisibility,
+  ...wellTestVisibility,
+  ...homeownerVisibility,
+  ...mechanicVisibility,
+  ...accountingVisibility,
 };
 
 export function getReadPermission(type: RecordType): Permission {

@@ -3,7 +3,9 @@ import type { Biometrics } from './biometrics';
 import type { Connectivity } from './connectivity';
 import type { CrashReporter } from './crashReporter';
 import type { DateTimePicker } from './dateTimePicker';
+import type { DocumentPicker } from './documentPicker';
 import type { Entitlements } from './entitlements';
+import type { FileSharer } from './fileSharer';
 import type { ImagePicker } from './imagePicker';
 import type { Keychain } from './keychain';
 import type { LocalFiles } from './localFiles';
@@ -22,6 +24,8 @@ export interface AppPlatform {
   localFiles: LocalFiles;
   imagePicker: ImagePicker;
   dateTimePicker: DateTimePicker;
+  fileSharer: FileSharer;
+  documentPicker: DocumentPicker;
   locator: Locator;
   barcodeScanner: BarcodeScanner;
   biometrics: Biometrics;

@@ -6,7 +6,9 @@ import { nativeBiometrics } from './biometrics';
 import { createNetInfoConnectivity } from './connectivity';
 import { createCrashReporter } from './crashReporter';
 import { nativeDateTimePicker } from './dateTimePicker';
+import { nativeDocumentPicker } from './documentPicker';
 import { nativeEntitlements } from './entitlements';
+import { nativeFileSharer } from './fileSharer';
 import { nativeImagePicker } from './imagePicker';
 import { nativeKeychain } from './keychain';
 import { nativeLocalFiles } from './localFiles';
@@ -35,6 +37,8 @@ export function createNativePlatform(settings: {
     localFiles: nativeLocalFiles,
     imagePicker: nativeImagePicker,
     dateTimePicker: nativeDateTimePicker,
+    fileSharer: nativeFileSharer,
+    documentPicker: nativeDocumentPicker,
     locator: nativeLocator,
     barcodeScanner: nativeBarcodeScanner,
     biometrics: nativeBiometrics,

@@ -32,7 +32,13 @@ type SendRequest<M extends Method> = <Path extends PathWith<M>>(
 ) => Promise<ResponseBody<paths[Path][M]>>;
 
 /** One function per HTTP method, typed by `server/openapi.json`. Each rejects with an `ApiError`. */
-export type ApiClient = { [M in Method]: SendRequest<M> };
+export type ApiClient = { [M in Method]: SendRequest<M> } & {
+  /** A GET whose response is a file. */
+  download<Path extends PathWith<'get'>>(
+    path: Path,
+    options: RequestOptions<paths[Path]['get']>,
+  ): Promise<ArrayBuffer>;
+};
 
 export const requestTimeoutMs = 15_000;
 
@@ -53,8 +59,19 @@ interface UntypedOptions extends AxiosRequestConfig {
   body?: unknown;
 }
 
-function toApiError({ response }: AxiosError<ErrorBody | undefined>): ApiError {
-  return new ApiError(response?.status ?? null, response?.data?.code ? response.data : null);
+function parseJsonBytes(bytes: ArrayBuffer): unknown {
+  try {
+    return JSON.parse(new TextDecoder().decode(bytes));
+  } catch {
+    return undefined;
+  }
+}
+
+function toApiError({ response }: AxiosError): ApiError {
+  const isDownload = response?.config.responseType === 'arraybuffer';
+  const body = (isDownload ? parseJsonBytes(response.data as ArrayBuffer) : response?.data) as
+    ErrorBody | undefined;
+  return new ApiError(response?.status ?? null, body?.code ? body : null);
 }
 
 export function createApiClient(options: ApiClientOptions): ApiClient {
@@ -66,15 +83,17 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     signal,
   });
 
-  function createSender(method: Method): unknown {
+  function createSender(method: Method, responseType?: 'arraybuffer'): unknown {
     return async (template: string, { path = {}, query, body, ...config }: UntypedOptions) => {
       const url = template.replace(/\{(\w+)\}/g, (_match, name) =>
         encodeURIComponent(path[name] ?? ''),
       );
       try {
-        return (await http.request({ ...config, method, url, params: query, data: body })).data;
+        return (
+          await http.request({ ...config, method, responseType, url, params: query, data: body })
+        ).data;
       } catch (cause) {
-        const error = toApiError(cause as AxiosError<ErrorBody>);
+        const error = toApiError(cause as AxiosError);
         if (
           token &&
           error.status === 401 &&
@@ -93,5 +112,6 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     put: createSender('put'),
     patch: createSender('patch'),
     delete: createSender('delete'),
+    download: createSender('get', 'arraybuffer'),
   } as ApiClient;
 }

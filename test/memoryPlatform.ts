@@ -32,6 +32,7 @@ export function createMemoryPlatform(apiUrl) {
   const files = new Map();
   const connectivityListeners = new Set();
   const reportedErrors = [];
+  const sharedFiles = [];
   let isConnected = true;
 
   function getStorage(name) {
@@ -69,6 +70,8 @@ export function createMemoryPlatform(apiUrl) {
       presentation: 'inline',
       Picker: props => createElement(View, { ...props, testID: 'date-time-picker' }),
     },
+    fileSharer: { shareFile: async file => sharedFiles.push(file) },
+    documentPicker: { pickDocument: async () => null },
     locator: { readLocation: async () => ({ outcome: 'located', lat: 30.19021, lng: -98.08669 }) },
     barcodeScanner: createFakeBarcodeScanner(),
     biometrics: createFakeBiometrics(),
@@ -78,6 +81,7 @@ export function createMemoryPlatform(apiUrl) {
 
     getStorage,
     reportedErrors,
+    sharedFiles,
     setConnected(value) {
       isConnected = value;
       connectivityListeners.forEach(listener => listener(value));

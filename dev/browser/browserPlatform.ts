@@ -9,6 +9,8 @@ import { createFakeBiometrics } from '../fakes/biometrics';
 import { createFakeEntitlements } from '../fakes/entitlements';
 import { createFakePush } from '../fakes/push';
 import { browserDateTimePicker } from './dateTimePicker';
+import { browserDocumentPicker } from './documentPicker';
+import { browserFileSharer } from './fileSharer';
 import { browserImagePicker, openBrowserLocalFiles } from './images';
 import { openIndexedDbMap } from './indexedDbMap';
 
@@ -57,6 +59,8 @@ export async function createBrowserPlatform(): Promise<AppPlatform> {
     localFiles: await openBrowserLocalFiles(),
     imagePicker: browserImagePicker,
     dateTimePicker: browserDateTimePicker,
+    fileSharer: browserFileSharer,
+    documentPicker: browserDocumentPicker,
     locator,
     barcodeScanner: createFakeBarcodeScanner(),
     biometrics: createFakeBiometrics(),

@@ -1,5 +1,6 @@
 import { errorCatalog, type ErrorCode } from '../../domain/errors';
 import { fieldErrorMessages, type FieldErrorCode } from '../../domain/fieldErrors';
+import { accounting } from './accounting';
 import { appLock } from './appLock';
 import { auth } from './auth';
 import { billing } from './billing';
@@ -8,16 +9,24 @@ import { brands } from './brands';
 import { common } from './common';
 import { crews } from './crews';
 import { customers } from './customers';
+import { documents } from './documents';
 import { equipment } from './equipment';
+import { homeowners } from './homeowners';
+import { imports } from './imports';
 import { jobs } from './jobs';
+import { kiosk } from './kiosk';
+import { mechanics } from './mechanics';
 import { more } from './more';
+import { payments } from './payments';
 import { security } from './security';
 import { settings } from './settings';
 import { setup } from './setup';
 import { sizing } from './sizing';
 import { sync } from './sync';
 import { team } from './team';
+import { time } from './time';
 import { today } from './today';
+import { wellTests } from './wellTests';
 
 // The English error messages are shared with the server, so they live in `domain/`.
 const errors = Object.fromEntries(
@@ -46,4 +55,13 @@ export const en = {
   appLock,
   security,
   board,
+  payments,
+  documents,
+  time,
+  wellTests,
+  homeowners,
+  mechanics,
+  kiosk,
+  imports,
+  accounting,
 };

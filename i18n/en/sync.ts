@@ -3,11 +3,15 @@ import { billingMutationTitles } from './billing';
 import { crewMutationTitles } from './crews';
 import { customerMutationTitles } from './customers';
 import { equipmentMutationTitles } from './equipment';
+import { homeownerMutationTitles } from './homeowners';
 import { jobMutationTitles } from './jobs';
+import { mechanicMutationTitles } from './mechanics';
 import { profileMutationTitles } from './settings';
 import { setupMutationTitles } from './setup';
 import { sizingMutationTitles } from './sizing';
 import { teamMutationTitles } from './team';
+import { timeMutationTitles } from './time';
+import { wellTestMutationTitles } from './wellTests';
 
 const mutations: Record<MutationType, string> = {
   ...customerMutationTitles,
@@ -19,6 +23,10 @@ const mutations: Record<MutationType, string> = {
   ...teamMutationTitles,
   ...billingMutationTitles,
   ...profileMutationTitles,
+  ...timeMutationTitles,
+  ...wellTestMutationTitles,
+  ...homeownerMutationTitles,
+  ...mechanicMutationTitles,
 };
 
 export const sync = {

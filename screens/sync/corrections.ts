@@ -4,11 +4,15 @@ import { billingCorrections } from '../billing/corrections';
 import { crewCorrections } from '../crews/corrections';
 import { customerCorrections } from '../customers/corrections';
 import { equipmentCorrections } from '../equipment/corrections';
+import { homeownerCorrections } from '../homeowners/corrections';
 import { jobCorrections } from '../jobs/corrections';
+import { mechanicCorrections } from '../mechanics/corrections';
 import { profileCorrections } from '../settings/corrections';
 import { setupCorrections } from '../setup/corrections';
 import { sizingCorrections } from '../sizing/corrections';
 import { teamCorrections } from '../team/corrections';
+import { timeCorrections } from '../time/corrections';
+import { wellTestCorrections } from '../wellTests/corrections';
 
 type OpenEditor<Input> = (navigation: AppNavigation, input: Input, rejectedId: string) => void;
 
@@ -25,6 +29,10 @@ const corrections: Corrections = {
   ...billingCorrections,
   ...profileCorrections,
   ...sizingCorrections,
+  ...timeCorrections,
+  ...wellTestCorrections,
+  ...homeownerCorrections,
+  ...mechanicCorrections,
 };
 
 export function findCorrection(type: MutationType): OpenEditor<unknown> | undefined {

@@ -6,6 +6,8 @@ import { createGateways } from '../src/gateways/gateways';
 import { createServices, type Services } from '../src/services';
 import { prepareDatabase, startServer } from '../src/startServer';
 import { startDevInbox } from './inbox';
+import { createLedgerSandbox } from './ledgerSandbox/ledgerSandbox';
+import { createPaymentSandbox } from './paymentSandbox/paymentSandbox';
 import { createSandboxStore } from './sandboxStore';
 
 const loopbackOrigin = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
@@ -22,8 +24,20 @@ interface DevServerOptions {
 export async function startDevServer(options: DevServerOptions): Promise<Services> {
   const inbox = await startDevInbox();
   const port = process.env.PORT ?? '4000';
+  const publicUrl = process.env.PUBLIC_URL ?? `http://localhost:${port}`;
+  const sandboxOptions = { publicUrl, databaseUrl: options.databaseUrl };
+  const paymentSandbox = await createPaymentSandbox({
+    ...sandboxOptions,
+    baseUrl: `${publicUrl}/dev/payments`,
+  });
+  const ledgerSandbox = await createLedgerSandbox({
+    ...sandboxOptions,
+    baseUrl: `${publicUrl}/dev/ledger`,
+  });
   const config = parseConfig({
-    PUBLIC_URL: `http://localhost:${port}`,
+    PUBLIC_URL: publicUrl,
+    ...paymentSandbox.settings,
+    ...ledgerSandbox.settings,
     SECRET_KEY: '0'.repeat(64),
     MAIL_FROM: 'Wellhead <no-reply@wellhead.example>',
     OPERATOR_EMAIL: 'operator@wellhead.example',
@@ -46,6 +60,8 @@ export async function startDevServer(options: DevServerOptions): Promise<Service
 
   const app = express()
     .use('/dev/inbox', inbox.router)
+    .use('/dev/payments', paymentSandbox.router)
+    .use('/dev/ledger', ledgerSandbox.router)
     .use(cors({ origin: loopbackOrigin, maxAge: 600 }))
     .use('/dev/store', sandboxStore.router);
   options.addRoutes?.(app, services);

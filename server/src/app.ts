@@ -3,6 +3,7 @@ import compression from 'compression';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
 import { isServedOverHttps } from './config';
+import { createPaymentWebhookRouter } from './features/payments/webhook';
 import { handleError } from './http/errorHandler';
 import { createOperationRouter } from './http/operationRouter';
 import { createRequestLogger } from './http/requestLogger';
@@ -20,6 +21,7 @@ export function createApp(services: Services): Express {
   app.use(helmet({ contentSecurityPolicy: { directives: { upgradeInsecureRequests } } }));
   app.use(compression());
   app.use(createOperationRouter(operations, services));
+  app.use('/webhooks/payments', createPaymentWebhookRouter(services));
   app.use(createPagesRouter(services));
   app.use(() => {
     throw new DomainError('not_found');

@@ -37,6 +37,11 @@ const environmentSchema = z.object({
     bytes => createPublicKey({ key: bytes, format: 'der', type: 'spki' }),
     'Expected the base64 licensing key from the Play Console',
   ).optional(),
+  PAYMENT_GATEWAY_URL: z.url({ protocol: /^https?$/ }).optional(),
+  PAYMENT_GATEWAY_KEY: z.string().min(1).optional(),
+  PAYMENT_WEBHOOK_SECRET: z.string().min(16).optional(),
+  ACCOUNTING_URL: z.url({ protocol: /^https?$/ }).optional(),
+  ACCOUNTING_KEY: z.string().min(1).optional(),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });

@@ -1,19 +1,29 @@
+import { accountingOperations } from './features/accounting/routes';
 import { authOperations } from './features/auth/routes';
 import { billingOperations } from './features/billing/routes';
 import { companyOperations } from './features/company/routes';
 import { crewOperations } from './features/crews/routes';
 import { customerOperations } from './features/customers/routes';
+import { documentFileOperations } from './features/documents/routes';
 import { equipmentOperations } from './features/equipment/routes';
+import { exportOperations } from './features/exports/routes';
 import { feedbackOperations } from './features/feedback/routes';
 import { fileOperations } from './features/files/routes';
+import { homeownerOperations } from './features/homeowners/routes';
+import { importOperations } from './features/imports/routes';
 import { jobOperations } from './features/jobs/routes';
+import { kioskOperations } from './features/kiosk/routes';
+import { mechanicOperations } from './features/mechanics/routes';
 import { notificationOperations } from './features/notifications/routes';
+import { gatewayPaymentOperations } from './features/payments/routes';
 import { planOperations } from './features/plans/routes';
 import { profileOperations } from './features/profile/routes';
 import { pumpOperations } from './features/pumps/routes';
 import { createSyncOperations } from './features/sync/routes';
 import { teamOperations } from './features/team/routes';
+import { timeOperations } from './features/time/routes';
 import { unlockOperations } from './features/unlocks/routes';
+import { wellTestOperations } from './features/wellTests/routes';
 import type { Operation } from './http/operation';
 
 const featureOperations: Operation[] = [
@@ -32,6 +42,16 @@ const featureOperations: Operation[] = [
   ...profileOperations,
   ...feedbackOperations,
   ...notificationOperations,
+  ...gatewayPaymentOperations,
+  ...documentFileOperations,
+  ...timeOperations,
+  ...wellTestOperations,
+  ...homeownerOperations,
+  ...mechanicOperations,
+  ...kioskOperations,
+  ...importOperations,
+  ...accountingOperations,
+  ...exportOperations,
 ];
 
 export const operations: Operation[] = [

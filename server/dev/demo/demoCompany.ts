@@ -8,11 +8,16 @@ import { seedCompanySetup } from './companySetup';
 import { seedCrews } from './crews';
 import { seedCustomers } from './customers';
 import { seedEquipment } from './equipment';
+import { seedHomeowners } from './homeowners';
 import { seedJobs } from './jobs';
 import { demoLogins, demoPassword, type DemoLogin } from './logins';
+import { seedMechanics } from './mechanics';
+import { seedPayments } from './payments';
 import type { SeedContext } from './seedContext';
 import { seedSizing } from './sizing';
 import { seedTeam } from './team';
+import { seedTime } from './time';
+import { seedWellTests } from './wellTests';
 
 export async function insertUser({ database }: Services, login: DemoLogin): Promise<string> {
   const { name, email, smsPhone } = login;
@@ -68,4 +73,9 @@ export async function seedDemoCompany(services: Services): Promise<void> {
   await seedEquipment(context, wells);
   await seedTeam(context, wells);
   await seedBilling(context, wells);
+  await seedPayments(context, wells);
+  await seedTime(context, wells);
+  await seedWellTests(context, wells);
+  await seedHomeowners(context, wells);
+  await seedMechanics(context, wells);
 }

@@ -1,7 +1,9 @@
 import type { StoreName } from '@domain/plans/storeProducts';
 import type { Config } from '../config';
+import { createAccountingGateway, type AccountingGateway } from './accounting';
 import { createDirectoryStorage, type FileStorage } from './fileStorage';
 import { createSmtpGateway, type MailGateway } from './mail';
+import { createPaymentGateway, type PaymentGateway } from './payments';
 import { createAppStoreVerifier } from './receipts/appStore';
 import { createGooglePlayVerifier } from './receipts/googlePlay';
 import type { ReceiptVerifier } from './receipts/receiptVerifier';
@@ -12,6 +14,8 @@ export interface Gateways {
   mail: MailGateway;
   sms: SmsGateway | null;
   files: FileStorage;
+  accounting: AccountingGateway | null;
+  payments: PaymentGateway | null;
   receiptVerifiers: Record<StoreName, ReceiptVerifier | null>;
 }
 
@@ -36,6 +40,8 @@ export function createGateways(config: Config): Gateways {
     mail: createSmtpGateway(config.SMTP_URL, config.MAIL_FROM),
     sms: config.KANNEL_URL ? createKannelGateway(config.KANNEL_URL) : null,
     files: createDirectoryStorage(config.FILES_DIRECTORY),
+    payments: createPaymentGateway(config),
+    accounting: createAccountingGateway(config),
     receiptVerifiers: createReceiptVerifiers(config),
   };
 }

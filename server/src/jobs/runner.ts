@@ -8,9 +8,14 @@ import {
   type RunnerOptions,
 } from 'graphile-worker';
 import type { Pool } from 'pg';
+import { accountingBackgroundJobs } from '../features/accounting/backgroundJobs';
 import { deleteExpiredCredentialsJob } from '../features/auth/cleanupJob';
 import { billingBackgroundJobs } from '../features/billing/backgroundJobs';
+import { documentBackgroundJobs } from '../features/documents/backgroundJobs';
+import { homeownerBackgroundJobs } from '../features/homeowners/backgroundJobs';
+import { importBackgroundJobs } from '../features/imports/backgroundJobs';
 import { notificationBackgroundJobs } from '../features/notifications/backgroundJobs';
+import { paymentBackgroundJobs } from '../features/payments/backgroundJobs';
 import type { Services } from '../services';
 import type { BackgroundJob } from './job';
 import { sendMailJob, sendSmsJob } from './messageJobs';
@@ -21,6 +26,11 @@ const backgroundJobs: BackgroundJob<unknown>[] = [
   deleteExpiredCredentialsJob,
   ...billingBackgroundJobs,
   ...notificationBackgroundJobs,
+  ...paymentBackgroundJobs,
+  ...documentBackgroundJobs,
+  ...homeownerBackgroundJobs,
+  ...importBackgroundJobs,
+  ...accountingBackgroundJobs,
 ];
 
 function buildRunnerOptions(services: Services): RunnerOptions {

@@ -1,0 +1,3 @@
+import type { DocumentPicker } from '../../platform/documentPicker';
+
+export const browserDocumentPicker: DocumentPicker = {};

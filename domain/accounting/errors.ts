@@ -1,0 +1,3 @@
+export const accountingErrors = {} as const;
+
+export const accountingFieldErrors = {} as const;

@@ -1,0 +1,3 @@
+export const homeownerErrors = {} as const;
+
+export const homeownerFieldErrors = {} as const;

@@ -1,0 +1,3 @@
+export const mechanicErrors = {} as const;
+
+export const mechanicFieldErrors = {} as const;

@@ -1,0 +1,3 @@
+export const paymentErrors = {} as const;
+
+export const paymentFieldErrors = {} as const;

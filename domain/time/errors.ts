@@ -1,0 +1,3 @@
+export const timeErrors = {} as const;
+
+export const timeFieldErrors = {} as const;

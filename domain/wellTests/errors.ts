@@ -1,0 +1,3 @@
+export const wellTestErrors = {} as const;
+
+export const wellTestFieldErrors = {} as const;

@@ -1,0 +1,3 @@
+export const homeowners = {};
+
+export const homeownerMutationTitles = {};

@@ -1,0 +1,3 @@
+export const mechanics = {};
+
+export const mechanicMutationTitles = {};

@@ -1,0 +1,3 @@
+export const time = {};
+
+export const timeMutationTitles = {};

@@ -1,0 +1,3 @@
+export const wellTests = {};
+
+export const wellTestMutationTitles = {};

@@ -1,0 +1,3 @@
+export type DocumentPicker = object;
+
+export const nativeDocumentPicker: DocumentPicker = {};

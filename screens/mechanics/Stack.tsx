@@ -1,0 +1,5 @@
+import type { FeatureStack } from '../../navigation/routes';
+
+export type MechanicRoutes = { Mechanics: undefined };
+
+export const mechanicStack: FeatureStack = { screens: {} };

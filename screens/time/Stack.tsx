@@ -1,0 +1,5 @@
+import type { FeatureStack } from '../../navigation/routes';
+
+export type TimeRoutes = { MyTime: undefined; Timesheets: undefined };
+
+export const timeStack: FeatureStack = { screens: {} };

@@ -1,0 +1,4 @@
+import type { DemoWell } from './customers';
+import type { SeedContext } from './seedContext';
+
+export async function seedTime(_context: SeedContext, _wells: DemoWell[]): Promise<void> {}

@@ -1,0 +1,3 @@
+import type { BackgroundJob } from '../../jobs/job';
+
+export const documentBackgroundJobs: BackgroundJob<unknown>[] = [];

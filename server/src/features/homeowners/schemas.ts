@@ -1,0 +1,4 @@
+import type { HomeownerRecords } from '@domain/homeowners/records';
+import type { RecordTables } from '../../records/recordTable';
+
+export const homeownerTables: RecordTables<HomeownerRecords> = {};
