@@ -39,13 +39,14 @@ export interface ModelMatch<Model extends PumpModel> {
   surplusFt: number;
 }
 
-const feetOfHeadPerPsi = 2.31;
+export const feetOfHeadPerPsi = 2.31;
+export const frictionFlowExponent = 1.852;
 
 /** Total dynamic head, with friction by the Hazen-Williams formula. */
 export function calculateTdh(inputs: SizingInputs): TdhBreakdown {
   const { flowGpm, pumpLevelFt, elevFt, psi, pipeLenFt, pipeIdIn, c } = inputs;
   const pressureFt = psi * feetOfHeadPerPsi;
-  const frictionFt = (pipeLenFt * 10.44 * flowGpm ** 1.852) / (c ** 1.852 * pipeIdIn ** 4.8655);
+  const frictionFt = (pipeLenFt * 10.44 * flowGpm ** frictionFlowExponent) / (c ** 1.852 * pipeIdIn ** 4.8655);
   return { pressureFt, frictionFt, tdhFt: pumpLevelFt + elevFt + pressureFt + frictionFt };
 }
 

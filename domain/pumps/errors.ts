@@ -7,4 +7,11 @@ export const pumpErrors = {
   plan_brand_chosen: { status: 409, message: 'You already chose the brand included in your plan.' },
 } as const;
 
-export const pumpFieldErrors = {} as const;
+export const pumpFieldErrors = {
+  fitting_size_unlisted: 'The table stops at {{limit}} in pipe. Add these to the pipe length.',
+  too_few_points: 'Enter at least {{limit}} points of the curve.',
+  too_many_points: 'Enter at most {{limit}} points of the curve.',
+  flow_repeated: 'Another point has this flow.',
+  head_rises: 'This should go down as flow goes up.',
+  curve_exists: 'Your company already has a curve for this pump.',
+} as const;

@@ -47,3 +47,21 @@ export const defaultPipeOptionId = 'pe-SIDR-1';
 export function findPipeOption(id: string | null): PipeOption | undefined {
   return pipeOptions.find(option => option.id === id);
 }
+
+/** The chosen pipe, or for a custom diameter the Schedule 40 PVC pipe that is nearest to it. */
+export function findNearestPipe(pipeOptionId: string | null, pipeIdIn: number): PipeOption {
+  const getDistance = (option: PipeOption): number => Math.abs(option.insideDiameterIn - pipeIdIn);
+  return (
+    findPipeOption(pipeOptionId) ??
+    pipeOptions
+      .filter(option => option.material === 'pvc' && option.schedule === '40')
+      .reduce((nearest, option) => (getDistance(option) < getDistance(nearest) ? option : nearest))
+  );
+}
+
+/** The larger sizes of the same material and schedule, smallest first. */
+export function listLargerPipes({ material, schedule, nominalIn }: PipeOption): PipeOption[] {
+  return pipeOptions.filter(
+    option => option.material === material && option.schedule === schedule && option.nominalIn > nominalIn,
+  );
+}

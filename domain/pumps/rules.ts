@@ -1,3 +1,4 @@
+import { companyCurveRules } from './companyCurveRules';
 import { sizingRunRules } from './sizingRunRules';
 
-export const pumpRules = { ...sizingRunRules };
+export const pumpRules = { ...sizingRunRules, ...companyCurveRules };

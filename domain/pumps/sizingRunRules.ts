@@ -1,17 +1,18 @@
 import { DomainError } from '../errors';
 import { deleteRecord, putRecord } from '../records';
 import { requireRecord, requireUnusedId, type Rule } from '../rule';
-import { calculateTdh, checkSizingInputs } from '../sizing';
 import { assertValid } from '../validation';
+import { calculateDesignTdh, checkDesign, defaultDesignOptions } from './design';
 import type { SizingRun } from './records';
 
-type SizingRunInput = Pick<SizingRun, 'id' | 'wellId' | 'inputs' | 'pipeOptionId' | 'chosenModel'>;
+type SizingRunInput = Pick<SizingRun, 'id' | 'wellId' | 'inputs' | 'pipeOptionId' | 'chosenModel'> & Partial<Pick<SizingRun, 'options'>>;
 
 const saveSizingRun: Rule<SizingRunInput> = {
   permission: 'sizing.edit',
   *apply(input, { memberId, occurredAt }) {
-    assertValid(checkSizingInputs(input.inputs));
-    const { tdhFt } = calculateTdh(input.inputs);
+    const run = { ...input, options: input.options ?? defaultDesignOptions };
+    assertValid(checkDesign(run));
+    const { tdhFt } = calculateDesignTdh(run);
     if (!Number.isFinite(tdhFt)) {
       throw new DomainError('invalid_input', [{ field: 'pipeIdIn', code: 'invalid' }]);
     }
@@ -22,7 +23,7 @@ const saveSizingRun: Rule<SizingRunInput> = {
       yield* requireRecord('well', input.wellId);
     }
     yield* requireUnusedId('sizingRun', input.id);
-    return [putRecord('sizingRun', { ...input, memberId, tdhFt, createdAt: occurredAt })];
+    return [putRecord('sizingRun', { ...run, memberId, tdhFt, createdAt: occurredAt })];
   },
 };
 

@@ -1,184 +1,122 @@
-import { Fragment, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, G, Line, Path, Rect, Text } from 'react-native-svg';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import Svg, { Circle, Line, Path, Rect } from 'react-native-svg';
 import { AppText } from '../../components/AppText';
-import { layOutCurveChart, type CurveChartGeometry } from '../../domain/pumps/curveChart';
-import type { CurvePoint, PumpModel } from '../../domain/sizing';
+import { layOutCurveChart, type ChartedPump } from '../../domain/pumps/curveChart';
+import type { SystemDesign } from '../../domain/pumps/design';
+import { createSystemCurve } from '../../domain/pumps/operatingPoint';
+import { interpolateHead } from '../../domain/sizing';
 import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
 import { usePalette } from '../../hooks/useThemedStyles';
 import { layout } from '../../styles/layout';
-import { fonts, radii, spacing } from '../../styles/tokens';
-import { formatNumber } from '../../utils/format';
+import { formatNumber, formatTenths } from '../../utils/format';
+import { ChartLegend, type LegendEntry, type LineStyle } from './ChartLegend';
+import { ChartAxes, DutyMarker } from './ChartMarks';
 
-const chartHeight = 270;
-const callout = { width: 148, height: 26, offset: 14 };
-
-function Axes({ geometry }: { geometry: CurveChartGeometry }): ReactElement {
-  const { t } = useTranslation();
-  const palette = usePalette();
-  const { plot, headTicks, flowTicks } = geometry;
-  const font = { fontFamily: fonts.regular, fontSize: 11, fill: palette.muted };
-  return (
-    <G>
-      <Text {...font} x={0} y={11}>
-        {t('sizing.pump.headAxis')}
-      </Text>
-      {headTicks.map(({ value, position }) => (
-        <Fragment key={value}>
-          <Line
-            x1={plot.left}
-            x2={plot.right}
-            y1={position}
-            y2={position}
-            stroke={palette.border}
-          />
-          <Text {...font} x={plot.left - 6} y={position + 4} textAnchor="end">
-            {formatNumber(value)}
-          </Text>
-        </Fragment>
-      ))}
-      {flowTicks.map(({ value, position }) => (
-        <Text key={value} {...font} x={position} y={plot.bottom + 16} textAnchor="middle">
-          {formatNumber(value)}
-        </Text>
-      ))}
-      <Text {...font} x={(plot.left + plot.right) / 2} y={plot.bottom + 33} textAnchor="middle">
-        {t('sizing.pump.flowAxis')}
-      </Text>
-    </G>
-  );
+interface CurveChartProps {
+  pump: ChartedPump;
+  comparedPumps?: ChartedPump[];
+  /** Adds the system curve, the duty point and the operating points. */
+  design?: SystemDesign;
 }
 
-function DutyMarker({
-  geometry,
-  label,
-}: {
-  geometry: CurveChartGeometry;
-  label: string;
-}): ReactElement {
-  const palette = usePalette();
-  const { plot, dutyPoint } = geometry;
-  const calloutX = Math.max(plot.left + 2, dutyPoint.x - callout.width - 6);
-  const fitsBelow = dutyPoint.y + callout.offset + callout.height < plot.bottom;
-  const calloutY = fitsBelow
-    ? dutyPoint.y + callout.offset
-    : dutyPoint.y - callout.offset - callout.height;
-  return (
-    <G>
-      <Line
-        x1={dutyPoint.x}
-        x2={dutyPoint.x}
-        y1={dutyPoint.y}
-        y2={plot.bottom}
-        stroke={palette.muted}
-        strokeDasharray="2 3"
-      />
-      <Circle
-        cx={dutyPoint.x}
-        cy={dutyPoint.y}
-        r={6}
-        fill={palette.error}
-        stroke={palette.surface}
-        strokeWidth={2}
-      />
-      <Rect
-        x={calloutX}
-        y={calloutY}
-        width={callout.width}
-        height={callout.height}
-        rx={6}
-        fill={palette.text}
-      />
-      <Text
-        x={calloutX + callout.width / 2}
-        y={calloutY + 17}
-        textAnchor="middle"
-        fontFamily={fonts.semiBold}
-        fontSize={12}
-        fill={palette.surface}
-      >
-        {label}
-      </Text>
-    </G>
-  );
-}
+const chartHeight = 260;
+const mainLineStyle: LineStyle = { color: 'primary', width: 3 };
+// Dashes tell the curves apart where color does not.
+const comparedLineStyles: LineStyle[] = [
+  { color: 'success', width: 2.5, dashes: '11 3' },
+  { color: 'text', width: 2.5, dashes: '2 3' },
+];
+const systemLineStyle: LineStyle = { color: 'chartAmber', width: 2, dashes: '5 4' };
+const flowRangeStyle: LineStyle = { color: 'success', width: 10, opacity: 0.3 };
 
-export function CurveChart({ model, duty }: { model: PumpModel; duty: CurvePoint }): ReactElement {
+/** Touching or dragging across the chart reads each curve's head at that flow. */
+export function CurveChart({ pump, comparedPumps = [], design }: CurveChartProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const [width, handleLayout] = useMeasuredWidth();
-  const geometry = layOutCurveChart(model, duty, { width, height: chartHeight });
-  const { plot, flowRange } = geometry;
-  const dutyText = { flow: formatNumber(duty.gpm), head: formatNumber(duty.headFt, 0) };
-  const description = t('sizing.pump.chartLabel', {
-    ...dutyText,
-    model: model.model,
-    minFlow: model.minGpm,
-    maxFlow: model.maxGpm,
-  });
-  const legend = [
-    {
-      label: t('sizing.pump.curve'),
-      style: [styles.lineKey, { backgroundColor: palette.primary }],
-    },
-    {
-      label: t('sizing.pump.dutyPoint'),
-      style: [styles.dotKey, { backgroundColor: palette.error }],
-    },
-    {
-      label: t('sizing.pump.flowRange'),
-      style: [styles.bandKey, { backgroundColor: palette.success }],
-    },
+  const [touchedGpm, setTouchedGpm] = useState<number | null>(null);
+  const pumps = [pump, ...comparedPumps] as const;
+  const geometry = layOutCurveChart(pumps, design ?? null, { width, height: chartHeight });
+  const { plot, flowRange, curves, system } = geometry;
+  const getLineStyle = (index: number): LineStyle => comparedLineStyles[index - 1] ?? mainLineStyle;
+
+  const series = [
+    ...pumps.map(({ model, curve }, index) => ({
+      label: pumps.length > 1 ? model : t('sizing.pump.curve'),
+      lineStyle: getLineStyle(index),
+      getHead: (gpm: number) => interpolateHead(curve, gpm),
+    })),
+    ...(design ? [{ label: t('sizing.pump.system'), lineStyle: systemLineStyle, getHead: createSystemCurve(design) }] : []),
   ];
+  const legendEntries: LegendEntry[] =
+    touchedGpm === null
+      ? [...series, { label: t('sizing.pump.flowRange'), lineStyle: flowRangeStyle }]
+      : series.map(({ label, lineStyle, getHead }) => {
+          const headFt = getHead(touchedGpm);
+          return {
+            lineStyle,
+            label: headFt === null ? t('sizing.pump.readingOffCurve', { label }) : t('sizing.pump.reading', { label, head: formatNumber(headFt, 0) }),
+          };
+        });
+  const touchedX = touchedGpm === null ? null : geometry.toChartPoint({ gpm: touchedGpm, headFt: 0 }).x;
+
+  function handleTouch(event: GestureResponderEvent): void {
+    setTouchedGpm(geometry.toFlowGpm(event.nativeEvent.locationX));
+  }
+
+  function renderPath(path: string, { color, width: strokeWidth, dashes }: LineStyle): ReactElement {
+    return <Path key={color} d={path} stroke={palette[color]} strokeWidth={strokeWidth} strokeDasharray={dashes} strokeLinejoin="round" fill="none" />;
+  }
+
   return (
-    <View accessible role="img" aria-label={description} style={layout.tightStack}>
-      <View style={styles.plot} onLayout={handleLayout}>
+    <View style={layout.tightStack}>
+      <View
+        accessible
+        role="img"
+        aria-label={t('sizing.pump.chartLabel', { model: pump.model, minFlow: pump.minGpm, maxFlow: pump.maxGpm })}
+        style={styles.plot}
+        onLayout={handleLayout}
+        onStartShouldSetResponder={() => true}
+        onResponderGrant={handleTouch}
+        onResponderMove={handleTouch}
+      >
         {width > 0 && (
-          <Svg width={width} height={chartHeight}>
-            <Rect
-              x={flowRange.left}
-              y={plot.top}
-              width={flowRange.right - flowRange.left}
-              height={plot.bottom - plot.top}
-              fill={palette.successTint}
-              opacity={0.75}
-            />
-            <Axes geometry={geometry} />
-            <Path
-              d={geometry.curvePath}
-              stroke={palette.primary}
-              strokeWidth={3}
-              strokeLinecap="round"
-              strokeLinejoin="round"
-              fill="none"
-            />
-            <DutyMarker geometry={geometry} label={t('sizing.pump.duty', dutyText)} />
-          </Svg>
+          <View style={styles.drawing}>
+            <Svg width={width} height={chartHeight}>
+              <Rect x={flowRange.left} y={plot.top} width={flowRange.right - flowRange.left} height={plot.bottom - plot.top} fill={palette.successTint} opacity={0.75} />
+              <ChartAxes geometry={geometry} />
+              {system && renderPath(system.path, systemLineStyle)}
+              {curves.map(({ path }, index) => renderPath(path, getLineStyle(index)))}
+              {touchedX !== null && <Line x1={touchedX} x2={touchedX} y1={plot.top} y2={plot.bottom} stroke={palette.link} strokeWidth={1.5} />}
+              {system && (
+                <DutyMarker
+                  plot={plot}
+                  dutyPoint={system.dutyPoint}
+                  label={t('sizing.pump.duty', { flow: formatNumber(system.duty.gpm), head: formatNumber(system.duty.headFt, 0) })}
+                />
+              )}
+              {curves.map(
+                ({ operatingPoint }, index) =>
+                  operatingPoint && (
+                    <Circle key={index} cx={operatingPoint.x} cy={operatingPoint.y} r={5} fill={palette.surface} stroke={palette[getLineStyle(index).color]} strokeWidth={2.5} />
+                  ),
+              )}
+            </Svg>
+          </View>
         )}
       </View>
-      <View style={styles.legend}>
-        {legend.map(({ label, style }) => (
-          <View key={label} style={styles.legendItem}>
-            <View style={style} />
-            <AppText variant="secondary">{label}</AppText>
-          </View>
-        ))}
-      </View>
+      <ChartLegend entries={legendEntries} />
+      <AppText variant={touchedGpm === null ? 'secondary' : 'label'} aria-live="polite" style={layout.centeredText}>
+        {touchedGpm === null ? t('sizing.pump.touchHint') : t('sizing.pump.touchedFlow', { flow: formatTenths(touchedGpm) })}
+      </AppText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   plot: { height: chartHeight },
-  legend: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: spacing.page,
-  },
-  legendItem: { flexDirection: 'row', alignItems: 'center', gap: spacing.tiny },
-  lineKey: { width: 12, height: 3 },
-  dotKey: { width: 9, height: 9, borderRadius: radii.pill },
-  bandKey: { width: 10, height: 10, opacity: 0.35 },
+  // `locationX` is relative to the touched view, so no shape inside may become the target.
+  drawing: { pointerEvents: 'none' },
 });

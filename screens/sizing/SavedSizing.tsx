@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { OverflowMenu } from '../../components/MenuSheet';
-import { Notice } from '../../components/Notice';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { TwoPane } from '../../components/TwoPane';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
@@ -10,12 +9,12 @@ import { useDateFormat } from '../../hooks/useDateFormat';
 import { useSubmitMutations } from '../../hooks/useSubmitMutations';
 import { useToggle } from '../../hooks/useToggle';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
-import { selectUsableModel } from '../../store/catalog/selectors';
-import { useAppSelector } from '../../store/hooks';
 import { useRecord } from '../../store/records/hooks';
 import { usePermission } from '../../store/session/hooks';
 import { joinDetails } from '../../utils/format';
-import { PumpCards } from './PumpCards';
+import { AddToQuoteButton } from './AddToQuoteButton';
+import { MaterialsSection } from './MaterialsSection';
+import { SavedPump } from './SavedPump';
 import { SizingInputsCard } from './SizingInputsCard';
 import { formatHp, formatModelName } from './sizingText';
 import { TdhCard } from './TdhCard';
@@ -27,9 +26,9 @@ export function SavedSizing({ route }: ScreenProps<'SavedSizing'>): ReactElement
   const submit = useSubmitMutations();
   const { formatDayOfInstant } = useDateFormat();
   const canEdit = usePermission('sizing.edit');
+  const canQuote = usePermission('documents.edit');
   const run = useRecord('sizingRun', runId);
   const author = useRecord('member', run?.memberId);
-  const model = useAppSelector(state => selectUsableModel(state, run?.chosenModel?.id));
   const deleteSheet = useToggle();
 
   function handleDelete(): void {
@@ -41,7 +40,7 @@ export function SavedSizing({ route }: ScreenProps<'SavedSizing'>): ReactElement
   if (!run) {
     return <UnavailableScreen title={t('sizing.saved.title')} reason="missing" />;
   }
-  const { chosenModel, inputs, tdhFt } = run;
+  const { chosenModel } = run;
   const handleSizeAgain = (): void =>
     navigation.navigate('Sizing', { wellId: run.wellId ?? undefined, sourceRunId: runId });
   return (
@@ -52,6 +51,7 @@ export function SavedSizing({ route }: ScreenProps<'SavedSizing'>): ReactElement
         formatDayOfInstant(run.createdAt),
         author?.name,
       )}
+      footer={canQuote && chosenModel && <AddToQuoteButton draft={run} chosenModel={chosenModel} variant="primary" />}
       actions={
         <OverflowMenu
           title={t('sizing.saved.title')}
@@ -71,30 +71,20 @@ export function SavedSizing({ route }: ScreenProps<'SavedSizing'>): ReactElement
         />
       }
     >
-      {chosenModel && !model && (
-        <Notice
-          tone="neutral"
-          icon="lock-closed-outline"
-          text={t('sizing.saved.curveLocked', { brand: chosenModel.brand })}
+      {chosenModel ? (
+        <TwoPane
+          first={<SavedPump run={run} chosenModel={chosenModel} />}
+          second={
+            <>
+              <MaterialsSection design={run} chosenModel={chosenModel} />
+              <TdhCard design={run} />
+              <SizingInputsCard run={run} />
+            </>
+          }
         />
+      ) : (
+        <TwoPane first={<TdhCard design={run} />} second={<SizingInputsCard run={run} />} />
       )}
-      <TwoPane
-        first={
-          <>
-            <TdhCard inputs={inputs} />
-            <SizingInputsCard run={run} />
-          </>
-        }
-        second={
-          chosenModel && (
-            <PumpCards
-              model={model}
-              headFt={chosenModel.headFt}
-              duty={{ gpm: inputs.flowGpm, headFt: tdhFt }}
-            />
-          )
-        }
-      />
       <ConfirmSheet
         title={t('sizing.saved.deleteTitle')}
         message={t('sizing.saved.deleteMessage')}

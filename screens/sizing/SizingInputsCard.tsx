@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { DetailText } from '../../components/DetailText';
 import { MetricRow, MetricTile } from '../../components/MetricTile';
+import { getFittingsLengthFt } from '../../domain/pumps/design';
+import { fittingTypes } from '../../domain/pumps/fittings';
 import { findPipeOption } from '../../domain/pumps/pipeOptions';
 import type { SizingRun } from '../../domain/pumps/records';
 import { formatNumber, joinDetails } from '../../utils/format';
@@ -11,7 +13,10 @@ import { formatPipeDetail, formatPipeName } from './sizingText';
 /** The inputs that the head's breakdown does not already show. */
 export function SizingInputsCard({ run }: { run: SizingRun }): ReactElement {
   const { t } = useTranslation();
-  const { inputs } = run;
+  const { inputs, options } = run;
+  const fittingTexts = fittingTypes
+    .filter(type => options.fittingCounts[type])
+    .map(type => t('sizing.fittings.count', { name: t(`sizing.fittings.${type}`), quantity: options.fittingCounts[type] }));
   return (
     <Card>
       <MetricRow>
@@ -38,6 +43,12 @@ export function SizingInputsCard({ run }: { run: SizingRun }): ReactElement {
           formatPipeDetail(inputs),
         )}
       />
+      {fittingTexts.length > 0 && (
+        <DetailText
+          label={t('sizing.fittings.title')}
+          value={joinDetails(...fittingTexts, t('sizing.fittings.length', { length: formatNumber(getFittingsLengthFt(run)) }))}
+        />
+      )}
     </Card>
   );
 }

@@ -3,16 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { calculateTdh, type SizingInputs } from '../../domain/sizing';
+import { calculateDesignTdh, type SystemDesign } from '../../domain/pumps/design';
 import { usePalette } from '../../hooks/useThemedStyles';
 import { layout } from '../../styles/layout';
 import { radii, spacing } from '../../styles/tokens';
 import { formatNumber, formatTenths } from '../../utils/format';
 
-export function TdhCard({ inputs }: { inputs: SizingInputs | null }): ReactElement {
+export function TdhCard({ design }: { design: SystemDesign | null }): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
-  if (!inputs) {
+  if (!design) {
     return (
       <Card>
         <AppText variant="secondary">{t('sizing.tdh.title')}</AppText>
@@ -21,7 +21,8 @@ export function TdhCard({ inputs }: { inputs: SizingInputs | null }): ReactEleme
     );
   }
 
-  const { pressureFt, frictionFt, tdhFt } = calculateTdh(inputs);
+  const { inputs } = design;
+  const { pressureFt, frictionFt, tdhFt } = calculateDesignTdh(design);
   const parts = [
     { label: t('sizing.tdh.lift'), feet: inputs.pumpLevelFt, color: palette.primary },
     { label: t('sizing.tdh.rise'), feet: inputs.elevFt, color: palette.chartGreen },

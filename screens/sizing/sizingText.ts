@@ -1,7 +1,10 @@
+import { getFlowRange } from '../../domain/pumps/companyCurves';
+import type { OperatingPoint } from '../../domain/pumps/operatingPoint';
 import type { PipeOption } from '../../domain/pumps/pipeOptions';
+import type { CompanyCurve, DesignModel } from '../../domain/pumps/records';
 import type { SizingInputs } from '../../domain/sizing';
 import { i18n } from '../../i18n';
-import { formatNumber, joinDetails } from '../../utils/format';
+import { formatNumber, formatTenths, joinDetails } from '../../utils/format';
 
 const fractionGlyphs: Record<number, string> = { 0.25: '¼', 0.5: '½', 0.75: '¾' };
 
@@ -23,4 +26,20 @@ export function formatModelName({ brand, model }: { brand: string; model: string
 
 export function formatHp(hp: number): string {
   return i18n.t('common.hp', { value: formatNumber(hp) });
+}
+
+export function formatDelivery(point: OperatingPoint): string {
+  return point.state === 'onCurve' ? i18n.t('common.gpm', { value: formatTenths(point.gpm) }) : i18n.t(`sizing.delivery.${point.state}`);
+}
+
+export function formatCurveSource({ source, isCompanyCurve }: DesignModel): string {
+  return isCompanyCurve ? joinDetails(i18n.t('sizing.curves.enteredByCompany'), source) : i18n.t('sizing.pump.source', { source });
+}
+
+export function formatCurveSummary(companyCurve: CompanyCurve): string {
+  const { minGpm, maxGpm } = getFlowRange(companyCurve);
+  return joinDetails(
+    formatHp(companyCurve.hp),
+    i18n.t('sizing.curves.summary', { diameter: formatNumber(companyCurve.diameterIn), minFlow: formatNumber(minGpm), maxFlow: formatNumber(maxGpm) }),
+  );
 }

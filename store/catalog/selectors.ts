@@ -1,8 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { toDesignModel } from '../../domain/pumps/companyCurves';
+import type { DesignModel } from '../../domain/pumps/records';
 import { hasPlanBrand, listUsableBrands } from '../../domain/pumps/unlocks';
 import { listRecords } from '../records/queries';
 import type { RootState } from '../types';
-import type { CatalogModel } from './slice';
 
 /** Depends on the clock, so it returns a new array each time. Compare it with `shallowEqual`. */
 export function selectUsableBrands(state: RootState): string[] {
@@ -13,13 +14,17 @@ export function selectHasPlanBrand(state: RootState): boolean {
   return hasPlanBrand(listRecords(state.replica.tables, 'brandUnlock'));
 }
 
+/** The models of the unlocked brands, and the company's own, which need no unlock. */
 export const selectUsableModels = createSelector(
-  [(state: RootState) => state.catalog.curves, state => JSON.stringify(selectUsableBrands(state))],
-  (curves, usableBrandsJson) => {
+  [
+    (state: RootState) => state.catalog.curves,
+    state => JSON.stringify(selectUsableBrands(state)),
+    state => listRecords(state.replica.tables, 'companyCurve'),
+  ],
+  (curves, usableBrandsJson, companyCurves): DesignModel[] => {
     const usableBrands: string[] = JSON.parse(usableBrandsJson);
-    return curves
-      .filter(({ brand }) => usableBrands.includes(brand))
-      .flatMap(({ models }) => models);
+    const catalogModels = curves.filter(({ brand }) => usableBrands.includes(brand)).flatMap(({ models }) => models);
+    return [...catalogModels, ...companyCurves.map(toDesignModel)];
   },
 );
 
@@ -30,6 +35,6 @@ export function selectIsMissingCurves(state: RootState): boolean {
   );
 }
 
-export function selectUsableModel(state: RootState, modelId?: string): CatalogModel | undefined {
+export function selectUsableModel(state: RootState, modelId?: string): DesignModel | undefined {
   return selectUsableModels(state).find(model => model.id === modelId);
 }

@@ -1,7 +1,13 @@
+import { randomUUID } from 'node:crypto';
+import { companyCurveFields } from '../pumps';
 import { buildSizingRun, createWell, postRecord } from '../records';
 
 async function addressSizingRun(owner) {
   return { params: { id: (await postRecord(owner, '/sizing-runs', buildSizingRun(null))).id } };
+}
+
+async function addressCompanyCurve(owner) {
+  return { params: { id: (await postRecord(owner, '/company-curves', companyCurveFields)).id } };
 }
 
 export default {
@@ -19,4 +25,12 @@ export default {
   getSizingRun: addressSizingRun,
   saveSizingRun: async owner => ({ body: buildSizingRun((await createWell(owner)).id) }),
   deleteSizingRun: addressSizingRun,
+  listCompanyCurves: async owner => {
+    await addressCompanyCurve(owner);
+    return {};
+  },
+  getCompanyCurve: addressCompanyCurve,
+  createCompanyCurve: async () => ({ body: { id: randomUUID(), ...companyCurveFields } }),
+  updateCompanyCurve: async owner => ({ ...(await addressCompanyCurve(owner)), body: { hp: 2 } }),
+  deleteCompanyCurve: addressCompanyCurve,
 };

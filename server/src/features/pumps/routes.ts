@@ -1,12 +1,13 @@
 import { z } from 'zod';
 import { defineOperation, type Operation } from '../../http/operation';
-import { idParamsSchema } from '../../http/schemas';
+import { idParamsSchema, idSchema } from '../../http/schemas';
 import { defineMutation } from '../../records/mutationOperation';
 import { defineReadOperations } from '../../records/readOperations';
 import { listBrands, listUnlockedModels, matchLockedModels } from './catalog';
 import {
   catalogBrandSchema,
   catalogModelSchema,
+  companyCurveFieldsSchema,
   labelSchema,
   lockedMatchSchema,
   pumpTables,
@@ -80,6 +81,37 @@ export const pumpOperations: Operation[] = [
     summary: 'Delete a saved sizing',
     method: 'delete',
     path: '/sizing-runs/{id}',
+    input: idParamsSchema,
+  }),
+
+  ...defineReadOperations({
+    type: 'companyCurve',
+    path: '/company-curves',
+    getId: 'getCompanyCurve',
+    listId: 'listCompanyCurves',
+  }),
+  defineMutation({
+    type: 'createCompanyCurve',
+    summary: 'Add a pump curve for the whole company',
+    method: 'post',
+    path: '/company-curves',
+    input: companyCurveFieldsSchema.extend({ id: idSchema }),
+    status: 201,
+    returns: 'companyCurve',
+  }),
+  defineMutation({
+    type: 'updateCompanyCurve',
+    summary: 'Change the given fields of a company curve',
+    method: 'patch',
+    path: '/company-curves/{id}',
+    input: companyCurveFieldsSchema.partial().extend({ id: idSchema }),
+    returns: 'companyCurve',
+  }),
+  defineMutation({
+    type: 'deleteCompanyCurve',
+    summary: 'Delete a company curve. Saved sizings keep its figures.',
+    method: 'delete',
+    path: '/company-curves/{id}',
     input: idParamsSchema,
   }),
 ];

@@ -1,3 +1,5 @@
+import { fittingTypes } from '@domain/pumps/fittings';
+import { powerSupplies } from '@domain/pumps/motorWire';
 import { unlockSources, type PumpRecords } from '@domain/pumps/records';
 import { maxLengths } from '@domain/validation';
 import { z } from 'zod';
@@ -33,6 +35,34 @@ export type CatalogModel = z.infer<typeof catalogModelSchema>;
 export type CatalogBrand = z.infer<typeof catalogBrandSchema>;
 export type LockedMatch = z.infer<typeof lockedMatchSchema>;
 
+const designOptionsSchema = z
+  .strictObject({
+    staticLevelFt: z.number().nullable(),
+    wellDepthFt: z.number().nullable(),
+    casingIn: z.number().nullable(),
+    yieldGpm: z.number().nullable(),
+    pumpSetFt: z.number().nullable(),
+    cutInPsi: z.number().nullable(),
+    cutOutPsi: z.number().nullable(),
+    runTimeMinutes: z.number().nullable(),
+    wireRunFt: z.number().nullable(),
+    powerSupply: z.enum(powerSupplies),
+    fittingCounts: z.partialRecord(z.enum(fittingTypes), z.number()),
+  })
+  .meta({ id: 'DesignOptions' });
+
+export const companyCurveFieldsSchema = z.strictObject({
+  brand: textSchema,
+  model: textSchema,
+  hp: z.number(),
+  diameterIn: z.number(),
+  curve: z.array(z.strictObject({ gpm: z.number(), headFt: z.number() })),
+  minGpm: z.number().nullable(),
+  maxGpm: z.number().nullable(),
+  tablePsi: z.number().nullable(),
+  source: textSchema,
+});
+
 export const sizingRunInputSchema = z.strictObject({
   id: idSchema,
   wellId: idSchema.nullable(),
@@ -46,6 +76,7 @@ export const sizingRunInputSchema = z.strictObject({
     c: z.number(),
   }),
   pipeOptionId: labelSchema.nullable(),
+  options: designOptionsSchema.optional(),
   chosenModel: z
     .strictObject({
       id: labelSchema,
@@ -53,6 +84,7 @@ export const sizingRunInputSchema = z.strictObject({
       model: labelSchema,
       hp: z.number(),
       headFt: z.number(),
+      deliveredGpm: z.number().positive().nullable().default(null),
     })
     .nullable(),
 });
@@ -63,11 +95,16 @@ export const pumpTables: RecordTables<PumpRecords> = {
     schema: z
       .object({
         ...sizingRunInputSchema.shape,
+        options: designOptionsSchema,
         memberId: idSchema,
         tdhFt: z.number(),
         createdAt: instantSchema,
       })
       .meta({ id: 'SizingRun' }),
+  },
+  companyCurve: {
+    tableName: 'companyCurves',
+    schema: z.object({ id: idSchema, ...companyCurveFieldsSchema.shape }).meta({ id: 'CompanyCurve' }),
   },
   brandUnlock: {
     tableName: 'brandUnlocks',

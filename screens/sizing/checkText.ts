@@ -1,0 +1,42 @@
+import { findBestFlowGpm } from '../../domain/pumps/bestFlow';
+import { getPressureSwitch, type SystemDesign } from '../../domain/pumps/design';
+import { listFailedChecks, maxVelocityFps, type CheckName, type PumpEvaluation } from '../../domain/pumps/evaluation';
+import { i18n } from '../../i18n';
+import { formatNumber, formatTenths, joinDetails } from '../../utils/format';
+import { formatDelivery, formatHp } from './sizingText';
+
+export function formatCheckTitle(name: CheckName, pump: PumpEvaluation): string {
+  if (name === 'bestFlow' && pump.flowFit !== 'near') {
+    return i18n.t(`sizing.matches.${pump.flowFit}`, { flow: formatNumber(findBestFlowGpm(pump.model), 0) });
+  }
+  return i18n.t(`sizing.checks.${name}.${pump.checks[name]}.title`);
+}
+
+/** The figures behind a check, or what to enter so that it can run. */
+export function formatCheckDetail(name: CheckName, pump: PumpEvaluation, { inputs, options }: SystemDesign): string {
+  const { model } = pump;
+  return i18n.t(`sizing.checks.${name}.${pump.checks[name]}.detail`, {
+    diameter: formatNumber(model.diameterIn),
+    casing: options.casingIn,
+    level: inputs.pumpLevelFt,
+    pumpSet: options.pumpSetFt,
+    cutOut: getPressureSwitch(inputs.psi, options)?.cutOutPsi,
+    yield: options.yieldGpm,
+    flow: formatTenths(pump.checkedGpm),
+    dutyFlow: formatNumber(inputs.flowGpm),
+    bestFlow: formatNumber(findBestFlowGpm(model), 0),
+    maxFlow: formatNumber(model.maxGpm),
+    velocity: formatTenths(pump.velocityFps),
+    maxVelocity: maxVelocityFps,
+  });
+}
+
+/** One line that sets a pump beside others: its hp, its delivery and its failed checks. */
+export function formatPumpSummary(pump: PumpEvaluation): string {
+  return joinDetails(
+    formatHp(pump.model.hp),
+    formatDelivery(pump.operatingPoint),
+    pump.model.isCompanyCurve && i18n.t('sizing.curves.badge'),
+    ...listFailedChecks(pump).map(name => formatCheckTitle(name, pump)),
+  );
+}
