@@ -46,7 +46,8 @@ export const frictionFlowExponent = 1.852;
 export function calculateTdh(inputs: SizingInputs): TdhBreakdown {
   const { flowGpm, pumpLevelFt, elevFt, psi, pipeLenFt, pipeIdIn, c } = inputs;
   const pressureFt = psi * feetOfHeadPerPsi;
-  const frictionFt = (pipeLenFt * 10.44 * flowGpm ** frictionFlowExponent) / (c ** 1.852 * pipeIdIn ** 4.8655);
+  const frictionFt =
+    (pipeLenFt * 10.44 * flowGpm ** frictionFlowExponent) / (c ** 1.852 * pipeIdIn ** 4.8655);
   return { pressureFt, frictionFt, tdhFt: pumpLevelFt + elevFt + pressureFt + frictionFt };
 }
 

@@ -43,3 +43,12 @@ test('a TDH of 0 or less gets a message in place of matches', async () => {
 
   expect(await screen.findByText(/The total head is zero or less/)).toBeOnTheScreen();
 });
+
+test("the optional inputs are collapsed, and hold the well's figures", async () => {
+  await openSizing({ yieldGpm: 14 });
+  expect(screen.queryByLabelText('Yield')).toBeNull();
+
+  await pressButton(/More details/);
+
+  expect(await screen.findByLabelText('Yield')).toHaveDisplayValue('14');
+});

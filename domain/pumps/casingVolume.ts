@@ -7,7 +7,11 @@ export function calculateGallonsPerFoot(casingIn: number): number {
 }
 
 /** The water that stands between the static level and the bottom, or `null` when one is unknown. */
-export function calculateCasingVolumeGal({ casingIn, wellDepthFt, staticLevelFt }: DesignOptions): number | null {
+export function calculateCasingVolumeGal({
+  casingIn,
+  wellDepthFt,
+  staticLevelFt,
+}: DesignOptions): number | null {
   if (casingIn === null || wellDepthFt === null || staticLevelFt === null) {
     return null;
   }

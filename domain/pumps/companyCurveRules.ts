@@ -1,5 +1,12 @@
 import { deleteRecord, putRecord, type RecordChange } from '../records';
-import { findRecords, requireRecord, requireUnusedId, type Patch, type Rule, type RuleSteps } from '../rule';
+import {
+  findRecords,
+  requireRecord,
+  requireUnusedId,
+  type Patch,
+  type Rule,
+  type RuleSteps,
+} from '../rule';
 import { assertValid } from '../validation';
 import { checkCompanyCurve } from './companyCurves';
 import { listCurvePoints } from './curveValidation';

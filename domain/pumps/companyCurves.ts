@@ -16,14 +16,20 @@ export function convertHeadToDepth(headFt: number, tablePsi: number): number {
   return roundToHundredth(headFt - tablePsi * feetOfHeadPerPsi);
 }
 
-export function checkCompanyCurve(draft: CurveDraft & { tablePsi: number | null }): ViolationsByField {
+export function checkCompanyCurve(
+  draft: CurveDraft & { tablePsi: number | null },
+): ViolationsByField {
   const tablePsi = checkNumber(draft.tablePsi, { min: 0, max: 1_000, decimalPlaces: 0 });
   // Every head depends on the pressure, so the rows cannot be judged while it is wrong.
   return tablePsi ? { tablePsi } : checkCurve(draft);
 }
 
 /** A blank end of the flow range is the end of the curve. */
-export function getFlowRange({ curve, minGpm, maxGpm }: Pick<CompanyCurve, 'curve' | 'minGpm' | 'maxGpm'>): Pick<DesignModel, 'minGpm' | 'maxGpm'> {
+export function getFlowRange({
+  curve,
+  minGpm,
+  maxGpm,
+}: Pick<CompanyCurve, 'curve' | 'minGpm' | 'maxGpm'>): Pick<DesignModel, 'minGpm' | 'maxGpm'> {
   const flows = curve.map(point => point.gpm);
   return { minGpm: minGpm ?? Math.min(...flows), maxGpm: maxGpm ?? Math.max(...flows) };
 }

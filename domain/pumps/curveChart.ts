@@ -45,8 +45,16 @@ export function layOutCurveChart(
     bottom: size.height - margins.bottom,
   };
   const points = pumps.flatMap(pump => pump.curve);
-  const flowScale = createLinearScale(Math.max(...points.map(point => point.gpm)), plot.left, plot.right);
-  const headScale = createLinearScale(Math.max(...points.map(point => point.headFt)), plot.bottom, plot.top);
+  const flowScale = createLinearScale(
+    Math.max(...points.map(point => point.gpm)),
+    plot.left,
+    plot.right,
+  );
+  const headScale = createLinearScale(
+    Math.max(...points.map(point => point.headFt)),
+    plot.bottom,
+    plot.top,
+  );
   const axisGpm = Math.max(...flowScale.ticks.map(tick => tick.value));
   const axisHeadFt = Math.max(...headScale.ticks.map(tick => tick.value));
 
@@ -64,7 +72,11 @@ export function layOutCurveChart(
     const visiblePoints = [...samples, duty]
       .filter(({ headFt }) => headFt >= 0 && headFt <= axisHeadFt)
       .sort((first, second) => first.gpm - second.gpm);
-    return { path: formatPath(visiblePoints.map(toChartPoint)), duty, dutyPoint: toChartPoint(duty) };
+    return {
+      path: formatPath(visiblePoints.map(toChartPoint)),
+      duty,
+      dutyPoint: toChartPoint(duty),
+    };
   }
 
   return {
@@ -78,7 +90,10 @@ export function layOutCurveChart(
         operatingPoint: point?.state === 'onCurve' ? toChartPoint(point) : null,
       };
     }),
-    flowRange: { left: flowScale.toPosition(pumps[0].minGpm), right: flowScale.toPosition(pumps[0].maxGpm) },
+    flowRange: {
+      left: flowScale.toPosition(pumps[0].minGpm),
+      right: flowScale.toPosition(pumps[0].maxGpm),
+    },
     system: design && layOutSystem(design),
     toChartPoint,
     toFlowGpm(x) {

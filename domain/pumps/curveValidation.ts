@@ -1,5 +1,11 @@
 import type { CurvePoint } from '../sizing';
-import { checkNumber, checkText, maxLengths, type Violation, type ViolationsByField } from '../validation';
+import {
+  checkNumber,
+  checkText,
+  maxLengths,
+  type Violation,
+  type ViolationsByField,
+} from '../validation';
 
 /** A row as it was typed. `null` is a blank figure, and a row with two blanks is ignored. */
 export type CurveRow = Record<keyof CurvePoint, number | null>;
@@ -21,8 +27,10 @@ const maxNameLength = 80;
 /** Real curves can rise slightly near shutoff. A larger rise is a typing error. */
 const maxHeadRiseRatio = 1.05;
 
-const checkFlow = (gpm: number | null): Violation | null => checkNumber(gpm, { required: true, min: 0, max: 10_000 });
-const checkHead = (headFt: number | null): Violation | null => checkNumber(headFt, { required: true, min: 0, max: 10_000 });
+const checkFlow = (gpm: number | null): Violation | null =>
+  checkNumber(gpm, { required: true, min: 0, max: 10_000 });
+const checkHead = (headFt: number | null): Violation | null =>
+  checkNumber(headFt, { required: true, min: 0, max: 10_000 });
 
 function isValidPoint(row: CurveRow): row is CurvePoint {
   return checkFlow(row.gpm) === null && checkHead(row.headFt) === null;
@@ -45,7 +53,8 @@ function checkRows(rows: readonly CurveRow[], points: readonly CurveRow[]): Viol
     }
     const previous = points[points.indexOf(row) - 1];
     const isRepeated = previous?.gpm === row.gpm;
-    const isRising = !isRepeated && (row.headFt ?? 0) > (previous?.headFt ?? Infinity) * maxHeadRiseRatio;
+    const isRising =
+      !isRepeated && (row.headFt ?? 0) > (previous?.headFt ?? Infinity) * maxHeadRiseRatio;
     violations[`curve.${index}.gpm`] = isRepeated ? { code: 'flow_repeated' } : checkFlow(row.gpm);
     violations[`curve.${index}.headFt`] = isRising ? { code: 'head_rises' } : checkHead(row.headFt);
   });
@@ -69,7 +78,9 @@ export function checkCurve(draft: CurveDraft): ViolationsByField {
     ...checkRows(draft.curve, points),
     pointCount: isComplete ? null : { code: 'too_few_points', limit: minCurvePointCount },
     minGpm: isComplete ? checkNumber(draft.minGpm, { min: firstGpm, max: lastGpm }) : null,
-    maxGpm: isComplete ? checkNumber(draft.maxGpm, { above: draft.minGpm ?? firstGpm, max: lastGpm }) : null,
+    maxGpm: isComplete
+      ? checkNumber(draft.maxGpm, { above: draft.minGpm ?? firstGpm, max: lastGpm })
+      : null,
     source: checkText(draft.source, { maxLength: maxLengths.name }),
   };
 }

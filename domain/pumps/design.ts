@@ -1,6 +1,11 @@
 import { calculateTdh, checkSizingInputs, type SizingInputs, type TdhBreakdown } from '../sizing';
 import { checkNumber, type ViolationsByField } from '../validation';
-import { fittingTypes, maxFittingSizeIn, sumEquivalentLengthFt, type FittingCounts } from './fittings';
+import {
+  fittingTypes,
+  maxFittingSizeIn,
+  sumEquivalentLengthFt,
+  type FittingCounts,
+} from './fittings';
 import type { PowerSupply } from './motorWire';
 import { findNearestPipe } from './pipeOptions';
 

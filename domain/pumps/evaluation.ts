@@ -1,11 +1,25 @@
 import { findMatchingModels, interpolateHead, type ModelMatch } from '../sizing';
 import { classifyFlow, type FlowFit } from './bestFlow';
 import { calculateDesignTdh, getPressureSwitch, type SystemDesign } from './design';
-import { calculateVelocityFps, createSystemCurve, findOperatingPoint, getDeliveredGpm, type OperatingPoint } from './operatingPoint';
+import {
+  calculateVelocityFps,
+  createSystemCurve,
+  findOperatingPoint,
+  getDeliveredGpm,
+  type OperatingPoint,
+} from './operatingPoint';
 import type { DesignModel } from './records';
 
 /** Most serious first. */
-export const checkNames = ['casing', 'submergence', 'cutOut', 'yield', 'runout', 'bestFlow', 'velocity'] as const;
+export const checkNames = [
+  'casing',
+  'submergence',
+  'cutOut',
+  'yield',
+  'runout',
+  'bestFlow',
+  'velocity',
+] as const;
 export type CheckName = (typeof checkNames)[number];
 
 /** A check is `skipped` when a figure that it needs is unknown. That is not a failure. */
@@ -17,7 +31,7 @@ export interface PumpEvaluation extends ModelMatch<DesignModel> {
   checkedGpm: number;
   velocityFps: number;
   flowFit: FlowFit;
-  checks: Record<CheckName, CheckStatus>;
+  checks: Record<CheckName, CheckStatus> & { velocity: 'passed' | 'failed' };
 }
 
 export interface DesignMatches {
@@ -28,7 +42,7 @@ export interface DesignMatches {
 
 export const maxVelocityFps = 5;
 
-function toStatus(isPassed: boolean): CheckStatus {
+function toStatus(isPassed: boolean): 'passed' | 'failed' {
   return isPassed ? 'passed' : 'failed';
 }
 
@@ -43,7 +57,8 @@ function createEvaluator(design: SystemDesign): (match: ModelMatch<DesignModel>)
   const { staticLevelFt, casingIn, yieldGpm, pumpSetFt } = design.options;
   const pressureSwitch = getPressureSwitch(psi, design.options);
   const getDutyHead = createSystemCurve(design);
-  const getCutOutHead = pressureSwitch && createSystemCurve(design, { psi: pressureSwitch.cutOutPsi });
+  const getCutOutHead =
+    pressureSwitch && createSystemCurve(design, { psi: pressureSwitch.cutOutPsi });
   const getStartHead = createSystemCurve(design, {
     psi: Math.min(psi, pressureSwitch?.cutInPsi ?? psi),
     levelFt: Math.min(pumpLevelFt, staticLevelFt ?? pumpLevelFt),
@@ -61,7 +76,9 @@ function createEvaluator(design: SystemDesign): (match: ModelMatch<DesignModel>)
     const checks: PumpEvaluation['checks'] = {
       casing: casingIn === null ? 'skipped' : toStatus(model.diameterIn <= casingIn),
       submergence: pumpSetFt === null ? 'skipped' : toStatus(pumpLevelFt < pumpSetFt),
-      cutOut: getCutOutHead ? toStatus(curve.some(point => point.headFt > getCutOutHead(point.gpm))) : 'skipped',
+      cutOut: getCutOutHead
+        ? toStatus(curve.some(point => point.headFt > getCutOutHead(point.gpm)))
+        : 'skipped',
       yield: yieldGpm === null ? 'skipped' : toStatus(checkedGpm <= yieldGpm),
       runout: hasRunout ? 'failed' : statusWithoutRunout,
       bestFlow: toStatus(flowFit === 'near'),
@@ -76,9 +93,14 @@ export function listFailedChecks({ checks }: PumpEvaluation): CheckName[] {
 }
 
 /** Matches and checks `models`. The best fit has no failed check, the lowest hp, then least surplus. */
-export function evaluateModels(models: readonly DesignModel[], design: SystemDesign): DesignMatches {
+export function evaluateModels(
+  models: readonly DesignModel[],
+  design: SystemDesign,
+): DesignMatches {
   const { tdhFt } = calculateDesignTdh(design);
-  const matches = findMatchingModels(models, design.inputs.flowGpm, tdhFt).map(createEvaluator(design));
+  const matches = findMatchingModels(models, design.inputs.flowGpm, tdhFt).map(
+    createEvaluator(design),
+  );
   let bestFit: PumpEvaluation | null = null;
   for (const match of matches) {
     if ((!bestFit || match.model.hp < bestFit.model.hp) && listFailedChecks(match).length === 0) {

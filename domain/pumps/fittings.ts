@@ -1,4 +1,12 @@
-export const fittingTypes = ['elbow', 'teeRun', 'teeBranch', 'checkValve', 'gateValve', 'coupling', 'adapter'] as const;
+export const fittingTypes = [
+  'elbow',
+  'teeRun',
+  'teeBranch',
+  'checkValve',
+  'gateValve',
+  'coupling',
+  'adapter',
+] as const;
 export type FittingType = (typeof fittingTypes)[number];
 export type FittingCounts = Partial<Record<FittingType, number>>;
 

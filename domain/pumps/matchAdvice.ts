@@ -31,7 +31,9 @@ export function explainNoMatch(models: readonly PumpModel[], design: SystemDesig
   );
   const lowerFlowGpm = lowerFlowFractions
     .map(fraction => Math.floor(inputs.flowGpm * fraction))
-    .find(flowGpm => flowGpm > 0 && hasMatch(models, { ...design, inputs: { ...inputs, flowGpm } }));
+    .find(
+      flowGpm => flowGpm > 0 && hasMatch(models, { ...design, inputs: { ...inputs, flowGpm } }),
+    );
   const shortfallFt = calculateDesignTdh(design).tdhFt - (highestHeadFt ?? 0);
   const lowerPsi = Math.floor(inputs.psi - shortfallFt / feetOfHeadPerPsi);
   return {
@@ -44,5 +46,7 @@ export function explainNoMatch(models: readonly PumpModel[], design: SystemDesig
 
 /** Why no match is the best fit: the failed checks of the first match that fails the fewest. */
 export function listBlockingChecks(matches: readonly PumpEvaluation[]): CheckName[] {
-  return matches.map(listFailedChecks).sort((first, second) => first.length - second.length)[0] ?? [];
+  return (
+    matches.map(listFailedChecks).sort((first, second) => first.length - second.length)[0] ?? []
+  );
 }

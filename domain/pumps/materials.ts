@@ -15,17 +15,30 @@ export interface DesignMaterials {
 
 export function toChosenModel({ model, headFt, operatingPoint }: PumpEvaluation): ChosenModel {
   const { id, brand, hp } = model;
-  return { id, brand, model: model.model, hp, headFt, deliveredGpm: getDeliveredGpm(operatingPoint) };
+  return {
+    id,
+    brand,
+    model: model.model,
+    hp,
+    headFt,
+    deliveredGpm: getDeliveredGpm(operatingPoint),
+  };
 }
 
 /** Needs no curve, so it also serves a saved sizing whose brand is locked. */
-export function sizeMaterials({ inputs, options }: SystemDesign, { hp, deliveredGpm }: ChosenModel): DesignMaterials {
+export function sizeMaterials(
+  { inputs, options }: SystemDesign,
+  { hp, deliveredGpm }: ChosenModel,
+): DesignMaterials {
   const wireRunFt = options.wireRunFt ?? inputs.pipeLenFt;
   const pressureSwitch = getPressureSwitch(inputs.psi, options);
   const runTimeMinutes = options.runTimeMinutes ?? defaultRunTimeMinutes;
   return {
     wireRunFt,
     wire: findMotorWire(hp, options.powerSupply, wireRunFt),
-    tank: pressureSwitch && deliveredGpm !== null ? sizePressureTank(deliveredGpm, runTimeMinutes, pressureSwitch) : null,
+    tank:
+      pressureSwitch && deliveredGpm !== null
+        ? sizePressureTank(deliveredGpm, runTimeMinutes, pressureSwitch)
+        : null,
   };
 }

@@ -8,7 +8,8 @@ export type SystemCurve = (flowGpm: number) => number;
  * Where a pump's curve crosses the system curve. Curves are never extrapolated, so there is no
  * point when the pump is `tooWeak` at every flow, or still has head to spare `pastCurve`.
  */
-export type OperatingPoint = ({ state: 'onCurve' } & CurvePoint) | { state: 'tooWeak' | 'pastCurve' };
+export type OperatingPoint =
+  ({ state: 'onCurve' } & CurvePoint) | { state: 'tooWeak' | 'pastCurve' };
 
 const bisectionCount = 12;
 
@@ -39,7 +40,10 @@ function findCrossingGpm(lower: CurvePoint, upper: CurvePoint, getSystemHead: Sy
 }
 
 /** Takes the crossing at the highest flow, because a curve that rises near shutoff can have two. */
-export function findOperatingPoint(curve: readonly CurvePoint[], getSystemHead: SystemCurve): OperatingPoint {
+export function findOperatingPoint(
+  curve: readonly CurvePoint[],
+  getSystemHead: SystemCurve,
+): OperatingPoint {
   for (let index = curve.length - 1; index >= 0; index -= 1) {
     const lower = curve[index] as CurvePoint;
     const surplusFt = lower.headFt - getSystemHead(lower.gpm);
@@ -70,7 +74,10 @@ export interface SwitchDelivery {
 }
 
 /** The operating points at the switch's two settings. Empty when `design` has no pressure switch. */
-export function listSwitchDeliveries(curve: readonly CurvePoint[], design: SystemDesign): SwitchDelivery[] {
+export function listSwitchDeliveries(
+  curve: readonly CurvePoint[],
+  design: SystemDesign,
+): SwitchDelivery[] {
   const pressureSwitch = getPressureSwitch(design.inputs.psi, design.options);
   if (!pressureSwitch) {
     return [];

@@ -62,6 +62,7 @@ export function findNearestPipe(pipeOptionId: string | null, pipeIdIn: number): 
 /** The larger sizes of the same material and schedule, smallest first. */
 export function listLargerPipes({ material, schedule, nominalIn }: PipeOption): PipeOption[] {
   return pipeOptions.filter(
-    option => option.material === material && option.schedule === schedule && option.nominalIn > nominalIn,
+    option =>
+      option.material === material && option.schedule === schedule && option.nominalIn > nominalIn,
   );
 }

@@ -18,10 +18,17 @@ function getPrechargePsi(cutInPsi: number): number {
 /** The part of a tank's volume that it delivers in one cycle, by Boyle's law. */
 export function calculateDrawdownFraction({ cutInPsi, cutOutPsi }: PressureSwitch): number {
   const absolutePrechargePsi = getPrechargePsi(cutInPsi) + atmosphericPsi;
-  return absolutePrechargePsi / (cutInPsi + atmosphericPsi) - absolutePrechargePsi / (cutOutPsi + atmosphericPsi);
+  return (
+    absolutePrechargePsi / (cutInPsi + atmosphericPsi) -
+    absolutePrechargePsi / (cutOutPsi + atmosphericPsi)
+  );
 }
 
-export function sizePressureTank(flowGpm: number, runTimeMinutes: number, pressureSwitch: PressureSwitch): PressureTank {
+export function sizePressureTank(
+  flowGpm: number,
+  runTimeMinutes: number,
+  pressureSwitch: PressureSwitch,
+): PressureTank {
   const drawdownGal = flowGpm * runTimeMinutes;
   return {
     ...pressureSwitch,

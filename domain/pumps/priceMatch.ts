@@ -20,7 +20,9 @@ function splitWords(text: string): string[] {
     .replace(/\b(?:(\d+)[ -]+)?([13])\/([234])\b/g, (_text, whole = 0, numerator, denominator) =>
       String(Number(whole) + Number((numerator / denominator).toFixed(2))),
     );
-  return (normalized.match(/[a-z\d]+(?:[./-][a-z\d]+)*/g) ?? []).filter(word => word !== 'in' && word !== 'inch');
+  return (normalized.match(/[a-z\d]+(?:[./-][a-z\d]+)*/g) ?? []).filter(
+    word => word !== 'in' && word !== 'inch',
+  );
 }
 
 function isSubset(words: string[], allowedWords: string[]): boolean {
@@ -32,17 +34,27 @@ function pickOnlyItem(items: PriceItem[]): PriceItem | undefined {
 }
 
 /** The one item in `unit` whose name has an identifier, and no word that `desc` lacks. */
-export function findPriceItem(items: readonly PriceItem[], { desc, unit, identifiers }: PriceQuery): PriceItem | undefined {
+export function findPriceItem(
+  items: readonly PriceItem[],
+  { desc, unit, identifiers }: PriceQuery,
+): PriceItem | undefined {
   const descWords = splitWords(desc);
-  const candidates = items.filter(item => unitPatterns[unit].test(item.unit) && isSubset(splitWords(item.name), descWords));
+  const candidates = items.filter(
+    item => unitPatterns[unit].test(item.unit) && isSubset(splitWords(item.name), descWords),
+  );
   const matches = identifiers
-    .map(identifier => candidates.filter(item => isSubset(splitWords(identifier), splitWords(item.name))))
+    .map(identifier =>
+      candidates.filter(item => isSubset(splitWords(identifier), splitWords(item.name))),
+    )
     .find(identified => identified.length > 0);
   return pickOnlyItem(matches ?? []);
 }
 
 /** The one pressure tank that holds from `minVolumeGal` to half as much again. */
-export function findTankPriceItem(items: readonly PriceItem[], minVolumeGal: number): PriceItem | undefined {
+export function findTankPriceItem(
+  items: readonly PriceItem[],
+  minVolumeGal: number,
+): PriceItem | undefined {
   return pickOnlyItem(
     items.filter(item => {
       const words = splitWords(item.name);

@@ -5,7 +5,8 @@ import { assertValid } from '../validation';
 import { calculateDesignTdh, checkDesign, defaultDesignOptions } from './design';
 import type { SizingRun } from './records';
 
-type SizingRunInput = Pick<SizingRun, 'id' | 'wellId' | 'inputs' | 'pipeOptionId' | 'chosenModel'> & Partial<Pick<SizingRun, 'options'>>;
+type SizingRunInput = Pick<SizingRun, 'id' | 'wellId' | 'inputs' | 'pipeOptionId' | 'chosenModel'> &
+  Partial<Pick<SizingRun, 'options'>>;
 
 const saveSizingRun: Rule<SizingRunInput> = {
   permission: 'sizing.edit',

@@ -83,8 +83,6 @@ export const sizing = {
     view: 'View',
     allBrands: 'All brands',
     anyHp: 'Any hp',
-    below: 'Oversized: runs best near {{flow}} gpm',
-    above: 'Undersized: runs best near {{flow}} gpm',
     curvesMissing: 'Your curves download when you have a signal.',
     saveWithoutPump: 'Save without a pump',
   },
@@ -127,7 +125,8 @@ export const sizing = {
   },
   advice: {
     flowOutOfRange: 'None of your pumps is made to run at {{flow}} gpm.',
-    headTooHigh: 'You need {{head}} ft at {{flow}} gpm, and your strongest pump makes {{highestHead}} ft.',
+    headTooHigh:
+      'You need {{head}} ft at {{flow}} gpm, and your strongest pump makes {{highestHead}} ft.',
     largerPipe: 'Go up to {{pipe}} pipe',
     lowerFlow: 'Lower the flow to {{flow}} gpm',
     lowerPsi: 'Lower the pressure to {{psi}} psi',
@@ -146,11 +145,13 @@ export const sizing = {
   materials: {
     title: 'Wire and tank',
     wire: '{{awg}} AWG copper wire',
-    wireDetail: '{{run}} ft run on {{power}}. Good to {{maxRun}} ft. Local code and the motor’s manual come first.',
+    wireDetail:
+      '{{run}} ft run on {{power}}. Good to {{maxRun}} ft. Local code and the motor’s manual come first.',
     noWire: 'No wire size in the table',
     noWireDetail: 'See the motor’s manual for {{hp}} on {{power}} over {{run}} ft.',
     tank: 'Pressure tank, {{volume}} gal or larger',
-    tankDetail: 'Needs {{drawdown}} gal of drawdown at {{cutIn}}/{{cutOut}} psi. Precharge to {{precharge}} psi.',
+    tankDetail:
+      'Needs {{drawdown}} gal of drawdown at {{cutIn}}/{{cutOut}} psi. Precharge to {{precharge}} psi.',
     noTank: 'No pressure tank sized',
     noTankFlow: 'The pump runs off its curve, so its flow is not known.',
     noTankSwitch: 'Enter cut-in and cut-out under More details.',

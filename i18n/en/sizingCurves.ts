@@ -7,7 +7,8 @@ export const sizingCurves = {
   enteredByCompany: 'Entered by your company',
   search: 'Search brand or model',
   emptyTitle: 'Add the pumps you set',
-  emptyMessage: 'Copy a Goulds, Franklin, Pentair or any other pump from its catalog page. It then shows up in every sizing.',
+  emptyMessage:
+    'Copy a Goulds, Franklin, Pentair or any other pump from its catalog page. It then shows up in every sizing.',
   add: 'Add a curve',
   newTitle: 'New curve',
   edit: 'Edit curve',

@@ -15,7 +15,11 @@ interface AddToQuoteButtonProps {
 }
 
 /** Starts a quote from a design. Without a well, the quote editor asks for the customer. */
-export function AddToQuoteButton({ draft, chosenModel, variant }: AddToQuoteButtonProps): ReactElement {
+export function AddToQuoteButton({
+  draft,
+  chosenModel,
+  variant,
+}: AddToQuoteButtonProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const priceItems = useRecords('priceItem');

@@ -49,6 +49,11 @@ export function ChartLegend({ entries }: { entries: LegendEntry[] }): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: spacing.medium },
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.medium,
+  },
   entry: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.tiny },
 });

@@ -96,4 +96,3 @@ export function DutyMarker({ plot, dutyPoint, label }: DutyMarkerProps): ReactEl
     </G>
   );
 }
-

@@ -15,12 +15,23 @@ const statusIcons = {
   skipped: { name: 'help-circle-outline', color: 'muted' },
 } as const;
 
-export function CheckList({ pump, design }: { pump: PumpEvaluation; design: SystemDesign }): ReactElement {
+export function CheckList({
+  pump,
+  design,
+}: {
+  pump: PumpEvaluation;
+  design: SystemDesign;
+}): ReactElement {
   const { t } = useTranslation();
   const failedCount = listFailedChecks(pump).length;
-  const names = statusOrder.flatMap(status => checkNames.filter(name => pump.checks[name] === status));
+  const names = statusOrder.flatMap(status =>
+    checkNames.filter(name => pump.checks[name] === status),
+  );
   return (
-    <Section title={t('sizing.checks.title')} note={failedCount > 0 ? t('sizing.checks.failedCount', { count: failedCount }) : undefined}>
+    <Section
+      title={t('sizing.checks.title')}
+      note={failedCount > 0 ? t('sizing.checks.failedCount', { count: failedCount }) : undefined}
+    >
       <RowGroup>
         {names.map(name => (
           <ListRow

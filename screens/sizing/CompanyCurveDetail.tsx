@@ -47,8 +47,17 @@ export function CompanyCurveDetail({ route }: ScreenProps<'CompanyCurveDetail'>)
           <OverflowMenu
             title={formatModelName(model)}
             items={[
-              { title: t('sizing.curves.edit'), icon: 'create-outline', onPress: () => navigation.navigate('CompanyCurveEditor', { curveId }) },
-              { title: t('sizing.curves.delete'), icon: 'trash-outline', isDestructive: true, onPress: deleteSheet.open },
+              {
+                title: t('sizing.curves.edit'),
+                icon: 'create-outline',
+                onPress: () => navigation.navigate('CompanyCurveEditor', { curveId }),
+              },
+              {
+                title: t('sizing.curves.delete'),
+                icon: 'trash-outline',
+                isDestructive: true,
+                onPress: deleteSheet.open,
+              },
             ]}
           />
         )
@@ -70,7 +79,11 @@ export function CompanyCurveDetail({ route }: ScreenProps<'CompanyCurveDetail'>)
                 <ListRow
                   key={gpm}
                   title={t('common.gpm', { value: formatNumber(gpm) })}
-                  trailing={<AppText variant="amount">{t('common.feet', { value: formatNumber(headFt, 1) })}</AppText>}
+                  trailing={
+                    <AppText variant="amount">
+                      {t('common.feet', { value: formatNumber(headFt, 1) })}
+                    </AppText>
+                  }
                 />
               ))}
             </RowGroup>

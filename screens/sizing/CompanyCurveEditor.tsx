@@ -13,7 +13,13 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useRecord } from '../../store/records/hooks';
 import { showSuccessToast } from '../../utils/toasts';
 import { CurveRowFields } from './CurveRowFields';
-import { blankCurveFields, buildCurveValues, parseCurveValues, type CurveFields, type CurveValues } from './curveValues';
+import {
+  blankCurveFields,
+  buildCurveValues,
+  parseCurveValues,
+  type CurveFields,
+  type CurveValues,
+} from './curveValues';
 
 export function CompanyCurveEditor({ route }: ScreenProps<'CompanyCurveEditor'>): ReactElement {
   const { curveId, rejectedId } = route.params;
@@ -34,20 +40,35 @@ export function CompanyCurveEditor({ route }: ScreenProps<'CompanyCurveEditor'>)
     assertValid(checkCompanyCurve(draft));
     const curve = listCurvePoints(draft.curve);
     const initialCurve = editor.initialFields.curve;
-    const isCurveChanged = JSON.stringify(curve, ['gpm', 'headFt']) !== JSON.stringify(initialCurve, ['gpm', 'headFt']);
+    const isCurveChanged =
+      JSON.stringify(curve, ['gpm', 'headFt']) !== JSON.stringify(initialCurve, ['gpm', 'headFt']);
     editor.save({ ...draft, curve: isCurveChanged ? curve : initialCurve } as CurveFields);
     showSuccessToast(t('sizing.curves.saved'));
   }
 
   return (
-    <FormScreen title={t(curveId ? 'sizing.curves.edit' : 'sizing.curves.newTitle')} form={form} onSave={handleSave}>
+    <FormScreen
+      title={t(curveId ? 'sizing.curves.edit' : 'sizing.curves.newTitle')}
+      form={form}
+      onSave={handleSave}
+    >
       <FieldRow>
         <TextField name="brand" label={t('sizing.curves.brand')} kind="name" />
         <TextField name="model" label={t('sizing.curves.model')} kind="identifier" />
       </FieldRow>
       <FieldRow>
-        <TextField name="hp" label={t('sizing.curves.hp')} kind="signedOrFraction" unit={t('common.units.hp')} />
-        <TextField name="diameterIn" label={t('sizing.curves.diameter')} kind="signedOrFraction" unit={t('common.units.inches')} />
+        <TextField
+          name="hp"
+          label={t('sizing.curves.hp')}
+          kind="signedOrFraction"
+          unit={t('common.units.hp')}
+        />
+        <TextField
+          name="diameterIn"
+          label={t('sizing.curves.diameter')}
+          kind="signedOrFraction"
+          unit={t('common.units.inches')}
+        />
       </FieldRow>
       <CurveRowFields />
       <Section title={t('sizing.curves.optional')}>

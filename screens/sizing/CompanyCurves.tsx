@@ -26,7 +26,9 @@ export function CompanyCurves(): ReactElement {
   const [query, setQuery] = useState('');
   const shownCurves = useMemo(() => {
     const terms = normalizeText(query).split(' ');
-    return sortByText(curves, formatModelName).filter(curve => terms.every(term => normalizeText(formatModelName(curve)).includes(term)));
+    return sortByText(curves, formatModelName).filter(curve =>
+      terms.every(term => normalizeText(formatModelName(curve)).includes(term)),
+    );
   }, [curves, query]);
 
   if (!canRead) {
@@ -37,10 +39,20 @@ export function CompanyCurves(): ReactElement {
       title={t('sizing.curves.title')}
       subtitle={t('sizing.curves.subtitle')}
       body={curves.length > 0 ? 'fixed' : 'scroll'}
-      footer={<ActionButton title={t('sizing.curves.add')} icon="add" onPress={() => navigation.navigate('CompanyCurveEditor', {})} />}
+      footer={
+        <ActionButton
+          title={t('sizing.curves.add')}
+          icon="add"
+          onPress={() => navigation.navigate('CompanyCurveEditor', {})}
+        />
+      }
     >
       {curves.length === 0 ? (
-        <ListPlaceholder icon="analytics-outline" title={t('sizing.curves.emptyTitle')} message={t('sizing.curves.emptyMessage')} />
+        <ListPlaceholder
+          icon="analytics-outline"
+          title={t('sizing.curves.emptyTitle')}
+          message={t('sizing.curves.emptyMessage')}
+        />
       ) : (
         <>
           <SearchField value={query} onChange={setQuery} placeholder={t('sizing.curves.search')} />

@@ -25,7 +25,12 @@ export function ComparedPumps({ pumps, onChoose, onRemove }: ComparedPumpsProps)
           subtitle={formatPumpSummary(pump)}
           trailing={
             <>
-              <ActionButton title={t('common.choose')} variant="plain" isCompact onPress={() => onChoose(pump.model.id)} />
+              <ActionButton
+                title={t('common.choose')}
+                variant="plain"
+                isCompact
+                onPress={() => onChoose(pump.model.id)}
+              />
               <IconAction
                 icon="close"
                 variant="plain"

@@ -48,7 +48,15 @@ export function CurveChart({ pump, comparedPumps = [], design }: CurveChartProps
       lineStyle: getLineStyle(index),
       getHead: (gpm: number) => interpolateHead(curve, gpm),
     })),
-    ...(design ? [{ label: t('sizing.pump.system'), lineStyle: systemLineStyle, getHead: createSystemCurve(design) }] : []),
+    ...(design
+      ? [
+          {
+            label: t('sizing.pump.system'),
+            lineStyle: systemLineStyle,
+            getHead: createSystemCurve(design),
+          },
+        ]
+      : []),
   ];
   const legendEntries: LegendEntry[] =
     touchedGpm === null
@@ -57,17 +65,34 @@ export function CurveChart({ pump, comparedPumps = [], design }: CurveChartProps
           const headFt = getHead(touchedGpm);
           return {
             lineStyle,
-            label: headFt === null ? t('sizing.pump.readingOffCurve', { label }) : t('sizing.pump.reading', { label, head: formatNumber(headFt, 0) }),
+            label:
+              headFt === null
+                ? t('sizing.pump.readingOffCurve', { label })
+                : t('sizing.pump.reading', { label, head: formatNumber(headFt, 0) }),
           };
         });
-  const touchedX = touchedGpm === null ? null : geometry.toChartPoint({ gpm: touchedGpm, headFt: 0 }).x;
+  const touchedX =
+    touchedGpm === null ? null : geometry.toChartPoint({ gpm: touchedGpm, headFt: 0 }).x;
 
   function handleTouch(event: GestureResponderEvent): void {
     setTouchedGpm(geometry.toFlowGpm(event.nativeEvent.locationX));
   }
 
-  function renderPath(path: string, { color, width: strokeWidth, dashes }: LineStyle): ReactElement {
-    return <Path key={color} d={path} stroke={palette[color]} strokeWidth={strokeWidth} strokeDasharray={dashes} strokeLinejoin="round" fill="none" />;
+  function renderPath(
+    path: string,
+    { color, width: strokeWidth, dashes }: LineStyle,
+  ): ReactElement {
+    return (
+      <Path
+        key={color}
+        d={path}
+        stroke={palette[color]}
+        strokeWidth={strokeWidth}
+        strokeDasharray={dashes}
+        strokeLinejoin="round"
+        fill="none"
+      />
+    );
   }
 
   return (
@@ -75,7 +100,11 @@ export function CurveChart({ pump, comparedPumps = [], design }: CurveChartProps
       <View
         accessible
         role="img"
-        aria-label={t('sizing.pump.chartLabel', { model: pump.model, minFlow: pump.minGpm, maxFlow: pump.maxGpm })}
+        aria-label={t('sizing.pump.chartLabel', {
+          model: pump.model,
+          minFlow: pump.minGpm,
+          maxFlow: pump.maxGpm,
+        })}
         style={styles.plot}
         onLayout={handleLayout}
         onStartShouldSetResponder={() => true}
@@ -85,22 +114,49 @@ export function CurveChart({ pump, comparedPumps = [], design }: CurveChartProps
         {width > 0 && (
           <View style={styles.drawing}>
             <Svg width={width} height={chartHeight}>
-              <Rect x={flowRange.left} y={plot.top} width={flowRange.right - flowRange.left} height={plot.bottom - plot.top} fill={palette.successTint} opacity={0.75} />
+              <Rect
+                x={flowRange.left}
+                y={plot.top}
+                width={flowRange.right - flowRange.left}
+                height={plot.bottom - plot.top}
+                fill={palette.successTint}
+                opacity={0.75}
+              />
               <ChartAxes geometry={geometry} />
               {system && renderPath(system.path, systemLineStyle)}
               {curves.map(({ path }, index) => renderPath(path, getLineStyle(index)))}
-              {touchedX !== null && <Line x1={touchedX} x2={touchedX} y1={plot.top} y2={plot.bottom} stroke={palette.link} strokeWidth={1.5} />}
+              {touchedX !== null && (
+                <Line
+                  x1={touchedX}
+                  x2={touchedX}
+                  y1={plot.top}
+                  y2={plot.bottom}
+                  stroke={palette.link}
+                  strokeWidth={1.5}
+                />
+              )}
               {system && (
                 <DutyMarker
                   plot={plot}
                   dutyPoint={system.dutyPoint}
-                  label={t('sizing.pump.duty', { flow: formatNumber(system.duty.gpm), head: formatNumber(system.duty.headFt, 0) })}
+                  label={t('sizing.pump.duty', {
+                    flow: formatNumber(system.duty.gpm),
+                    head: formatNumber(system.duty.headFt, 0),
+                  })}
                 />
               )}
               {curves.map(
                 ({ operatingPoint }, index) =>
                   operatingPoint && (
-                    <Circle key={index} cx={operatingPoint.x} cy={operatingPoint.y} r={5} fill={palette.surface} stroke={palette[getLineStyle(index).color]} strokeWidth={2.5} />
+                    <Circle
+                      key={index}
+                      cx={operatingPoint.x}
+                      cy={operatingPoint.y}
+                      r={5}
+                      fill={palette.surface}
+                      stroke={palette[getLineStyle(index).color]}
+                      strokeWidth={2.5}
+                    />
                   ),
               )}
             </Svg>
@@ -108,8 +164,14 @@ export function CurveChart({ pump, comparedPumps = [], design }: CurveChartProps
         )}
       </View>
       <ChartLegend entries={legendEntries} />
-      <AppText variant={touchedGpm === null ? 'secondary' : 'label'} aria-live="polite" style={layout.centeredText}>
-        {touchedGpm === null ? t('sizing.pump.touchHint') : t('sizing.pump.touchedFlow', { flow: formatTenths(touchedGpm) })}
+      <AppText
+        variant={touchedGpm === null ? 'secondary' : 'label'}
+        aria-live="polite"
+        style={layout.centeredText}
+      >
+        {touchedGpm === null
+          ? t('sizing.pump.touchHint')
+          : t('sizing.pump.touchedFlow', { flow: formatTenths(touchedGpm) })}
       </AppText>
     </View>
   );

@@ -9,7 +9,11 @@ import { TextField } from '../../components/forms/TextField';
 import { Section } from '../../components/Section';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { getFlowRange } from '../../domain/pumps/companyCurves';
-import { canDrawCurve, listCurvePoints, maxCurvePointCount } from '../../domain/pumps/curveValidation';
+import {
+  canDrawCurve,
+  listCurvePoints,
+  maxCurvePointCount,
+} from '../../domain/pumps/curveValidation';
 import { CurveChart } from './CurveChart';
 import { blankCurveRow, parseCurveValues, type CurveValues } from './curveValues';
 
@@ -31,21 +35,54 @@ export function CurveRowFields(): ReactElement {
 
   return (
     <Section title={t('sizing.curves.curve')}>
-      <SegmentedControl options={entryModes.map(value => ({ value, label: t(`sizing.curves.${value}.title`) }))} value={entryMode} onChange={handleModeChange} />
+      <SegmentedControl
+        options={entryModes.map(value => ({ value, label: t(`sizing.curves.${value}.title`) }))}
+        value={entryMode}
+        onChange={handleModeChange}
+      />
       <AppText variant="secondary">{t(`sizing.curves.${entryMode}.hint`)}</AppText>
-      {entryMode === 'depths' && <TextField name="tablePsi" label={t('sizing.curves.tablePsi')} kind="integer" unit={t('common.units.psi')} />}
+      {entryMode === 'depths' && (
+        <TextField
+          name="tablePsi"
+          label={t('sizing.curves.tablePsi')}
+          kind="integer"
+          unit={t('common.units.psi')}
+        />
+      )}
       {fields.map(({ id }, index) => (
         <FieldRow key={id}>
-          <TextField name={`curve.${index}.gpm`} label={t('sizing.curves.rowFlow', { number: index + 1 })} kind="decimal" unit={t('common.units.gpm')} />
-          <TextField name={`curve.${index}.headFt`} label={t(`sizing.curves.${entryMode}.rowFeet`, { number: index + 1 })} kind="decimal" unit={t('common.units.feet')} />
+          <TextField
+            name={`curve.${index}.gpm`}
+            label={t('sizing.curves.rowFlow', { number: index + 1 })}
+            kind="decimal"
+            unit={t('common.units.gpm')}
+          />
+          <TextField
+            name={`curve.${index}.headFt`}
+            label={t(`sizing.curves.${entryMode}.rowFeet`, { number: index + 1 })}
+            kind="decimal"
+            unit={t('common.units.feet')}
+          />
         </FieldRow>
       ))}
       {fields.length < maxCurvePointCount && (
-        <ActionButton title={t('sizing.curves.addPoint')} icon="add" variant="secondary" isCompact onPress={() => append(blankCurveRow)} />
+        <ActionButton
+          title={t('sizing.curves.addPoint')}
+          icon="add"
+          variant="secondary"
+          isCompact
+          onPress={() => append(blankCurveRow)}
+        />
       )}
       <Card>
         {canDrawCurve(curve) ? (
-          <CurveChart pump={{ model: values.model, curve, ...getFlowRange({ curve, minGpm: null, maxGpm: null }) }} />
+          <CurveChart
+            pump={{
+              model: values.model,
+              curve,
+              ...getFlowRange({ curve, minGpm: null, maxGpm: null }),
+            }}
+          />
         ) : (
           <AppText color="muted">{t('sizing.curves.chartEmpty')}</AppText>
         )}

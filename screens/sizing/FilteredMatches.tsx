@@ -16,7 +16,12 @@ interface FilteredMatchesProps extends DesignMatches {
 const collapsedMatchCount = 8;
 
 /** The matches under their brand and hp filters. A filter that no match satisfies is ignored. */
-export function FilteredMatches({ matches, bestFit, flowGpm, onMatchPress }: FilteredMatchesProps): ReactElement {
+export function FilteredMatches({
+  matches,
+  bestFit,
+  flowGpm,
+  onMatchPress,
+}: FilteredMatchesProps): ReactElement {
   const { t } = useTranslation();
   const [chosenBrand, setChosenBrand] = useState<string | null>(null);
   const [chosenHp, setChosenHp] = useState<number | null>(null);
@@ -25,32 +30,52 @@ export function FilteredMatches({ matches, bestFit, flowGpm, onMatchPress }: Fil
   const brands = [...new Set(matches.map(({ model }) => model.brand))].sort();
   const brand = brands.find(name => name === chosenBrand) ?? null;
   const brandMatches = matches.filter(({ model }) => brand === null || model.brand === brand);
-  const hpValues = [...new Set(brandMatches.map(({ model }) => model.hp))].sort((first, second) => first - second);
+  const hpValues = [...new Set(brandMatches.map(({ model }) => model.hp))].sort(
+    (first, second) => first - second,
+  );
   const hp = hpValues.find(value => value === chosenHp) ?? null;
   const filteredMatches = brandMatches.filter(({ model }) => hp === null || model.hp === hp);
-  const shownMatches = filteredMatches.filter((match, index) => isExpanded || index < collapsedMatchCount || match === bestFit);
+  const shownMatches = filteredMatches.filter(
+    (match, index) => isExpanded || index < collapsedMatchCount || match === bestFit,
+  );
   return (
     <View>
       {brands.length > 1 && (
         <FilterChips
-          options={[{ value: null, label: t('sizing.matches.allBrands') }, ...brands.map(value => ({ value, label: value }))]}
+          options={[
+            { value: null, label: t('sizing.matches.allBrands') },
+            ...brands.map(value => ({ value, label: value })),
+          ]}
           value={brand}
           onChange={setChosenBrand}
         />
       )}
       {hpValues.length > 1 && (
         <FilterChips
-          options={[{ value: null, label: t('sizing.matches.anyHp') }, ...hpValues.map(value => ({ value, label: formatHp(value) }))]}
+          options={[
+            { value: null, label: t('sizing.matches.anyHp') },
+            ...hpValues.map(value => ({ value, label: formatHp(value) })),
+          ]}
           value={hp}
           onChange={setChosenHp}
         />
       )}
       <RowGroup>
         {shownMatches.map(match => (
-          <MatchRow key={match.model.id} match={match} flowGpm={flowGpm} isBestFit={match === bestFit} onPress={() => onMatchPress(match)} />
+          <MatchRow
+            key={match.model.id}
+            match={match}
+            flowGpm={flowGpm}
+            isBestFit={match === bestFit}
+            onPress={() => onMatchPress(match)}
+          />
         ))}
         {shownMatches.length < filteredMatches.length && (
-          <ActionButton title={t('sizing.matches.showAll', { count: filteredMatches.length })} variant="plain" onPress={() => setIsExpanded(true)} />
+          <ActionButton
+            title={t('sizing.matches.showAll', { count: filteredMatches.length })}
+            variant="plain"
+            onPress={() => setIsExpanded(true)}
+          />
         )}
       </RowGroup>
     </View>

@@ -13,7 +13,13 @@ import { formatNumber } from '../../utils/format';
 import { formatPipeName } from './sizingText';
 
 /** Says why none of `models` matches, and which single change would give a match. */
-export function NoMatchAdvice({ models, design }: { models: DesignModel[]; design: SystemDesign }): ReactElement {
+export function NoMatchAdvice({
+  models,
+  design,
+}: {
+  models: DesignModel[];
+  design: SystemDesign;
+}): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { highestHeadFt, largerPipe, lowerFlowGpm, lowerPsi } = explainNoMatch(models, design);
@@ -52,5 +58,7 @@ export function NoMatchAdvice({ models, design }: { models: DesignModel[]; desig
 export function NoBestFitAdvice({ matches }: { matches: PumpEvaluation[] }): ReactElement {
   const { t } = useTranslation();
   const remedies = listBlockingChecks(matches).map(name => t(`sizing.checks.${name}.remedy`));
-  return <Notice tone="warning" text={t('sizing.advice.noBestFit', { remedies: remedies.join(' ') })} />;
+  return (
+    <Notice tone="warning" text={t('sizing.advice.noBestFit', { remedies: remedies.join(' ') })} />
+  );
 }

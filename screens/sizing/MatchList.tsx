@@ -34,19 +34,40 @@ export function MatchList({ draft }: { draft: SizingDraft }): ReactElement {
   }
   const { matches, bestFit } = evaluateModels(models, draft);
   return (
-    <Section title={t('sizing.matches.title')} note={matches.length > 1 ? t('sizing.matches.order') : undefined}>
-      {isMissingCurves && (isOffline ? <Notice tone="warning" text={t('sizing.matches.curvesMissing')} /> : <LoadingRows />)}
-      {models.length > 0 && matches.length === 0 && <NoMatchAdvice models={models} design={draft} />}
+    <Section
+      title={t('sizing.matches.title')}
+      note={matches.length > 1 ? t('sizing.matches.order') : undefined}
+    >
+      {isMissingCurves &&
+        (isOffline ? (
+          <Notice tone="warning" text={t('sizing.matches.curvesMissing')} />
+        ) : (
+          <LoadingRows />
+        ))}
+      {models.length > 0 && matches.length === 0 && (
+        <NoMatchAdvice models={models} design={draft} />
+      )}
       {matches.length > 0 && !bestFit && <NoBestFitAdvice matches={matches} />}
       {bestFit && (
         <Notice
           tone="success"
-          text={t('sizing.matches.bestFitPump', { brand: bestFit.model.brand, model: bestFit.model.model, hp: formatHp(bestFit.model.hp) })}
+          text={t('sizing.matches.bestFitPump', {
+            brand: bestFit.model.brand,
+            model: bestFit.model.model,
+            hp: formatHp(bestFit.model.hp),
+          })}
           trailingText={t('sizing.matches.view')}
           onPress={() => openPump(bestFit)}
         />
       )}
-      {matches.length > 0 && <FilteredMatches matches={matches} bestFit={bestFit} flowGpm={flowGpm} onMatchPress={openPump} />}
+      {matches.length > 0 && (
+        <FilteredMatches
+          matches={matches}
+          bestFit={bestFit}
+          flowGpm={flowGpm}
+          onMatchPress={openPump}
+        />
+      )}
       <LockedBrands flowGpm={flowGpm} tdhFt={tdhFt} />
       <SaveSizingButton draft={draft} chosenModel={null} />
     </Section>

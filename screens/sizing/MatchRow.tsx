@@ -26,7 +26,10 @@ export function MatchRow({ match, flowGpm, isBestFit, onPress }: MatchRowProps):
       title={formatModelName(model)}
       subtitle={joinDetails(
         formatHp(model.hp),
-        t('sizing.matches.headAtFlow', { head: formatNumber(headFt, 0), flow: formatNumber(flowGpm) }),
+        t('sizing.matches.headAtFlow', {
+          head: formatNumber(headFt, 0),
+          flow: formatNumber(flowGpm),
+        }),
       )}
       trailing={
         <StatusBadge

@@ -11,22 +11,45 @@ import type { ChosenModel } from '../../domain/pumps/records';
 import { formatNumber } from '../../utils/format';
 import { formatHp } from './sizingText';
 
-export function MaterialsSection({ design, chosenModel }: { design: SystemDesign; chosenModel: ChosenModel }): ReactElement {
+export function MaterialsSection({
+  design,
+  chosenModel,
+}: {
+  design: SystemDesign;
+  chosenModel: ChosenModel;
+}): ReactElement {
   const { t } = useTranslation();
   const { wire, wireRunFt, tank } = sizeMaterials(design, chosenModel);
   const casingVolumeGal = calculateCasingVolumeGal(design.options);
-  const motor = { run: formatNumber(wireRunFt), hp: formatHp(chosenModel.hp), power: t(`sizing.power.${design.options.powerSupply}`) };
+  const motor = {
+    run: formatNumber(wireRunFt),
+    hp: formatHp(chosenModel.hp),
+    power: t(`sizing.power.${design.options.powerSupply}`),
+  };
   const noTankReason = chosenModel.deliveredGpm === null ? 'noTankFlow' : 'noTankSwitch';
   return (
     <Section title={t('sizing.materials.title')}>
       <RowGroup>
         <ListRow
-          title={wire ? t('sizing.materials.wire', { awg: wire.awg }) : t('sizing.materials.noWire')}
-          subtitle={wire ? t('sizing.materials.wireDetail', { ...motor, maxRun: formatNumber(wire.maxLengthFt) }) : t('sizing.materials.noWireDetail', motor)}
+          title={
+            wire ? t('sizing.materials.wire', { awg: wire.awg }) : t('sizing.materials.noWire')
+          }
+          subtitle={
+            wire
+              ? t('sizing.materials.wireDetail', {
+                  ...motor,
+                  maxRun: formatNumber(wire.maxLengthFt),
+                })
+              : t('sizing.materials.noWireDetail', motor)
+          }
           leading={<IconTile icon="flash-outline" tone={wire ? 'primary' : 'warning'} />}
         />
         <ListRow
-          title={tank ? t('sizing.materials.tank', { volume: formatNumber(tank.minVolumeGal) }) : t('sizing.materials.noTank')}
+          title={
+            tank
+              ? t('sizing.materials.tank', { volume: formatNumber(tank.minVolumeGal) })
+              : t('sizing.materials.noTank')
+          }
           subtitle={
             tank
               ? t('sizing.materials.tankDetail', {

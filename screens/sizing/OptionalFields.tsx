@@ -9,12 +9,21 @@ import { TextField } from '../../components/forms/TextField';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
-import { defaultRunTimeMinutes, getFittingsLengthFt, getPressureSwitch } from '../../domain/pumps/design';
+import {
+  defaultRunTimeMinutes,
+  getFittingsLengthFt,
+  getPressureSwitch,
+} from '../../domain/pumps/design';
 import { fittingTypes, type FittingType } from '../../domain/pumps/fittings';
 import { powerSupplies } from '../../domain/pumps/motorWire';
 import { layout } from '../../styles/layout';
 import { formatNumber } from '../../utils/format';
-import { optionFields, type OptionField, type ParsedSizing, type SizingValues } from './sizingValues';
+import {
+  optionFields,
+  type OptionField,
+  type ParsedSizing,
+  type SizingValues,
+} from './sizingValues';
 
 /** The optional inputs, collapsed until the user opens them or one of them is wrong. */
 export function OptionalFields({ design, errorTexts }: ParsedSizing): ReactElement {
@@ -29,7 +38,11 @@ export function OptionalFields({ design, errorTexts }: ParsedSizing): ReactEleme
   const feet = t('common.units.feet');
   const psi = t('common.units.psi');
 
-  function renderOption(name: OptionField, unit: string, defaultValue?: number | string): ReactElement {
+  function renderOption(
+    name: OptionField,
+    unit: string,
+    defaultValue?: number | string,
+  ): ReactElement {
     return (
       <TextField
         name={name}
@@ -45,7 +58,14 @@ export function OptionalFields({ design, errorTexts }: ParsedSizing): ReactEleme
 
   function renderFitting(type: FittingType): ReactElement {
     return (
-      <TextField name={type} label={t(`sizing.fittings.${type}`)} kind="integer" placeholder="0" errorText={errorTexts[type]} selectTextOnFocus />
+      <TextField
+        name={type}
+        label={t(`sizing.fittings.${type}`)}
+        kind="integer"
+        placeholder="0"
+        errorText={errorTexts[type]}
+        selectTextOnFocus
+      />
     );
   }
 
@@ -90,7 +110,11 @@ export function OptionalFields({ design, errorTexts }: ParsedSizing): ReactEleme
           </Section>
           <Section
             title={t('sizing.fittings.title')}
-            note={fittingsFt > 0 ? t('sizing.fittings.length', { length: formatNumber(fittingsFt) }) : undefined}
+            note={
+              fittingsFt > 0
+                ? t('sizing.fittings.length', { length: formatNumber(fittingsFt) })
+                : undefined
+            }
           >
             <FieldRow>
               {renderFitting('elbow')}

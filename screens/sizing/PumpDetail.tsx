@@ -37,7 +37,9 @@ export function PumpDetail({ route }: ScreenProps<'PumpDetail'>): ReactElement {
   // The first ID is the chosen pump, and the others are compared with it.
   const [chartedIds, setChartedIds] = useState([modelId]);
   const { matches, bestFit } = useMemo(() => evaluateModels(models, draft), [models, draft]);
-  const [pump, ...comparedPumps] = chartedIds.flatMap(id => matches.filter(match => match.model.id === id));
+  const [pump, ...comparedPumps] = chartedIds.flatMap(id =>
+    matches.filter(match => match.model.id === id),
+  );
 
   if (!pump) {
     return <UnavailableScreen title={t('sizing.pump.fallbackTitle')} reason="missing" />;
@@ -52,11 +54,19 @@ export function PumpDetail({ route }: ScreenProps<'PumpDetail'>): ReactElement {
       subtitle={joinDetails(
         pump === bestFit && t('sizing.matches.bestFit'),
         formatHp(model.hp),
-        t(model.isCompanyCurve ? 'sizing.curves.description' : 'sizing.pump.description', { diameter: model.diameterIn }),
+        t(model.isCompanyCurve ? 'sizing.curves.description' : 'sizing.pump.description', {
+          diameter: model.diameterIn,
+        }),
       )}
       actions={
         chartedIds.length < maxChartedPumpCount &&
-        otherMatches.length > 0 && <IconAction icon="git-compare-outline" label={t('sizing.compare.add')} onPress={compareSheet.open} />
+        otherMatches.length > 0 && (
+          <IconAction
+            icon="git-compare-outline"
+            label={t('sizing.compare.add')}
+            onPress={compareSheet.open}
+          />
+        )
       }
       footer={
         <ButtonRow>
@@ -69,9 +79,17 @@ export function PumpDetail({ route }: ScreenProps<'PumpDetail'>): ReactElement {
         first={
           <>
             <Card>
-              <CurveChart pump={model} comparedPumps={comparedPumps.map(compared => compared.model)} design={draft} />
+              <CurveChart
+                pump={model}
+                comparedPumps={comparedPumps.map(compared => compared.model)}
+                design={draft}
+              />
             </Card>
-            <PumpPerformance design={draft} chosenModel={chosenModel} tdhFt={calculateDesignTdh(draft).tdhFt} />
+            <PumpPerformance
+              design={draft}
+              chosenModel={chosenModel}
+              tdhFt={calculateDesignTdh(draft).tdhFt}
+            />
             {comparedPumps.length > 0 && (
               <ComparedPumps
                 pumps={comparedPumps}
@@ -96,7 +114,10 @@ export function PumpDetail({ route }: ScreenProps<'PumpDetail'>): ReactElement {
         options={otherMatches.map(match => ({
           value: match.model.id,
           label: formatModelName(match.model),
-          detail: joinDetails(match === bestFit && t('sizing.matches.bestFit'), formatPumpSummary(match)),
+          detail: joinDetails(
+            match === bestFit && t('sizing.matches.bestFit'),
+            formatPumpSummary(match),
+          ),
         }))}
         isOpen={compareSheet.isOpen}
         onSelect={id => setChartedIds([...listIdsWithout(id), id].slice(0, maxChartedPumpCount))}

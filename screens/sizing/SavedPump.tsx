@@ -15,7 +15,13 @@ import { formatCurveSource } from './sizingText';
 import { SwitchDeliverySection } from './SwitchDeliverySection';
 
 /** A saved sizing's pump. Without its curve, only the saved figures remain. */
-export function SavedPump({ run, chosenModel }: { run: SizingRun; chosenModel: ChosenModel }): ReactElement {
+export function SavedPump({
+  run,
+  chosenModel,
+}: {
+  run: SizingRun;
+  chosenModel: ChosenModel;
+}): ReactElement {
   const { t } = useTranslation();
   const model = useAppSelector(state => selectUsableModel(state, chosenModel.id));
   const catalogBrands = useAppSelector(state => state.catalog.brands);
@@ -25,13 +31,21 @@ export function SavedPump({ run, chosenModel }: { run: SizingRun; chosenModel: C
 
   if (!pump) {
     const { brand } = chosenModel;
-    const isLocked = !model && catalogBrands.some(({ name }) => name === brand) && !usableBrands.includes(brand);
+    const isLocked =
+      !model && catalogBrands.some(({ name }) => name === brand) && !usableBrands.includes(brand);
     return (
       <>
         {isLocked ? (
-          <Notice tone="neutral" icon="lock-closed-outline" text={t('sizing.saved.curveLocked', { brand })} />
+          <Notice
+            tone="neutral"
+            icon="lock-closed-outline"
+            text={t('sizing.saved.curveLocked', { brand })}
+          />
         ) : (
-          <Notice tone="neutral" text={t(model ? 'sizing.saved.curveChanged' : 'sizing.saved.curveMissing')} />
+          <Notice
+            tone="neutral"
+            text={t(model ? 'sizing.saved.curveChanged' : 'sizing.saved.curveMissing')}
+          />
         )}
         {performance}
       </>

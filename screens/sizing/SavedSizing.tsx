@@ -51,7 +51,10 @@ export function SavedSizing({ route }: ScreenProps<'SavedSizing'>): ReactElement
         formatDayOfInstant(run.createdAt),
         author?.name,
       )}
-      footer={canQuote && chosenModel && <AddToQuoteButton draft={run} chosenModel={chosenModel} variant="primary" />}
+      footer={
+        canQuote &&
+        chosenModel && <AddToQuoteButton draft={run} chosenModel={chosenModel} variant="primary" />
+      }
       actions={
         <OverflowMenu
           title={t('sizing.saved.title')}

@@ -18,7 +18,12 @@ import { MatchList } from './MatchList';
 import { OptionalFields } from './OptionalFields';
 import { PlanBrandSheet } from './PlanBrandSheet';
 import { SizingFields } from './SizingFields';
-import { buildBlankValues, buildValuesFromDesign, parseSizingValues, type SizingValues } from './sizingValues';
+import {
+  buildBlankValues,
+  buildValuesFromDesign,
+  parseSizingValues,
+  type SizingValues,
+} from './sizingValues';
 import { TdhCard } from './TdhCard';
 
 export function Sizing({ route }: ScreenProps<'Sizing'>): ReactElement {
@@ -60,12 +65,10 @@ export function Sizing({ route }: ScreenProps<'Sizing'>): ReactElement {
           <Form form={form}>
             <SizingFields errorTexts={errorTexts} />
             <TdhCard design={design} />
-<OptionalFields design={design} errorTexts={errorTexts} />
+            <OptionalFields design={design} errorTexts={errorTexts} />
           </Form>
         }
-        second={
-          design && <MatchList draft={{ ...design, wellId }} />
-        }
+        second={design && <MatchList draft={{ ...design, wellId }} />}
       />
       <PlanBrandSheet isOpen={brandSheet.isOpen} onClose={brandSheet.close} />
     </ScreenLayout>

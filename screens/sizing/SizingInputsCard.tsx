@@ -16,7 +16,12 @@ export function SizingInputsCard({ run }: { run: SizingRun }): ReactElement {
   const { inputs, options } = run;
   const fittingTexts = fittingTypes
     .filter(type => options.fittingCounts[type])
-    .map(type => t('sizing.fittings.count', { name: t(`sizing.fittings.${type}`), quantity: options.fittingCounts[type] }));
+    .map(type =>
+      t('sizing.fittings.count', {
+        name: t(`sizing.fittings.${type}`),
+        quantity: options.fittingCounts[type],
+      }),
+    );
   return (
     <Card>
       <MetricRow>
@@ -46,7 +51,10 @@ export function SizingInputsCard({ run }: { run: SizingRun }): ReactElement {
       {fittingTexts.length > 0 && (
         <DetailText
           label={t('sizing.fittings.title')}
-          value={joinDetails(...fittingTexts, t('sizing.fittings.length', { length: formatNumber(getFittingsLengthFt(run)) }))}
+          value={joinDetails(
+            ...fittingTexts,
+            t('sizing.fittings.length', { length: formatNumber(getFittingsLengthFt(run)) }),
+          )}
         />
       )}
     </Card>

@@ -10,7 +10,13 @@ import type { PumpModel } from '../../domain/sizing';
 import { formatNumber } from '../../utils/format';
 import { formatDelivery } from './sizingText';
 
-export function SwitchDeliverySection({ model, design }: { model: PumpModel; design: SystemDesign }): ReactElement | null {
+export function SwitchDeliverySection({
+  model,
+  design,
+}: {
+  model: PumpModel;
+  design: SystemDesign;
+}): ReactElement | null {
   const { t } = useTranslation();
   const deliveries = listSwitchDeliveries(model.curve, design);
   if (deliveries.length === 0) {

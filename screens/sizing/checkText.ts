@@ -1,21 +1,35 @@
 import { findBestFlowGpm } from '../../domain/pumps/bestFlow';
 import { getPressureSwitch, type SystemDesign } from '../../domain/pumps/design';
-import { listFailedChecks, maxVelocityFps, type CheckName, type PumpEvaluation } from '../../domain/pumps/evaluation';
+import {
+  listFailedChecks,
+  maxVelocityFps,
+  type CheckName,
+  type PumpEvaluation,
+} from '../../domain/pumps/evaluation';
 import { i18n } from '../../i18n';
 import { formatNumber, formatTenths, joinDetails } from '../../utils/format';
 import { formatDelivery, formatHp } from './sizingText';
 
-export function formatCheckTitle(name: CheckName, pump: PumpEvaluation): string {
-  if (name === 'bestFlow' && pump.flowFit !== 'near') {
-    return i18n.t(`sizing.matches.${pump.flowFit}`, { flow: formatNumber(findBestFlowGpm(pump.model), 0) });
+function getCheckKey(name: CheckName, { checks, flowFit }: PumpEvaluation) {
+  switch (name) {
+    case 'bestFlow':
+      return `sizing.checks.bestFlow.${flowFit}` as const;
+    case 'velocity':
+      return `sizing.checks.velocity.${checks.velocity}` as const;
+    default:
+      return `sizing.checks.${name}.${checks[name]}` as const;
   }
-  return i18n.t(`sizing.checks.${name}.${pump.checks[name]}.title`);
+}
+
+export function formatCheckTitle(name: CheckName, pump: PumpEvaluation): string {
+  const bestFlow = formatNumber(findBestFlowGpm(pump.model), 0);
+  return i18n.t(`${getCheckKey(name, pump)}.title`, { bestFlow });
 }
 
 /** The figures behind a check, or what to enter so that it can run. */
 export function formatCheckDetail(name: CheckName, pump: PumpEvaluation, { inputs, options }: SystemDesign): string {
   const { model } = pump;
-  return i18n.t(`sizing.checks.${name}.${pump.checks[name]}.detail`, {
+  return i18n.t(`${getCheckKey(name, pump)}.detail`, {
     diameter: formatNumber(model.diameterIn),
     casing: options.casingIn,
     level: inputs.pumpLevelFt,

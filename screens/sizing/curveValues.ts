@@ -49,7 +49,8 @@ export function buildCurveValues(fields: CurveFields): CurveValues {
 }
 
 export function parseCurveValues(values: CurveValues): CurveDraft & { tablePsi: number | null } {
-  const tablePsi = values.entryMode === 'depths' ? parseNumberInput(values.tablePsi) ?? NaN : null;
+  const tablePsi =
+    values.entryMode === 'depths' ? (parseNumberInput(values.tablePsi) ?? NaN) : null;
   return {
     brand: values.brand.trim(),
     model: values.model.trim(),
@@ -62,7 +63,10 @@ export function parseCurveValues(values: CurveValues): CurveDraft & { tablePsi: 
     tablePsi,
     curve: values.curve.map(row => {
       const feet = parseNumberInput(row.headFt);
-      return { gpm: parseNumberInput(row.gpm), headFt: feet === null || tablePsi === null ? feet : convertDepthToHead(feet, tablePsi) };
+      return {
+        gpm: parseNumberInput(row.gpm),
+        headFt: feet === null || tablePsi === null ? feet : convertDepthToHead(feet, tablePsi),
+      };
     }),
   };
 }

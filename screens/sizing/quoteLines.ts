@@ -11,12 +11,26 @@ import { formatHp, formatPipeName } from './sizingText';
 
 type DraftLine = NonNullable<Routes['QuoteEditor']['draftLines']>[number];
 
-function buildLine({ desc, unit }: Omit<PriceQuery, 'identifiers'>, quantity: number, item: PriceItem | undefined): DraftLine {
-  return { desc, qty: Math.ceil(quantity), unit, unitCents: item?.priceCents ?? 0, taxable: item?.taxable ?? true };
+function buildLine(
+  { desc, unit }: Omit<PriceQuery, 'identifiers'>,
+  quantity: number,
+  item: PriceItem | undefined,
+): DraftLine {
+  return {
+    desc,
+    qty: Math.ceil(quantity),
+    unit,
+    unitCents: item?.priceCents ?? 0,
+    taxable: item?.taxable ?? true,
+  };
 }
 
 /** The pump, pipe, wire and tank of a design. A line with no certain price is left at zero. */
-export function buildQuoteLines(design: SystemDesign, chosenModel: ChosenModel, priceItems: readonly PriceItem[]): DraftLine[] {
+export function buildQuoteLines(
+  design: SystemDesign,
+  chosenModel: ChosenModel,
+  priceItems: readonly PriceItem[],
+): DraftLine[] {
   const { wire, wireRunFt, tank } = sizeMaterials(design, chosenModel);
   const { brand, model } = chosenModel;
   const hp = formatHp(chosenModel.hp);
@@ -24,8 +38,11 @@ export function buildQuoteLines(design: SystemDesign, chosenModel: ChosenModel, 
   const pipe = pipeOption
     ? formatPipeName(pipeOption)
     : i18n.t('sizing.quote.customPipe', { diameter: formatNumber(design.inputs.pipeIdIn) });
-  const gauge = wire ? i18n.t('sizing.quote.gauge', { awg: wire.awg }) : i18n.t('sizing.quote.unknownGauge');
-  const buildPricedLine = (query: PriceQuery, quantity: number): DraftLine => buildLine(query, quantity, findPriceItem(priceItems, query));
+  const gauge = wire
+    ? i18n.t('sizing.quote.gauge', { awg: wire.awg })
+    : i18n.t('sizing.quote.unknownGauge');
+  const buildPricedLine = (query: PriceQuery, quantity: number): DraftLine =>
+    buildLine(query, quantity, findPriceItem(priceItems, query));
 
   const lines = [
     buildPricedLine(
@@ -36,12 +53,19 @@ export function buildQuoteLines(design: SystemDesign, chosenModel: ChosenModel, 
       },
       1,
     ),
-    buildPricedLine({ desc: i18n.t('sizing.quote.pipe', { pipe }), unit: 'ft', identifiers: [pipe] }, design.inputs.pipeLenFt),
-    buildPricedLine({ desc: i18n.t('sizing.quote.wire', { gauge }), unit: 'ft', identifiers: [gauge] }, wireRunFt),
+    buildPricedLine(
+      { desc: i18n.t('sizing.quote.pipe', { pipe }), unit: 'ft', identifiers: [pipe] },
+      design.inputs.pipeLenFt,
+    ),
+    buildPricedLine(
+      { desc: i18n.t('sizing.quote.wire', { gauge }), unit: 'ft', identifiers: [gauge] },
+      wireRunFt,
+    ),
   ];
   if (tank) {
     const item = findTankPriceItem(priceItems, tank.minVolumeGal);
-    const desc = item?.name ?? i18n.t('sizing.materials.tank', { volume: formatNumber(tank.minVolumeGal) });
+    const desc =
+      item?.name ?? i18n.t('sizing.materials.tank', { volume: formatNumber(tank.minVolumeGal) });
     lines.push(buildLine({ desc, unit: 'each' }, 1, item));
   }
   return lines;

@@ -29,17 +29,25 @@ export function formatHp(hp: number): string {
 }
 
 export function formatDelivery(point: OperatingPoint): string {
-  return point.state === 'onCurve' ? i18n.t('common.gpm', { value: formatTenths(point.gpm) }) : i18n.t(`sizing.delivery.${point.state}`);
+  return point.state === 'onCurve'
+    ? i18n.t('common.gpm', { value: formatTenths(point.gpm) })
+    : i18n.t(`sizing.delivery.${point.state}`);
 }
 
 export function formatCurveSource({ source, isCompanyCurve }: DesignModel): string {
-  return isCompanyCurve ? joinDetails(i18n.t('sizing.curves.enteredByCompany'), source) : i18n.t('sizing.pump.source', { source });
+  return isCompanyCurve
+    ? joinDetails(i18n.t('sizing.curves.enteredByCompany'), source)
+    : i18n.t('sizing.pump.source', { source });
 }
 
 export function formatCurveSummary(companyCurve: CompanyCurve): string {
   const { minGpm, maxGpm } = getFlowRange(companyCurve);
   return joinDetails(
     formatHp(companyCurve.hp),
-    i18n.t('sizing.curves.summary', { diameter: formatNumber(companyCurve.diameterIn), minFlow: formatNumber(minGpm), maxFlow: formatNumber(maxGpm) }),
+    i18n.t('sizing.curves.summary', {
+      diameter: formatNumber(companyCurve.diameterIn),
+      minFlow: formatNumber(minGpm),
+      maxFlow: formatNumber(maxGpm),
+    }),
   );
 }

@@ -1,6 +1,11 @@
 import type { Well } from '../../domain/customers/records';
 import { parseInchesInput, parseNumberInput } from '../../domain/numberInput';
-import { checkDesign, defaultDesignOptions, type DesignOptions, type SystemDesign } from '../../domain/pumps/design';
+import {
+  checkDesign,
+  defaultDesignOptions,
+  type DesignOptions,
+  type SystemDesign,
+} from '../../domain/pumps/design';
 import { fittingTypes, type FittingType } from '../../domain/pumps/fittings';
 import type { PowerSupply } from '../../domain/pumps/motorWire';
 import { findPipeOption } from '../../domain/pumps/pipeOptions';
@@ -25,11 +30,22 @@ export interface ParsedSizing {
 }
 
 export const optionFields: OptionField[] = [
-  'staticLevelFt', 'wellDepthFt', 'casingIn', 'yieldGpm', 'pumpSetFt', 'cutInPsi', 'cutOutPsi', 'runTimeMinutes', 'wireRunFt',
+  'staticLevelFt',
+  'wellDepthFt',
+  'casingIn',
+  'yieldGpm',
+  'pumpSetFt',
+  'cutInPsi',
+  'cutOutPsi',
+  'runTimeMinutes',
+  'wireRunFt',
 ];
 
 /** What is recorded on `well` takes precedence over the older figures in `options`. */
-function buildOptionValues(options: DesignOptions, well: Well | undefined): Pick<SizingValues, OptionField | FittingType | 'powerSupply'> {
+function buildOptionValues(
+  options: DesignOptions,
+  well: Well | undefined,
+): Pick<SizingValues, OptionField | FittingType | 'powerSupply'> {
   const current = {
     ...options,
     staticLevelFt: well?.staticLevelFt ?? options.staticLevelFt,
@@ -60,14 +76,19 @@ export function buildBlankValues(well: Well | undefined, pipeOptionId: string): 
   };
 }
 
-export function buildValuesFromDesign({ inputs, pipeOptionId, options }: SystemDesign, well: Well | undefined): SizingValues {
+export function buildValuesFromDesign(
+  { inputs, pipeOptionId, options }: SystemDesign,
+  well: Well | undefined,
+): SizingValues {
   const texts = Object.entries(inputs).map(([name, value]) => [name, formatNumberInput(value)]);
   return { ...Object.fromEntries(texts), pipeOptionId, ...buildOptionValues(options, well) };
 }
 
 function parseOptions(values: SizingValues): DesignOptions {
   const numbers = optionFields.map(name => [name, parseNumberInput(values[name])]);
-  const counts = fittingTypes.map(type => [type, parseNumberInput(values[type])]).filter(([, count]) => count !== null);
+  const counts = fittingTypes
+    .map(type => [type, parseNumberInput(values[type])])
+    .filter(([, count]) => count !== null);
   return {
     ...Object.fromEntries(numbers),
     casingIn: parseInchesInput(values.casingIn),
@@ -91,7 +112,9 @@ export function parseSizingValues(values: SizingValues): ParsedSizing {
   return {
     design: fieldErrors.length === 0 ? (design as SystemDesign) : null,
     errorTexts: Object.fromEntries(
-      fieldErrors.filter(error => error.code !== 'required').map(error => [error.field, formatFieldError(error)]),
+      fieldErrors
+        .filter(error => error.code !== 'required')
+        .map(error => [error.field, formatFieldError(error)]),
     ),
   };
 }

@@ -26,7 +26,9 @@ async function main(): Promise<void> {
       process.stdout.write(`Loaded ${brand}. Model count: ${modelCount}\n`);
     }
   } catch (error) {
-    throw error instanceof CurveFileError ? new StartupError(`${error.message}\nNothing was loaded.`) : error;
+    throw error instanceof CurveFileError
+      ? new StartupError(`${error.message}\nNothing was loaded.`)
+      : error;
   } finally {
     await pool.end();
   }

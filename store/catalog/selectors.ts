@@ -23,7 +23,9 @@ export const selectUsableModels = createSelector(
   ],
   (curves, usableBrandsJson, companyCurves): DesignModel[] => {
     const usableBrands: string[] = JSON.parse(usableBrandsJson);
-    const catalogModels = curves.filter(({ brand }) => usableBrands.includes(brand)).flatMap(({ models }) => models);
+    const catalogModels = curves
+      .filter(({ brand }) => usableBrands.includes(brand))
+      .flatMap(({ models }) => models);
     return [...catalogModels, ...companyCurves.map(toDesignModel)];
   },
 );

@@ -8,9 +8,24 @@ import { getDemoWell, type DemoWell } from './customers';
 import { applySeedMutations, type SeedContext } from './seedContext';
 
 const design: SystemDesign = {
-  inputs: { flowGpm: 10, pumpLevelFt: 120, elevFt: 15, psi: 50, pipeLenFt: 300, pipeIdIn: 1.049, c: 150 },
+  inputs: {
+    flowGpm: 10,
+    pumpLevelFt: 120,
+    elevFt: 15,
+    psi: 50,
+    pipeLenFt: 300,
+    pipeIdIn: 1.049,
+    c: 150,
+  },
   pipeOptionId: 'pe-SIDR-1',
-  options: { ...defaultDesignOptions, staticLevelFt: 62, wellDepthFt: 240, casingIn: 6, yieldGpm: 14, pumpSetFt: 200 },
+  options: {
+    ...defaultDesignOptions,
+    staticLevelFt: 62,
+    wellDepthFt: 240,
+    casingIn: 6,
+    yieldGpm: 14,
+    pumpSetFt: 200,
+  },
 };
 
 // The brand is fictitious, because invented figures must never carry a real brand.

@@ -26,7 +26,10 @@ test('an imported brand joins the catalog', async () => {
 });
 
 test('a second import replaces the models of its brand', async () => {
-  await importCurveFile(server.database, buildFile(...buildRows('Beta'), ...buildRows('Beta', undefined, 'B11')));
+  await importCurveFile(
+    server.database,
+    buildFile(...buildRows('Beta'), ...buildRows('Beta', undefined, 'B11')),
+  );
 
   await importCurveFile(server.database, buildFile(...buildRows('Beta')));
 

@@ -28,7 +28,10 @@ export async function saveBrandModels(
     .insertInto('pumpBrands')
     .values({ name: brand, revision })
     .onConflict(conflict =>
-      conflict.column('name').doUpdateSet({ revision }).where('pumpBrands.revision', '!=', revision),
+      conflict
+        .column('name')
+        .doUpdateSet({ revision })
+        .where('pumpBrands.revision', '!=', revision),
     )
     .returning('name')
     .executeTakeFirst();
@@ -49,7 +52,11 @@ function listBrandNames(models: CatalogModel[]): string[] {
 function saveCatalogModels(database: Database, models: CatalogModel[]): Promise<void> {
   return database.transaction().execute(async transaction => {
     for (const brand of listBrandNames(models)) {
-      await saveBrandModels(transaction, brand, models.filter(model => model.brand === brand));
+      await saveBrandModels(
+        transaction,
+        brand,
+        models.filter(model => model.brand === brand),
+      );
     }
   });
 }
@@ -59,7 +66,10 @@ export async function loadBundledCatalog(database: Database): Promise<void> {
 }
 
 /** Loads every brand of an operator's CSV file, or throws a `CurveFileError` and loads nothing. */
-export async function importCurveFile(database: Database, content: Uint8Array): Promise<{ brand: string; modelCount: number }[]> {
+export async function importCurveFile(
+  database: Database,
+  content: Uint8Array,
+): Promise<{ brand: string; modelCount: number }[]> {
   const models = parseCurveFile(content);
   const brands = listBrandNames(models);
   const bundledBrands = listBrandNames(await readBundledModels());
@@ -70,11 +80,16 @@ export async function importCurveFile(database: Database, content: Uint8Array): 
     if (bundledBrands.includes(spelling)) {
       return `Brand "${brand}" ships with the server, which restores its curves at every start.`;
     }
-    return spelling === brand ? [] : `Brand "${brand}" is also spelled "${spelling}". Use one spelling.`;
+    return spelling === brand
+      ? []
+      : `Brand "${brand}" is also spelled "${spelling}". Use one spelling.`;
   });
   if (problems.length > 0) {
     throw new CurveFileError(problems);
   }
   await saveCatalogModels(database, models);
-  return brands.map(brand => ({ brand, modelCount: models.filter(model => model.brand === brand).length }));
+  return brands.map(brand => ({
+    brand,
+    modelCount: models.filter(model => model.brand === brand).length,
+  }));
 }

@@ -37,23 +37,30 @@ export class CurveFileError extends Error {
 
 function parseHeader(header: string[]): string[] {
   const columns = header.map(name => name.trim().toLowerCase());
-  const wrongColumns = requiredColumns.filter(column => columns.filter(name => name === column).length !== 1);
+  const wrongColumns = requiredColumns.filter(
+    column => columns.filter(name => name === column).length !== 1,
+  );
   if (wrongColumns.length > 0) {
-    throw new Error(`The first row must name each of these columns once, separated by commas: ${wrongColumns.join(', ')}`);
+    throw new Error(
+      `The first row must name each of these columns once, separated by commas: ${wrongColumns.join(', ')}`,
+    );
   }
   return columns;
 }
 
 function readRows(content: Uint8Array): Row[] {
   try {
-    return parse<Row, Record<string, string>>(new TextDecoder('utf-8', { fatal: true }).decode(content), {
-      columns: parseHeader,
-      record_delimiter: ['\r\n', '\n', '\r'],
-      trim: true,
-      skip_empty_lines: true,
-      skip_records_with_empty_values: true,
-      on_record: (cells, { lines }) => ({ line: lines, cells: cells as Row['cells'] }),
-    });
+    return parse<Row, Record<string, string>>(
+      new TextDecoder('utf-8', { fatal: true }).decode(content),
+      {
+        columns: parseHeader,
+        record_delimiter: ['\r\n', '\n', '\r'],
+        trim: true,
+        skip_empty_lines: true,
+        skip_records_with_empty_values: true,
+        on_record: (cells, { lines }) => ({ line: lines, cells: cells as Row['cells'] }),
+      },
+    );
   } catch (error) {
     throw new CurveFileError([`Cannot read the file as UTF-8 CSV. ${(error as Error).message}`]);
   }
@@ -81,7 +88,10 @@ function buildModel(id: string, rows: ModelRows): CatalogModel {
     diameterIn: parseNumber(cells.diameter_in),
     minGpm: parseNumber(cells.min_gpm),
     maxGpm: parseNumber(cells.max_gpm),
-    curve: rows.map(row => ({ gpm: parseNumber(row.cells.flow_gpm), headFt: parseNumber(row.cells.head_ft) })),
+    curve: rows.map(row => ({
+      gpm: parseNumber(row.cells.flow_gpm),
+      headFt: parseNumber(row.cells.head_ft),
+    })),
     source: cells.source_id,
   };
 }
@@ -92,7 +102,8 @@ function describeCell({ line, cells }: Row, column: Column, message: string): st
 
 function describeFieldError(rows: ModelRows, { field, code, limit }: FieldError): string {
   const [modelField, pointIndex, pointField] = field.split('.');
-  const column = columnsByField[(pointField ?? modelField) as keyof typeof columnsByField] ?? 'model';
+  const column =
+    columnsByField[(pointField ?? modelField) as keyof typeof columnsByField] ?? 'model';
   const message = fieldErrorMessages[code].replace('{{limit}}', String(limit));
   return describeCell(rows[Number(pointIndex)] ?? rows[0], column, message);
 }
@@ -106,14 +117,19 @@ function listProblems(model: CatalogModel, rows: ModelRows): string[] {
   const conflicts = rows.flatMap(row =>
     Object.values(modelColumns)
       .filter(column => row.cells[column] !== firstRow.cells[column])
-      .map(column => describeCell(row, column, `Differs from line ${firstRow.line} of the same model.`)),
+      .map(column =>
+        describeCell(row, column, `Differs from line ${firstRow.line} of the same model.`),
+      ),
   );
   return [...fieldErrors.map(error => describeFieldError(rows, error)), ...conflicts];
 }
 
 /** Parses a CSV file with one row per curve point. Throws a `CurveFileError` for any bad row. */
 export function parseCurveFile(content: Uint8Array): CatalogModel[] {
-  const entries = [...groupRowsByModel(readRows(content))].map(([id, rows]) => ({ rows, model: buildModel(id, rows) }));
+  const entries = [...groupRowsByModel(readRows(content))].map(([id, rows]) => ({
+    rows,
+    model: buildModel(id, rows),
+  }));
   if (entries.length === 0) {
     throw new CurveFileError(['The file has no curve rows.']);
   }

@@ -31,7 +31,9 @@ describe('10 gpm at 267 ft', () => {
   test('the checks do not change the order of the matches', () => {
     const expectedIds = findMatchingModels(models, 10, 266.97).map(match => match.model.id);
 
-    expect(evaluateModels(models, design).matches.map(match => match.model.id)).toEqual(expectedIds);
+    expect(evaluateModels(models, design).matches.map(match => match.model.id)).toEqual(
+      expectedIds,
+    );
   });
 });
 

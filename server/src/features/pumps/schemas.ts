@@ -104,7 +104,9 @@ export const pumpTables: RecordTables<PumpRecords> = {
   },
   companyCurve: {
     tableName: 'companyCurves',
-    schema: z.object({ id: idSchema, ...companyCurveFieldsSchema.shape }).meta({ id: 'CompanyCurve' }),
+    schema: z
+      .object({ id: idSchema, ...companyCurveFieldsSchema.shape })
+      .meta({ id: 'CompanyCurve' }),
   },
   brandUnlock: {
     tableName: 'brandUnlocks',
