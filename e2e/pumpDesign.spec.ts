@@ -2,7 +2,13 @@ import { createCustomerWithWell } from './support/backend';
 import { expect, test } from './support/fixtures';
 import { openWell } from './support/phone';
 
-const houseWell = { depthFt: 240, staticLevelFt: 62, pumpingLevelFt: 120, casingIn: 6, yieldGpm: 14 };
+const houseWell = {
+  depthFt: 240,
+  staticLevelFt: 62,
+  pumpingLevelFt: 120,
+  casingIn: 6,
+  yieldGpm: 14,
+};
 
 async function createCompany(backend) {
   const owner = await backend.createOwner();
@@ -12,7 +18,9 @@ async function createCompany(backend) {
 
 async function launchWithGrundfos(phone, member) {
   await member.call('PUT', '/plan-brand', { brand: 'Grundfos' });
-  const curvesDownloaded = phone.page.waitForEvent('requestfinished', request => request.url().endsWith('/models'));
+  const curvesDownloaded = phone.page.waitForEvent('requestfinished', request =>
+    request.url().endsWith('/models'),
+  );
   await phone.launch(member);
   await curvesDownloaded;
 }
@@ -28,7 +36,9 @@ test('the 45S50-9 is listed first and marked as oversized', async ({ phone, back
 
   await sizeHouseWell(phone);
 
-  await expect(phone.page.getByRole('button', { name: /Grundfos · .*ft at 10 gpm/ }).first()).toHaveText(/45S50-9.*Oversized: runs best near 50 gpm/);
+  await expect(
+    phone.page.getByRole('button', { name: /Grundfos · .*ft at 10 gpm/ }).first(),
+  ).toHaveText(/45S50-9.*Oversized: runs best near 50 gpm/);
 });
 
 test('the hp filter leaves only pumps of that size', async ({ phone, backend }) => {
@@ -66,14 +76,27 @@ test('the optional inputs are saved with the sizing', async ({ phone, backend })
   await expect(phone.getText('90° elbows: 4 · Equal to 12 ft of pipe')).toBeVisible();
 });
 
-test("a technician's gpm-by-depth curve is matched on the owner's phone with no unlock", async ({ phone, openPhone, backend }) => {
+test("a technician's gpm-by-depth curve is matched on the owner's phone with no unlock", async ({
+  phone,
+  openPhone,
+  backend,
+}) => {
   const { owner } = await createCompany(backend);
   await phone.launch(await backend.createMember(owner, 'tech'));
   await phone.openTab('More');
   await phone.tapText('Company curves');
   await phone.tap('Add a curve');
   await phone.page.getByRole('radio', { name: 'Gpm by depth' }).click();
-  await phone.fill({ Brand: 'Bluestem', Model: 'B10', Motor: '3/4', 'Pressure of that row': '40', 'Flow 1': '15', 'Depth 1': '40', 'Flow 2': '10', 'Depth 2': '200' });
+  await phone.fill({
+    Brand: 'Bluestem',
+    Model: 'B10',
+    Motor: '3/4',
+    'Pressure of that row': '40',
+    'Flow 1': '15',
+    'Depth 1': '40',
+    'Flow 2': '10',
+    'Depth 2': '200',
+  });
   await phone.tap('Save');
   await expect(phone.getText('Enter at least 3 points of the curve.')).toBeVisible();
 
@@ -84,5 +107,7 @@ test("a technician's gpm-by-depth curve is matched on the owner's phone with no 
   await ownerPhone.launch(owner);
   await sizeHouseWell(ownerPhone);
 
-  await expect(ownerPhone.getButton(/Bluestem · B10.*0.75 hp · 292 ft at 10 gpm.*Company curve/)).toBeVisible();
+  await expect(
+    ownerPhone.getButton(/Bluestem · B10.*0.75 hp · 292 ft at 10 gpm.*Company curve/),
+  ).toBeVisible();
 });

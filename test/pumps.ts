@@ -3,7 +3,16 @@ import { defaultDesignOptions } from '../domain/pumps/design';
 /** 10 gpm at 267 ft, unless `inputs` or `options` say otherwise. */
 export function buildDesign(inputs = {}, options = {}) {
   return {
-    inputs: { flowGpm: 10, pumpLevelFt: 120, elevFt: 15, psi: 50, pipeLenFt: 300, pipeIdIn: 1.049, c: 150, ...inputs },
+    inputs: {
+      flowGpm: 10,
+      pumpLevelFt: 120,
+      elevFt: 15,
+      psi: 50,
+      pipeLenFt: 300,
+      pipeIdIn: 1.049,
+      c: 150,
+      ...inputs,
+    },
     pipeOptionId: 'pe-SIDR-1',
     options: { ...defaultDesignOptions, ...options },
   };

@@ -23,7 +23,10 @@ test('points are stored in order of increasing flow', () => {
 });
 
 test('a blank flow range is the whole curve', () => {
-  expect(toDesignModel({ ...companyCurve, minGpm: null, maxGpm: null })).toMatchObject({ minGpm: 0, maxGpm: 15 });
+  expect(toDesignModel({ ...companyCurve, minGpm: null, maxGpm: null })).toMatchObject({
+    minGpm: 0,
+    maxGpm: 15,
+  });
 });
 
 test.each([
@@ -32,13 +35,19 @@ test.each([
   ['curve.2.headFt', 'head_rises', { curve: buildCurve([0, 400], [10, 290], [15, 1400]) }],
   ['maxGpm', 'above_maximum', { maxGpm: 16 }],
 ])('%s is refused with %s', (field, code, fields) => {
-  const refusal = createRuleRunner().getRefusal('createCompanyCurve', { ...companyCurve, ...fields });
+  const refusal = createRuleRunner().getRefusal('createCompanyCurve', {
+    ...companyCurve,
+    ...fields,
+  });
 
   expect(refusal.fieldErrors).toMatchObject([{ field, code }]);
 });
 
 test('a company has one curve for a brand and model', () => {
-  const refusal = createRunnerWithCurve().getRefusal('createCompanyCurve', { ...companyCurve, id: 'second' });
+  const refusal = createRunnerWithCurve().getRefusal('createCompanyCurve', {
+    ...companyCurve,
+    id: 'second',
+  });
 
   expect(refusal.fieldErrors).toMatchObject([{ field: 'model', code: 'curve_exists' }]);
 });

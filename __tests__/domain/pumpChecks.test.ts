@@ -38,13 +38,21 @@ describe('the operating point', () => {
 
 describe('the checks', () => {
   test('all pass for a suitable pump in a known well', () => {
-    const design = buildDesign({}, { staticLevelFt: 62, casingIn: 4, yieldGpm: 14, pumpSetFt: 200 });
+    const design = buildDesign(
+      {},
+      { staticLevelFt: 62, casingIn: 4, yieldGpm: 14, pumpSetFt: 200 },
+    );
 
     expect(new Set(Object.values(evaluateModel(pump, design).checks))).toEqual(new Set(['passed']));
   });
 
   test('are skipped for unknown figures of the well', () => {
-    expect(evaluateModel(pump, buildDesign()).checks).toMatchObject({ casing: 'skipped', submergence: 'skipped', yield: 'skipped', runout: 'skipped' });
+    expect(evaluateModel(pump, buildDesign()).checks).toMatchObject({
+      casing: 'skipped',
+      submergence: 'skipped',
+      yield: 'skipped',
+      runout: 'skipped',
+    });
   });
 
   test.each([
@@ -92,11 +100,20 @@ describe('the best fit', () => {
 
 describe('with no match', () => {
   test('a long pipe gets the next size, a lower flow and a lower pressure', () => {
-    expect(explainNoMatch([pump], buildDesign({ pipeLenFt: 900 }))).toMatchObject({ highestHeadFt: 290, largerPipe: { id: 'pe-SIDR-1.25' }, lowerFlowGpm: 9, lowerPsi: 45 });
+    expect(explainNoMatch([pump], buildDesign({ pipeLenFt: 900 }))).toMatchObject({
+      highestHeadFt: 290,
+      largerPipe: { id: 'pe-SIDR-1.25' },
+      lowerFlowGpm: 9,
+      lowerPsi: 45,
+    });
   });
 
   test('no remedy is offered that would not give a match', () => {
-    expect(explainNoMatch([pump], buildDesign({ pumpLevelFt: 900 }))).toMatchObject({ largerPipe: null, lowerFlowGpm: null, lowerPsi: null });
+    expect(explainNoMatch([pump], buildDesign({ pumpLevelFt: 900 }))).toMatchObject({
+      largerPipe: null,
+      lowerFlowGpm: null,
+      lowerPsi: null,
+    });
   });
 
   test('a flow outside every range has no highest head', () => {

@@ -1,5 +1,10 @@
 import { calculateCasingVolumeGal, calculateGallonsPerFoot } from '../../domain/pumps/casingVolume';
-import { calculateDesignTdh, checkDesign, getFittingsLengthFt, getPressureSwitch } from '../../domain/pumps/design';
+import {
+  calculateDesignTdh,
+  checkDesign,
+  getFittingsLengthFt,
+  getPressureSwitch,
+} from '../../domain/pumps/design';
 import { findMotorWire } from '../../domain/pumps/motorWire';
 import { calculateDrawdownFraction, sizePressureTank } from '../../domain/pumps/pressureTank';
 import { calculateTdh } from '../../domain/sizing';
@@ -9,7 +14,9 @@ describe('fittings', () => {
   const options = { fittingCounts: { elbow: 3, checkValve: 1 } };
 
   test('three elbows and a check valve lose as much as 18 ft of 1 in pipe', () => {
-    expect(calculateDesignTdh(buildDesign({}, options))).toEqual(calculateTdh(buildDesign({ pipeLenFt: 318 }).inputs));
+    expect(calculateDesignTdh(buildDesign({}, options))).toEqual(
+      calculateTdh(buildDesign({ pipeLenFt: 318 }).inputs),
+    );
   });
 
   test('a custom diameter takes the lengths of the nearest size', () => {
@@ -53,7 +60,11 @@ describe('the pressure tank', () => {
   });
 
   test('12.5 gpm for two minutes needs 85 gal with a 28 psi precharge', () => {
-    expect(sizePressureTank(12.5, 2, pressureSwitch)).toMatchObject({ drawdownGal: 25, minVolumeGal: 85, prechargePsi: 28 });
+    expect(sizePressureTank(12.5, 2, pressureSwitch)).toMatchObject({
+      drawdownGal: 25,
+      minVolumeGal: 85,
+      prechargePsi: 28,
+    });
   });
 
   test.each([

@@ -1,7 +1,14 @@
 import { buildQuoteLines } from '../../screens/sizing/quoteLines';
 import { buildDesign } from '../../test/pumps';
 
-const chosenModel = { id: 'B10', brand: 'Bluestem', model: 'B10', hp: 1, headFt: 290, deliveredGpm: 10.9 };
+const chosenModel = {
+  id: 'B10',
+  brand: 'Bluestem',
+  model: 'B10',
+  hp: 1,
+  headFt: 290,
+  deliveredGpm: 10.9,
+};
 
 function buildItem(name, unit = 'each', priceCents = 100) {
   return { id: name, name, unit, priceCents, taxable: true };

@@ -53,7 +53,15 @@ test('company curves', async ({ phone, capture }) => {
   await capture('design-10-curve');
   await phone.tap('Back');
   await phone.tap('Add a curve');
-  await phone.fill({ Brand: 'Bluestem', 'Flow 1': '0', 'Head 1': '400', 'Flow 2': '10', 'Head 2': '290', 'Flow 3': '15', 'Head 3': '540' });
+  await phone.fill({
+    Brand: 'Bluestem',
+    'Flow 1': '0',
+    'Head 1': '400',
+    'Flow 2': '10',
+    'Head 2': '290',
+    'Flow 3': '15',
+    'Head 3': '540',
+  });
   await phone.tap('Save');
   await capture('design-11-curve-editor');
   await scrollToTop(phone.getText('Flow 3'));

@@ -58,8 +58,14 @@ export const sizingChecks = {
   },
   bestFlow: {
     near: { title: 'Runs near its best flow', detail: 'Best near {{bestFlow}} gpm' },
-    below: { title: 'Oversized: runs best near {{bestFlow}} gpm', detail: '{{dutyFlow}} gpm is under 70% of its best flow' },
-    above: { title: 'Undersized: runs best near {{bestFlow}} gpm', detail: '{{dutyFlow}} gpm is over 120% of its best flow' },
+    below: {
+      title: 'Oversized: runs best near {{bestFlow}} gpm',
+      detail: '{{dutyFlow}} gpm is under 70% of its best flow',
+    },
+    above: {
+      title: 'Undersized: runs best near {{bestFlow}} gpm',
+      detail: '{{dutyFlow}} gpm is over 120% of its best flow',
+    },
     remedy: 'Look for a pump that is rated nearer this flow.',
   },
   velocity: {

@@ -10,26 +10,35 @@ import { i18n } from '../../i18n';
 import { formatNumber, formatTenths, joinDetails } from '../../utils/format';
 import { formatDelivery, formatHp } from './sizingText';
 
-function getCheckKey(name: CheckName, { checks, flowFit }: PumpEvaluation) {
+function translateCheck(
+  name: CheckName,
+  { checks, flowFit }: PumpEvaluation,
+  part: 'title' | 'detail',
+  figures: Record<string, unknown>,
+): string {
   switch (name) {
     case 'bestFlow':
-      return `sizing.checks.bestFlow.${flowFit}` as const;
+      return i18n.t(`sizing.checks.bestFlow.${flowFit}.${part}`, figures);
     case 'velocity':
-      return `sizing.checks.velocity.${checks.velocity}` as const;
+      return i18n.t(`sizing.checks.velocity.${checks.velocity}.${part}`, figures);
     default:
-      return `sizing.checks.${name}.${checks[name]}` as const;
+      return i18n.t(`sizing.checks.${name}.${checks[name]}.${part}`, figures);
   }
 }
 
 export function formatCheckTitle(name: CheckName, pump: PumpEvaluation): string {
   const bestFlow = formatNumber(findBestFlowGpm(pump.model), 0);
-  return i18n.t(`${getCheckKey(name, pump)}.title`, { bestFlow });
+  return translateCheck(name, pump, 'title', { bestFlow });
 }
 
 /** The figures behind a check, or what to enter so that it can run. */
-export function formatCheckDetail(name: CheckName, pump: PumpEvaluation, { inputs, options }: SystemDesign): string {
+export function formatCheckDetail(
+  name: CheckName,
+  pump: PumpEvaluation,
+  { inputs, options }: SystemDesign,
+): string {
   const { model } = pump;
-  return i18n.t(`${getCheckKey(name, pump)}.detail`, {
+  return translateCheck(name, pump, 'detail', {
     diameter: formatNumber(model.diameterIn),
     casing: options.casingIn,
     level: inputs.pumpLevelFt,
