@@ -10,7 +10,7 @@ async function startSizing(phone) {
 }
 
 function scrollToTop(locator) {
-  return locator.evaluate(element => element.scrollIntoView());
+  return locator.evaluate(element => element.scrollIntoView({ container: 'nearest' }));
 }
 
 test('pump design', async ({ phone, capture }) => {

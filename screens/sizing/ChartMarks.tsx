@@ -47,7 +47,8 @@ export function ChartAxes({ geometry }: { geometry: CurveChartGeometry }): React
 interface DutyMarkerProps {
   plot: CurveChartGeometry['plot'];
   dutyPoint: ChartPoint;
-  label: string;
+  /** `null` leaves out the callout, which would cover compared curves. */
+  label: string | null;
 }
 
 export function DutyMarker({ plot, dutyPoint, label }: DutyMarkerProps): ReactElement {
@@ -70,29 +71,33 @@ export function DutyMarker({ plot, dutyPoint, label }: DutyMarkerProps): ReactEl
       <Circle
         cx={dutyPoint.x}
         cy={dutyPoint.y}
-        r={6}
+        r={5.5}
         fill={palette.error}
         stroke={palette.surface}
-        strokeWidth={2}
+        strokeWidth={1}
       />
-      <Rect
-        x={calloutX}
-        y={calloutY}
-        width={callout.width}
-        height={callout.height}
-        rx={6}
-        fill={palette.text}
-      />
-      <Text
-        x={calloutX + callout.width / 2}
-        y={calloutY + 17}
-        textAnchor="middle"
-        fontFamily={fonts.semiBold}
-        fontSize={12}
-        fill={palette.surface}
-      >
-        {label}
-      </Text>
+      {label !== null && (
+        <>
+          <Rect
+            x={calloutX}
+            y={calloutY}
+            width={callout.width}
+            height={callout.height}
+            rx={6}
+            fill={palette.text}
+          />
+          <Text
+            x={calloutX + callout.width / 2}
+            y={calloutY + 17}
+            textAnchor="middle"
+            fontFamily={fonts.semiBold}
+            fontSize={12}
+            fill={palette.surface}
+          >
+            {label}
+          </Text>
+        </>
+      )}
     </G>
   );
 }

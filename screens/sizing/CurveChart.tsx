@@ -135,16 +135,6 @@ export function CurveChart({ pump, comparedPumps = [], design }: CurveChartProps
                   strokeWidth={1.5}
                 />
               )}
-              {system && (
-                <DutyMarker
-                  plot={plot}
-                  dutyPoint={system.dutyPoint}
-                  label={t('sizing.pump.duty', {
-                    flow: formatNumber(system.duty.gpm),
-                    head: formatNumber(system.duty.headFt, 0),
-                  })}
-                />
-              )}
               {curves.map(
                 ({ operatingPoint }, index) =>
                   operatingPoint && (
@@ -158,6 +148,20 @@ export function CurveChart({ pump, comparedPumps = [], design }: CurveChartProps
                       strokeWidth={2.5}
                     />
                   ),
+              )}
+              {system && (
+                <DutyMarker
+                  plot={plot}
+                  dutyPoint={system.dutyPoint}
+                  label={
+                    comparedPumps.length > 0
+                      ? null
+                      : t('sizing.pump.duty', {
+                          flow: formatNumber(system.duty.gpm),
+                          head: formatNumber(system.duty.headFt, 0),
+                        })
+                  }
+                />
               )}
             </Svg>
           </View>

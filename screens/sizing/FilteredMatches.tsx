@@ -39,26 +39,30 @@ export function FilteredMatches({
     (match, index) => isExpanded || index < collapsedMatchCount || match === bestFit,
   );
   return (
-    <View>
-      {brands.length > 1 && (
-        <FilterChips
-          options={[
-            { value: null, label: t('sizing.matches.allBrands') },
-            ...brands.map(value => ({ value, label: value })),
-          ]}
-          value={brand}
-          onChange={setChosenBrand}
-        />
-      )}
-      {hpValues.length > 1 && (
-        <FilterChips
-          options={[
-            { value: null, label: t('sizing.matches.anyHp') },
-            ...hpValues.map(value => ({ value, label: formatHp(value) })),
-          ]}
-          value={hp}
-          onChange={setChosenHp}
-        />
+    <>
+      {(brands.length > 1 || hpValues.length > 1) && (
+        <View>
+          {brands.length > 1 && (
+            <FilterChips
+              options={[
+                { value: null, label: t('sizing.matches.allBrands') },
+                ...brands.map(value => ({ value, label: value })),
+              ]}
+              value={brand}
+              onChange={setChosenBrand}
+            />
+          )}
+          {hpValues.length > 1 && (
+            <FilterChips
+              options={[
+                { value: null, label: t('sizing.matches.anyHp') },
+                ...hpValues.map(value => ({ value, label: formatHp(value) })),
+              ]}
+              value={hp}
+              onChange={setChosenHp}
+            />
+          )}
+        </View>
       )}
       <RowGroup>
         {shownMatches.map(match => (
@@ -78,6 +82,6 @@ export function FilteredMatches({
           />
         )}
       </RowGroup>
-    </View>
+    </>
   );
 }
