@@ -55,6 +55,7 @@ export const equipment = {
     outgoing: { in: 'Replaces', out: 'Which one' },
     noOutgoing: { in: 'Nothing comes out', out: 'One that is not listed' },
     noneInstalled: 'None is on record for this well. Enter what came out.',
+    details: '{{type}} details',
     noJob: 'No job: already in the well',
     noJobHint: 'Saved with an unknown install date.',
     newJob: 'New job for today',

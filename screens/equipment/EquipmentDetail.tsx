@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Card, Hairline } from '../../components/Card';
 import { DetailText } from '../../components/DetailText';
 import { IconTile } from '../../components/IconTile';
-import { MetricRow, MetricTile } from '../../components/MetricTile';
+import { MetricTile } from '../../components/MetricTile';
 import { PhotoViewer } from '../../components/PhotoViewer';
 import { RecordSyncBadge } from '../../components/RecordSyncBadge';
 import { ScreenLayout } from '../../components/ScreenLayout';
@@ -20,7 +20,7 @@ import { useToggle } from '../../hooks/useToggle';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRecord } from '../../store/records/hooks';
 import { layout } from '../../styles/layout';
-import { radii } from '../../styles/tokens';
+import { radii, spacing } from '../../styles/tokens';
 import { joinDetails } from '../../utils/format';
 import { useWellWithParents } from '../customers/useCustomerRecords';
 import { EquipmentHistorySection } from './EquipmentHistorySection';
@@ -52,16 +52,17 @@ function ItemCard({ item }: { item: Equipment }): ReactElement {
       </View>
       <DetailText label={t('equipment.fields.serial')} value={item.serial} />
       <Hairline />
-      <MetricRow>
+      <View style={styles.ratings}>
         {ratingNamesByType[item.type].map(name => (
-          <MetricTile
-            key={name}
-            label={t(`equipment.fields.${name}`)}
-            value={formatRating(item, name)}
-            unit={getRatingUnit(name)}
-          />
+          <View key={name} style={styles.rating}>
+            <MetricTile
+              label={t(`equipment.fields.${name}`)}
+              value={formatRating(item, name)}
+              unit={getRatingUnit(name)}
+            />
+          </View>
         ))}
-      </MetricRow>
+      </View>
     </Card>
   );
 }
@@ -117,5 +118,7 @@ export function EquipmentDetail({ route }: ScreenProps<'EquipmentDetail'>): Reac
 }
 
 const styles = StyleSheet.create({
+  ratings: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.small },
+  rating: { minWidth: '33%', paddingRight: spacing.small },
   photo: { height: 200, borderRadius: radii.card },
 });

@@ -1,10 +1,12 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
+import { Section } from '../../components/Section';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import type { EquipmentType } from '../../domain/equipment/records';
 import type { Job } from '../../domain/jobs/records';
+import { formatType } from './equipmentText';
 import { FailureReasonField } from './FailureReasonField';
 import { IdentityFields } from './IdentityFields';
 import { LabelPhotoField } from './LabelPhotoField';
@@ -26,6 +28,14 @@ export function LogFields({ job }: { job?: Job }): ReactElement {
   const installedItems = useInstalledItems(wellId);
   const wellJobs = useWellJobs(wellId).filter(({ status }) => status !== 'cancelled');
   const candidates = installedItems.filter(item => item.type === type);
+
+  // The chosen item leaves the list when the well is changed, or when a teammate pulls it.
+  const isOutgoingStale = outgoingId !== null && !candidates.some(item => item.id === outgoingId);
+  useEffect(() => {
+    if (isOutgoingStale) {
+      setValue('outgoingId', null);
+    }
+  }, [isOutgoingStale, setValue]);
 
   function handleChange(nextDirection: LogValues['direction'], nextType: EquipmentType): void {
     const isPull = nextDirection === 'out';
@@ -74,7 +84,9 @@ export function LogFields({ job }: { job?: Job }): ReactElement {
       )}
       {(direction === 'in' || outgoingId === null) && (
         <>
-          <RatingFields />
+          <Section title={t('equipment.sheet.details', { type: formatType(type) })}>
+            <RatingFields />
+          </Section>
           <LabelPhotoField />
         </>
       )}

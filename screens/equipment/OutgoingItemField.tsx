@@ -8,7 +8,7 @@ import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import type { Equipment } from '../../domain/equipment/records';
 import { layout } from '../../styles/layout';
-import { formatItemIdentity, formatItemTitle } from './equipmentText';
+import { formatItemTitle, formatMakeAndModel, formatSerial } from './equipmentText';
 import type { LogValues } from './logValues';
 import { WarrantyBadge } from './WarrantyBadge';
 
@@ -60,7 +60,7 @@ export function OutgoingItemField({ direction, items }: OutgoingItemFieldProps):
             <Choice
               key={item.id}
               title={formatItemTitle(item)}
-              subtitle={formatItemIdentity(item)}
+              subtitle={[formatMakeAndModel(item), formatSerial(item)].filter(Boolean).join('\n')}
               trailing={<WarrantyBadge item={item} />}
               isSelected={field.value === item.id}
               onPress={() => field.onChange(item.id)}
