@@ -1,0 +1,154 @@
+import dayjs from 'dayjs';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import { AppText } from '../../components/AppText';
+import { Hairline } from '../../components/Card';
+import type { CalendarDate } from '../../domain/calendar';
+import type { Job } from '../../domain/jobs/records';
+import { usePalette, useThemedStyles } from '../../hooks/useThemedStyles';
+import { usePermission } from '../../store/session/hooks';
+import { layout } from '../../styles/layout';
+import { radii, spacing } from '../../styles/tokens';
+import type { Palette } from '../../theme';
+import type { BoardColumn, BoardRow } from './boardColumns';
+import type { DropTarget } from './dropTarget';
+import { JobCard } from './JobCard';
+import type { BoardDrag } from './useBoardDrag';
+import { useColumnDrag } from './useColumnDrag';
+
+export interface ColumnActions {
+  onDrop(job: Job, target: DropTarget): void;
+  onMove(job: Job): void;
+}
+
+interface ColumnViewProps extends ColumnActions {
+  column: BoardColumn;
+  width: number;
+  selectedDate: CalendarDate;
+  hasHeading: boolean;
+  drag: BoardDrag;
+}
+
+export function ColumnView(props: ColumnViewProps): ReactElement {
+  const { column, width, selectedDate, hasHeading, drag, onDrop, onMove } = props;
+  const { rows } = column;
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const styles = useThemedStyles(createStyles);
+  const canEdit = usePermission('board.edit');
+  const [hasLayout, setHasLayout] = useState(false);
+  const { gesture, viewportRef, listRef, onScroll, insertionLineStyle } = useColumnDrag(
+    column,
+    drag,
+    onDrop,
+  );
+
+  const scrollToSelectedDate = useEffectEvent(() => {
+    const offset = rows.find(row => row.date === selectedDate)?.offset ?? 0;
+    listRef.current?.scrollToOffset({ offset, animated: false });
+  });
+  const firstDate = rows[0]?.job === null ? rows[0].date : null;
+  useEffect(() => scrollToSelectedDate(), [selectedDate, firstDate, hasLayout]);
+
+  function renderRow({ item: { job, date, height } }: { item: BoardRow }): ReactElement {
+    if (job) {
+      return <JobCard job={job} isLifted={job.id === drag.draggedJob?.id} onMove={onMove} />;
+    }
+    return (
+      <View style={[styles.dayHeader, { height }]}>
+        <AppText
+          role="heading"
+          variant="label"
+          color={date === selectedDate ? 'primary' : 'muted'}
+          maxFontSizeMultiplier={2}
+        >
+          {dayjs(date).format('ddd, MMM D')}
+        </AppText>
+        <View style={layout.fill}>
+          <Hairline />
+        </View>
+      </View>
+    );
+  }
+
+  return (
+    <View role="group" aria-label={column.name} style={[styles.column, { width }]}>
+      <View style={[styles.colorBar, { backgroundColor: column.crew?.color ?? palette.muted }]} />
+      {hasHeading && (
+        <View style={[layout.spreadRow, styles.heading]}>
+          <AppText role="heading" variant="sectionTitle" numberOfLines={1} style={layout.shrink}>
+            {column.name}
+          </AppText>
+          <AppText variant="secondary">{t('board.jobCount', { count: column.jobCount })}</AppText>
+        </View>
+      )}
+      <GestureDetector gesture={gesture}>
+        <Animated.View ref={viewportRef} collapsable={false} style={styles.viewport}>
+          <Animated.FlatList
+            ref={listRef}
+            data={rows}
+            renderItem={renderRow}
+            keyExtractor={row => row.job?.id ?? String(row.date)}
+            getItemLayout={(_rows, index) => ({
+              index,
+              offset: rows[index]?.offset ?? 0,
+              length: rows[index]?.height ?? 0,
+            })}
+            windowSize={5}
+            onScroll={onScroll}
+            onLayout={() => setHasLayout(true)}
+            contentContainerStyle={styles.content}
+            ListEmptyComponent={
+              <View style={styles.empty}>
+                <AppText variant="rowTitle" color="muted" style={layout.centeredText}>
+                  {t(column.kind === 'undated' ? 'board.emptyUndated' : 'board.emptyDay')}
+                </AppText>
+                {canEdit && (
+                  <AppText variant="secondary" style={layout.centeredText}>
+                    {t('board.emptyHint')}
+                  </AppText>
+                )}
+              </View>
+            }
+          />
+          <Animated.View style={[styles.insertionLine, insertionLineStyle]} />
+        </Animated.View>
+      </GestureDetector>
+    </View>
+  );
+}
+
+const createStyles = (palette: Palette) =>
+  StyleSheet.create({
+    column: {
+      overflow: 'hidden',
+      userSelect: 'none',
+      borderRadius: radii.card,
+      backgroundColor: palette.inputFill,
+    },
+    colorBar: { height: 4 },
+    heading: { paddingHorizontal: spacing.medium, paddingTop: spacing.small },
+    viewport: { flex: 1, overflow: 'hidden' },
+    content: { paddingBottom: spacing.small },
+    dayHeader: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.small,
+      paddingTop: spacing.small,
+      paddingHorizontal: spacing.medium,
+    },
+    empty: { gap: spacing.tiny, padding: spacing.large },
+    insertionLine: {
+      position: 'absolute',
+      top: 2,
+      left: spacing.small,
+      right: spacing.small,
+      height: 4,
+      borderRadius: radii.pill,
+      backgroundColor: palette.link,
+      pointerEvents: 'none',
+    },
+  });

@@ -1,0 +1,79 @@
+import type { CalendarDate } from '../../domain/calendar';
+import type { Crew } from '../../domain/crews/records';
+import type { Job } from '../../domain/jobs/records';
+import { i18n } from '../../i18n';
+
+/** A job's card, or without `job` the header of a day. */
+export interface BoardRow {
+  date: CalendarDate | null;
+  job: Job | null;
+  /** Rows have fixed heights, so that a drag finds them by arithmetic, rendered or not. */
+  offset: number;
+  height: number;
+}
+
+export interface BoardColumn {
+  key: string;
+  kind: 'crew' | 'unassigned' | 'undated';
+  name: string;
+  crew: Crew | null;
+  rows: BoardRow[];
+  jobCount: number;
+}
+
+export interface BoardContent {
+  dates: CalendarDate[];
+  /** Sorted in Board order. */
+  datedJobs: Job[];
+  undatedJobs: Job[];
+  crews: Crew[];
+  rowHeights: { card: number; dayHeader: number };
+}
+
+type RowContent = Pick<BoardRow, 'date' | 'job'>;
+
+function listDatedRows({ dates, datedJobs }: BoardContent, crewId: string | null): RowContent[] {
+  const crewJobs = datedJobs.filter(job => job.crewId === crewId);
+  return dates.flatMap(date => [
+    ...(dates.length > 1 ? [{ date, job: null }] : []),
+    ...crewJobs.filter(job => job.date === date).map(job => ({ date, job })),
+  ]);
+}
+
+/** Unassigned, each crew, and the jobs that have no date. */
+export function buildColumns(content: BoardContent): BoardColumn[] {
+  const { datedJobs, undatedJobs, crews, rowHeights } = content;
+
+  function buildColumn(
+    heading: Pick<BoardColumn, 'kind' | 'name' | 'crew'>,
+    rowContents: RowContent[],
+  ): BoardColumn {
+    const rows: BoardRow[] = [];
+    let offset = 0;
+    for (const row of rowContents) {
+      const height = row.job ? rowHeights.card : rowHeights.dayHeader;
+      rows.push({ ...row, offset, height });
+      offset += height;
+    }
+    const jobCount = rows.filter(row => row.job).length;
+    return { ...heading, key: heading.crew?.id ?? heading.kind, rows, jobCount };
+  }
+
+  // An archived crew keeps its column in the periods in which it has jobs.
+  const shownCrews = crews.filter(
+    crew => !crew.archived || datedJobs.some(job => job.crewId === crew.id),
+  );
+  return [
+    buildColumn(
+      { kind: 'unassigned', name: i18n.t('board.unassigned'), crew: null },
+      listDatedRows(content, null),
+    ),
+    ...shownCrews.map(crew =>
+      buildColumn({ kind: 'crew', name: crew.name, crew }, listDatedRows(content, crew.id)),
+    ),
+    buildColumn(
+      { kind: 'undated', name: i18n.t('board.noDate'), crew: null },
+      undatedJobs.map(job => ({ date: null, job })),
+    ),
+  ];
+}

@@ -1,0 +1,35 @@
+import type { CalendarDate } from '../../domain/calendar';
+import { computeOrderAtIndex, sortByBoardOrder } from '../../domain/crews/boardOrder';
+import { canMoveJob } from '../../domain/crews/rules';
+import type { Job } from '../../domain/jobs/records';
+import { submitMutations } from '../../store/outbox/actions';
+import { listRecordsBy } from '../../store/records/queries';
+import type { AppThunk, RootState } from '../../store/types';
+import type { Destination } from './dropTarget';
+
+/** Reads through the date index. `null` selects the open jobs that have no date. */
+export function selectJobsOnDate(state: RootState, date: CalendarDate | null): Job[] {
+  const jobs = listRecordsBy(state.replica.tables, 'job', 'date', date);
+  return sortByBoardOrder(
+    jobs.filter(job => (date === null ? canMoveJob(job) : job.status !== 'cancelled')),
+  );
+}
+
+/** The jobs at `destination`, in Board order. Undated jobs share one list, whatever their crew. */
+export function selectJobsAt(state: RootState, { crewId, date }: Destination): Job[] {
+  return selectJobsOnDate(state, date).filter(job => date === null || job.crewId === crewId);
+}
+
+/** Throws the rule's refusal. */
+export function moveJobTo(job: Job, destination: Destination): AppThunk {
+  return (dispatch, getState) => {
+    const { crewId, date, previousJobId } = destination;
+    const siblings = selectJobsAt(getState(), destination).filter(({ id }) => id !== job.id);
+    const index =
+      previousJobId === undefined
+        ? siblings.length
+        : siblings.findIndex(({ id }) => id === previousJobId) + 1;
+    const order = computeOrderAtIndex(job, siblings, index);
+    dispatch(submitMutations([{ type: 'moveJob', input: { id: job.id, crewId, date, order } }]));
+  };
+}

@@ -1,0 +1,26 @@
+import { useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { shallowEqual } from 'react-redux';
+import type { CalendarDate } from '../../domain/calendar';
+import { listPeriodDates, type BoardView } from '../../domain/crews/boardPeriod';
+import { useAppSelector } from '../../store/hooks';
+import { sizes } from '../../styles/tokens';
+import { useCrews } from '../crews/useCrews';
+import { buildColumns, type BoardColumn } from './boardColumns';
+import { selectJobsOnDate } from './boardJobs';
+import { getCardRowHeight } from './JobCard';
+
+export function useBoardColumns(view: BoardView, date: CalendarDate): BoardColumn[] {
+  const { fontScale } = useWindowDimensions();
+  const crews = useCrews();
+  const dates = useMemo(() => listPeriodDates(view, date), [view, date]);
+  const datedJobs = useAppSelector(
+    state => dates.flatMap(day => selectJobsOnDate(state, day)),
+    shallowEqual,
+  );
+  const undatedJobs = useAppSelector(state => selectJobsOnDate(state, null), shallowEqual);
+  return useMemo(() => {
+    const rowHeights = { card: getCardRowHeight(fontScale), dayHeader: sizes.touchTarget };
+    return buildColumns({ dates, datedJobs, undatedJobs, crews, rowHeights });
+  }, [dates, datedJobs, undatedJobs, crews, fontScale]);
+}
