@@ -1,15 +1,16 @@
-// Checks that each dependency with native code is linked by React Native's or Expo's autolinking.
+// Checks that React Native or Expo autolinks each local module and each dependency with native code.
 import { execFileSync } from 'node:child_process';
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 
 function runJsonCommand(...args) {
   return JSON.parse(execFileSync('npx', args, { encoding: 'utf8', maxBuffer: 50_000_000 }));
 }
 
 const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
-const nativePackages = Object.keys(dependencies).filter(name =>
-  existsSync(`node_modules/${name}/android`),
-);
+const nativePackages = [
+  ...Object.keys(dependencies).filter(name => existsSync(`node_modules/${name}/android`)),
+  ...readdirSync('modules'),
+];
 const reactNativeConfig = runJsonCommand('react-native', 'config');
 
 for (const [platform, expoPlatform] of [
