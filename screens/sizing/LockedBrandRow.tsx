@@ -4,6 +4,7 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { StatusBadge } from '../../components/StatusBadge';
+import { formatModelNames } from '../brands/modelNames';
 
 interface LockedBrandRowProps {
   brand: string;
@@ -18,7 +19,7 @@ export function LockedBrandRow({ brand, modelNames, onPress }: LockedBrandRowPro
   function formatMatches(names: string[]): string {
     return names.length === 0
       ? t('brands.noLockedMatches')
-      : t('brands.lockedMatches', { count: names.length, names: names.join(', ') });
+      : t('brands.lockedMatches', { count: names.length, names: formatModelNames(names) });
   }
 
   return (

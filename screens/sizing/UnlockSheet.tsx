@@ -1,12 +1,12 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Hairline } from '../../components/Card';
-import { DetailText } from '../../components/DetailText';
+import { Hairline, RowGroup } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { ModalSheet, type SheetProps } from '../../components/ModalSheet';
 import { selectUsableBrands } from '../../store/catalog/selectors';
 import { useAppSelector } from '../../store/hooks';
+import { formatModelNames } from '../brands/modelNames';
 import { RestoreButton } from '../brands/RestoreButton';
 import { SubscriptionOffer } from '../brands/SubscriptionOffer';
 import { useCanChoosePlanBrand } from '../brands/useCanChoosePlanBrand';
@@ -39,14 +39,26 @@ export function UnlockSheet({
 
   return (
     <ModalSheet title={t('brands.unlockTitle', { brand })} isOpen={isOpen} onClose={onClose}>
-      <ListRow
-        title={t('brands.curveCount', { count: modelCount })}
-        subtitle={t('brands.curvesWorkOffline')}
-        leading={<IconTile icon="analytics-outline" />}
-      />
-      <DetailText label={t('brands.matchingModels')} value={modelNames.join(', ')} />
-      {canChoosePlanBrand && <PlanBrandButton brand={brand} onChosen={onClose} />}
-      <Hairline />
+      <RowGroup>
+        <ListRow
+          title={t('brands.curveCount', { count: modelCount })}
+          subtitle={t('brands.curvesWorkOffline')}
+          leading={<IconTile icon="analytics-outline" />}
+        />
+        {modelNames.length > 0 && (
+          <ListRow
+            title={t('brands.matchCount', { count: modelNames.length })}
+            subtitle={formatModelNames(modelNames)}
+            leading={<IconTile icon="checkmark-outline" tone="success" />}
+          />
+        )}
+      </RowGroup>
+      {canChoosePlanBrand && (
+        <>
+          <PlanBrandButton brand={brand} onChosen={onClose} />
+          <Hairline />
+        </>
+      )}
       <SubscriptionOffer
         brand={brand}
         variant={canChoosePlanBrand ? 'secondary' : 'primary'}

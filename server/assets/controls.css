@@ -61,6 +61,9 @@ select {
 }
 select {
   min-height: 44px;
+  padding-right: 36px;
+  appearance: none;
+  background: var(--input-fill) url(chevron.svg) right 12px center / 16px no-repeat;
 }
 [aria-invalid='true'] {
   border-color: var(--error);
