@@ -52,6 +52,16 @@ test("signing out erases the member's storage, also offline", async () => {
   expect(phone.storage.getAllKeys()).toEqual([]);
 });
 
+test("deactivation erases the member's storage", async () => {
+  seedWell(server);
+  await phone.sync();
+  server.fault = 'member_deactivated';
+
+  await phone.sync();
+
+  await waitFor(() => expect(phone.storage.getAllKeys()).toEqual([]));
+});
+
 test('the token is not in storage', () => {
   const deviceStorage = phone.platform.getStorage('device');
 

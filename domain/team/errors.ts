@@ -10,7 +10,7 @@ export const teamErrors = {
   },
   own_second_step: {
     status: 409,
-    message: 'Change your own two-step sign-in under Account security.',
+    message: 'Change your own two-step sign-in in Settings.',
   },
 } as const;
 

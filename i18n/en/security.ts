@@ -1,5 +1,5 @@
 export const security = {
-  title: 'Account security',
+  title: 'Two-step and account',
   signIn: 'Signing in',
   account: 'Account',
   currentPassword: 'Your password',
