@@ -154,3 +154,28 @@ test('a scanned serial finds its well in the customer search', async ({ phone, b
 
   await expect(phone.getButton('In / out')).toBeVisible();
 });
+
+test('logging on a job at a site with no well adds the well to the job', async ({
+  phone,
+  backend,
+}) => {
+  const owner = await backend.createOwner();
+  const customer = await owner.create('/customers', { name: 'Tom Baker' });
+  const site = await owner.create('/sites', { customerId: customer.id, address: '1 Stage Rd' });
+  const job = await owner.create('/jobs', {
+    siteId: site.id,
+    title: 'No water',
+    date: '2020-01-06',
+  });
+  await phone.launch(owner);
+  await phone.tapText('No water');
+
+  await phone.tap('Log equipment');
+  await phone.fill({ 'Serial number': 'B200' });
+  await phone.tap('Save');
+
+  await expect(phone.getButton(/SN B200.*In warranty/)).toBeVisible();
+  await expect.poll(() => listEquipment(owner)).toHaveLength(1);
+  const [item] = await listEquipment(owner);
+  expect((await owner.call('GET', `/jobs/${job.id}`)).wellId).toBe(item.wellId);
+});

@@ -86,6 +86,8 @@ export const equipment = {
     noVisits: 'No jobs at this well yet.',
     notScheduled: 'No date',
     showAll: 'Show all {{count}}',
+    photoCount_one: '{{count}} photo',
+    photoCount_other: '{{count}} photos',
     itemIn: '{{type}} in',
     itemOut: '{{type}} out',
     depth: 'Depth',

@@ -26,6 +26,7 @@ function VisitRow({ job, isLast }: { job: Job; isLast: boolean }): ReactElement 
   const crew = useRecord('crew', job.crewId);
   const pulledItems = useRecordsBy('equipment', 'pullJobId', job.id);
   const installedItems = useRecordsBy('equipment', 'installJobId', job.id);
+  const photoCount = useRecordsBy('jobPhoto', 'jobId', job.id).length;
   return (
     <Pressable
       role="button"
@@ -47,7 +48,11 @@ function VisitRow({ job, isLast }: { job: Job; isLast: boolean }): ReactElement 
         </View>
         <View style={layout.spreadRow}>
           <AppText variant="secondary" style={layout.fill}>
-            {joinDetails(crew?.name, formatJobChanges(pulledItems, installedItems))}
+            {joinDetails(
+              crew?.name,
+              formatJobChanges(pulledItems, installedItems),
+              photoCount > 0 && t('equipment.well.photoCount', { count: photoCount }),
+            )}
           </AppText>
           <JobStatusBadge status={job.status} />
         </View>
