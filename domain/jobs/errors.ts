@@ -20,5 +20,6 @@ export const jobErrors = {
 export const jobFieldErrors = {
   arrival_end_not_after_start: 'Choose a later time.',
   well_at_other_site: 'Choose a well at this address.',
+  well_has_job_equipment: 'Equipment was logged on this job, so its well cannot change.',
   belongs_to_other_customer: 'This belongs to another customer.',
 } as const;

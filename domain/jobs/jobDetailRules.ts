@@ -1,5 +1,12 @@
 import { putRecord } from '../records';
-import { requireRecord, requireUnusedId, type Patch, type Rule, type RuleSteps } from '../rule';
+import {
+  findRecords,
+  requireRecord,
+  requireUnusedId,
+  type Patch,
+  type Rule,
+  type RuleSteps,
+} from '../rule';
 import { assertValid, checkText, maxLengths, type Violation } from '../validation';
 import type { Job, JobFields, JobSchedule } from './records';
 import { alignStatusWithDate } from './status';
@@ -67,11 +74,21 @@ const createJob: Rule<NewJobInput> = {
   },
 };
 
+/** Equipment that was logged on a job ties the job to that well's history. */
+function* checkWellMatchesEquipment(job: Job): RuleSteps<Violation | null> {
+  const items = [
+    ...(yield* findRecords('equipment', 'installJobId', job.id)),
+    ...(yield* findRecords('equipment', 'pullJobId', job.id)),
+  ];
+  return items.some(item => item.wellId !== job.wellId) ? { code: 'well_has_job_equipment' } : null;
+}
+
 const updateJob: Rule<Patch<JobFields>> = {
   permission: 'jobs.edit',
   *apply(patch) {
     const job = { ...(yield* requireRecord('job', patch.id)), ...patch };
     yield* validateJob(job);
+    assertValid({ wellId: yield* checkWellMatchesEquipment(job) });
     return [putRecord('job', job)];
   },
 };

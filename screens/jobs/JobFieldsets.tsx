@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DateTimeField } from '../../components/forms/DateTimeField';
-import { FieldRow } from '../../components/forms/FieldFrame';
 import { SelectField } from '../../components/forms/SelectField';
 import { SwitchField } from '../../components/forms/SwitchField';
 import { TextField } from '../../components/forms/TextField';
@@ -31,22 +31,25 @@ export function ProblemFieldset(): ReactElement {
 
 export function ArrivalFieldset(): ReactElement {
   const { t } = useTranslation();
+  const hasArrivalTime = useWatch({ name: ['arrivalStart', 'arrivalEnd'] }).some(Boolean);
   const emptyText = t('jobs.fields.anyTime');
   return (
-    <FieldRow>
+    <>
       <DateTimeField
         name="arrivalStart"
         label={t('jobs.fields.arrivalStart')}
         mode="time"
         emptyText={emptyText}
       />
-      <DateTimeField
-        name="arrivalEnd"
-        label={t('jobs.fields.arrivalEnd')}
-        mode="time"
-        emptyText={emptyText}
-      />
-    </FieldRow>
+      {hasArrivalTime && (
+        <DateTimeField
+          name="arrivalEnd"
+          label={t('jobs.fields.arrivalEnd')}
+          mode="time"
+          emptyText={emptyText}
+        />
+      )}
+    </>
   );
 }
 
@@ -57,24 +60,22 @@ export function ScheduleFieldset(): ReactElement {
   const crews = sortByText(useRecords('crew'), crew => crew.name).filter(crew => !crew.archived);
   return (
     <>
-      <FieldRow>
-        {canAssign && crews.length > 0 && (
-          <SelectField
-            name="crewId"
-            label={t('jobs.fields.crew')}
-            options={[
-              { value: null, label: t('jobs.unassigned') },
-              ...crews.map(crew => ({ value: crew.id, label: crew.name })),
-            ]}
-          />
-        )}
-        <DateTimeField
-          name="date"
-          label={t('jobs.fields.date')}
-          mode="date"
-          emptyText={t('jobs.noDate')}
+      {canAssign && crews.length > 0 && (
+        <SelectField
+          name="crewId"
+          label={t('jobs.fields.crew')}
+          options={[
+            { value: null, label: t('jobs.unassigned') },
+            ...crews.map(crew => ({ value: crew.id, label: crew.name })),
+          ]}
         />
-      </FieldRow>
+      )}
+      <DateTimeField
+        name="date"
+        label={t('jobs.fields.date')}
+        mode="date"
+        emptyText={t('jobs.noDate')}
+      />
       <ArrivalFieldset />
     </>
   );

@@ -3,8 +3,8 @@ import type { JobFields, JobSchedule } from '../../domain/jobs/records';
 import type { Mutation } from '../../domain/mutations';
 import { listRecordsBy } from '../../store/records/queries';
 import type { RecordTables } from '../../store/records/tables';
-import { sortByText } from '../../utils/sorting';
 import { trimValues } from '../../utils/formValues';
+import { sortByText } from '../../utils/sorting';
 
 /** The values that the New call and New job forms share. */
 export interface NewJobValues extends JobFields, Omit<JobSchedule, 'order'> {

@@ -6,6 +6,7 @@ import { RowGroup } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
 import type { DayPlan } from '../../domain/jobs/dayPlan';
+import { isJobFinished } from '../../domain/jobs/status';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { useRecords } from '../../store/records/hooks';
 import { radii } from '../../styles/tokens';
@@ -14,7 +15,6 @@ import { sortByText } from '../../utils/sorting';
 import { JobRow } from '../jobs/JobRow';
 import { JobStatusBadge } from '../jobs/JobStatusBadge';
 import { formatArrivalWindow } from '../jobs/jobText';
-import { isJobFinished } from '../../domain/jobs/status';
 import { CurrentJobCard } from './CurrentJobCard';
 
 function StopNumber({ position }: { position: number }): ReactElement {
