@@ -57,10 +57,8 @@ export function* findTaxRate(companyId: string, basis: TaxBasis): RuleSteps<numb
   if ((yield* findCustomerAccount(basis.customerId)).isTaxExempt) {
     return 0;
   }
-  const source = basis.quoteId
-    ? yield* requireRecord('quote', basis.quoteId)
-    : yield* requireRecord('company', companyId);
-  return source.taxRate;
+  const [quote] = basis.quoteId ? yield* findRecords('quote', 'id', basis.quoteId) : [];
+  return (quote ?? (yield* requireRecord('company', companyId))).taxRate;
 }
 
 /** Validates the content of `document`, and returns it with its tax rate and totals. */

@@ -13,7 +13,7 @@ import {
   type RuleContext,
   type RuleSteps,
 } from '../rule';
-import { assertValid, checkText, maxLengths } from '../validation';
+import { assertValid } from '../validation';
 import { saveInvoice } from './account';
 import {
   buildBlankDocument,
@@ -74,7 +74,6 @@ function* addInvoice(
     paymentIds: quote?.paymentIds ?? [],
     lastPaymentDate: null,
     voidedAt: null,
-    voidReason: '',
   });
   yield* validateInvoice(invoice);
   yield* requireUnusedId('invoice', invoice.id);
@@ -142,12 +141,11 @@ const updateInvoice: Rule<Patch<InvoiceFields>> = {
   },
 };
 
-const voidInvoice: Rule<{ id: string; reason?: string }> = {
+const voidInvoice: Rule<{ id: string }> = {
   permission: 'payments.manage',
-  *apply({ id, reason = '' }, context) {
+  *apply({ id }, context) {
     const invoice = yield* requireRecord('invoice', id);
     assertNotVoid(invoice);
-    assertValid({ reason: checkText(reason, { maxLength: maxLengths.name }) });
     if (invoice.pendingCents > 0) {
       throw new DomainError('payment_processing');
     }
@@ -155,7 +153,7 @@ const voidInvoice: Rule<{ id: string; reason?: string }> = {
       throw new DomainError('invoice_has_payments');
     }
     const job = invoice.jobId === null ? undefined : yield* requireRecord('job', invoice.jobId);
-    const voidedInvoice = { ...invoice, voidedAt: context.occurredAt, voidReason: reason };
+    const voidedInvoice = { ...invoice, voidedAt: context.occurredAt };
     return [
       ...(yield* saveInvoice(voidedInvoice, context)),
       ...listJobTransition(job, 'voidInvoice'),

@@ -93,7 +93,6 @@ export interface Invoice extends DocumentBase, InvoiceFields {
   /** The date of the latest payment that counts toward `paidCents`. */
   lastPaymentDate: CalendarDate | null;
   voidedAt: string | null;
-  voidReason: string;
 }
 
 export type BillingDocument = Quote | Invoice;

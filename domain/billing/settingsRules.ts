@@ -4,7 +4,7 @@ import { assertValid, checkNumber, type Violation } from '../validation';
 import { findCustomerAccount } from './account';
 import type { BillingPreferences, BillingSettings, DocumentType, NextNumbers } from './records';
 
-export const defaultBillingSettings: Omit<BillingSettings, 'id'> = {
+const defaultBillingSettings: Omit<BillingSettings, 'id'> = {
   paymentStatus: 'not_connected',
   nextQuoteNumber: 1,
   nextInvoiceNumber: 1,

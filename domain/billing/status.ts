@@ -1,10 +1,14 @@
 import type { CalendarDate } from '../calendar';
-import type { BillingDocument, Invoice, Payment, Quote } from './records';
+import type { BillingDocument, DocumentReference, Invoice, Payment, Quote } from './records';
 
 export type QuoteStatus = Quote['status'] | 'expired';
 
 export function isQuote(document: BillingDocument): document is Quote {
   return 'depositCents' in document;
+}
+
+export function getDocumentReference(document: BillingDocument): DocumentReference {
+  return { type: isQuote(document) ? 'quote' : 'invoice', documentId: document.id };
 }
 
 export function getQuoteStatus(quote: Quote, today: CalendarDate): QuoteStatus {
@@ -71,13 +75,46 @@ export function isReversible({ method, status }: Payment): boolean {
   return status === 'succeeded' && method !== 'card' && method !== 'ach';
 }
 
+export function getRefundedCents({ refunds }: Payment): number {
+  return refunds.reduce((sum, refund) => sum + refund.cents, 0);
+}
+
 /** What the company holds of `payment`: nothing unless it succeeded, and less its refunds. */
-export function getNetCents({ status, cents, refunds }: Payment): number {
-  const refundedCents = refunds.reduce((sum, refund) => sum + refund.cents, 0);
-  return status === 'succeeded' ? Math.max(0, cents - refundedCents) : 0;
+export function getNetCents(payment: Payment): number {
+  return payment.status === 'succeeded'
+    ? Math.max(0, payment.cents - getRefundedCents(payment))
+    : 0;
 }
 
 /** Staff record the refund of cash or a check. A card or ACH refund comes from the gateway. */
 export function isManuallyRefundable(payment: Payment): boolean {
   return (payment.method === 'cash' || payment.method === 'check') && getNetCents(payment) > 0;
+}
+
+export type DisplayStatus = QuoteStatus | Invoice['status'] | 'overdue';
+
+/** The stored status, unless `today` has made the document expired or overdue. */
+export function getDisplayStatus(document: BillingDocument, today: CalendarDate): DisplayStatus {
+  if (isQuote(document)) {
+    return getQuoteStatus(document, today);
+  }
+  return isOverdue(document, today) ? 'overdue' : document.status;
+}
+
+/** Whether the document can be sent or handed over. */
+export function isSendable(document: BillingDocument, today: CalendarDate): boolean {
+  const status = getDisplayStatus(document, today);
+  return status !== 'void' && status !== 'expired' && status !== 'declined';
+}
+
+/** How a further payment of `cents` would leave `document`. A quote keeps all of it as deposit. */
+export function previewPayment(
+  document: BillingDocument,
+  cents: number,
+): { balanceCents: number; creditCents: number } {
+  const remainderCents = getBalanceCents(document) - cents;
+  return {
+    balanceCents: Math.max(0, remainderCents),
+    creditCents: isQuote(document) ? 0 : Math.max(0, -remainderCents),
+  };
 }

@@ -1,6 +1,82 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconAction } from '../../components/IconAction';
+import { MenuSheet } from '../../components/MenuSheet';
+import { ScreenLayout } from '../../components/ScreenLayout';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { documentTypes, type DocumentType } from '../../domain/billing/records';
+import { useToggle } from '../../hooks/useToggle';
+import { useAppNavigation } from '../../navigation/routes';
+import { useBillingSettings } from '../../store/billing/hooks';
+import { usePermission } from '../../store/session/hooks';
+import { DocumentList } from './DocumentList';
+import { MoneySummary } from './MoneySummary';
+
+const editorRoutes = { quote: 'QuoteEditor', invoice: 'InvoiceEditor' } as const;
 
 export function Money(): ReactElement {
-  return <View />;
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { paymentStatus } = useBillingSettings();
+  const canEditSettings = usePermission('prices.edit');
+  const addMenu = useToggle();
+  const [type, setType] = useState<DocumentType>('invoice');
+
+  function handleAdd(newType: DocumentType): void {
+    setType(newType);
+    navigation.navigate(editorRoutes[newType], {});
+  }
+
+  return (
+    <ScreenLayout
+      icon="wallet-outline"
+      title={t('billing.money.title')}
+      subtitle={t(`billing.money.paymentStatuses.${paymentStatus}`)}
+      actions={
+        <>
+          {canEditSettings && (
+            <IconAction
+              icon="settings-outline"
+              variant="plain"
+              label={t('billing.settings.title')}
+              onPress={() => navigation.navigate('BillingSettingsEditor', {})}
+            />
+          )}
+          <IconAction icon="add" label={t('billing.money.add')} onPress={addMenu.open} />
+        </>
+      }
+      body="fixed"
+    >
+      <DocumentList
+        key={type}
+        type={type}
+        summary={<MoneySummary />}
+        listSwitch={
+          <SegmentedControl
+            options={documentTypes.map(value => ({ value, label: t(`billing.plurals.${value}`) }))}
+            value={type}
+            onChange={setType}
+          />
+        }
+        onAdd={() => handleAdd(type)}
+      />
+      <MenuSheet
+        title={t('common.add')}
+        items={[
+          {
+            title: t('billing.newTitles.quote'),
+            icon: 'document-text-outline',
+            onPress: () => handleAdd('quote'),
+          },
+          {
+            title: t('billing.newTitles.invoice'),
+            icon: 'receipt-outline',
+            onPress: () => handleAdd('invoice'),
+          },
+        ]}
+        isOpen={addMenu.isOpen}
+        onClose={addMenu.close}
+      />
+    </ScreenLayout>
+  );
 }

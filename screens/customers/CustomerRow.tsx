@@ -8,6 +8,7 @@ import { ListRow } from '../../components/ListRow';
 import { RecordSyncBadge } from '../../components/RecordSyncBadge';
 import type { DirectoryEntry } from '../../store/customers/directory';
 import { spacing } from '../../styles/tokens';
+import { AmountDueBadge } from '../billing/AmountDueBadge';
 
 interface CustomerRowProps {
   entry: DirectoryEntry;
@@ -25,7 +26,12 @@ export const CustomerRow = memo(function CustomerRow({
       title={customer.name}
       subtitle={address || customer.phone}
       leading={<InitialsTile name={customer.name} />}
-      trailing={<RecordSyncBadge type="customer" id={customer.id} />}
+      trailing={
+        <View style={styles.badges}>
+          <AmountDueBadge customerId={customer.id} />
+          <RecordSyncBadge type="customer" id={customer.id} />
+        </View>
+      }
       onPress={() => onPress(customer.id)}
     >
       <View style={styles.wells}>
@@ -41,5 +47,6 @@ export const CustomerRow = memo(function CustomerRow({
 });
 
 const styles = StyleSheet.create({
+  badges: { alignItems: 'flex-end', gap: spacing.tiny },
   wells: { flexDirection: 'row', alignItems: 'center', gap: spacing.tiny },
 });

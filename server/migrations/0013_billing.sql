@@ -78,7 +78,6 @@ create table invoices (
   pending_cents bigint not null check (pending_cents >= 0),
   payment_ids jsonb not null,
   last_payment_date date,
-  void_reason text not null,
   created_at timestamptz not null,
   sent_at timestamptz,
   handed_over_at timestamptz,

@@ -54,7 +54,7 @@ export default {
     body: { id: randomUUID(), customerId: (await createCustomer(owner)).id },
   }),
   updateInvoice: buildInvoiceExample({ terms: 'Due on receipt' }),
-  voidInvoice: buildInvoiceExample({ reason: 'Billed twice' }),
+  voidInvoice: buildInvoiceExample(),
 
   listDeliveries: buildListExample(buildDeliveryExample),
   getDelivery: buildDeliveryExample,

@@ -90,7 +90,7 @@ export const documentOperations: Operation[] = [
     summary: 'Void an invoice that has no payment. It keeps its number.',
     method: 'post',
     path: '/invoices/{id}/void',
-    input: idParamsSchema.extend({ reason: textSchema.optional() }),
+    input: idParamsSchema,
     returns: 'invoice',
   }),
 

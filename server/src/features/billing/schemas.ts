@@ -118,7 +118,6 @@ export const billingTables: RecordTables<BillingRecords> = {
         quoteId: idSchema.nullable(),
         lastPaymentDate: dateSchema.nullable(),
         voidedAt: instantSchema.nullable(),
-        voidReason: z.string(),
       })
       .meta({ id: 'Invoice' }),
   },

@@ -1,0 +1,88 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import type { BillingDocument } from '../../domain/billing/records';
+import { getBalanceCents, getDisplayStatus, isQuote } from '../../domain/billing/status';
+import { toCalendarDate } from '../../domain/calendar';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
+import { useToday } from '../../hooks/useToday';
+import { useDocumentDeliveries } from '../../store/billing/hooks';
+import { useCompany } from '../../store/session/hooks';
+import { layout } from '../../styles/layout';
+import { radii } from '../../styles/tokens';
+import type { Palette } from '../../theme';
+import { formatCents, joinDetails } from '../../utils/format';
+import { formatPhraseDate } from './billingText';
+import { DocumentStatusBadge } from './DocumentStatusBadge';
+
+/** Such as "sent May 11 by text", or `null` while the customer does not have the document. */
+function useSendingText(document: BillingDocument): string | null {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { timeZone } = useCompany();
+  const delivery = useDocumentDeliveries(document).find(({ status }) => status === 'sent');
+  const instant = delivery?.createdAt ?? document.handedOverAt;
+  if (!instant) {
+    return null;
+  }
+  const date = formatPhraseDate(toCalendarDate(instant, timeZone), today);
+  return t(`billing.phrases.${delivery?.method ?? 'handedOver'}`, { date });
+}
+
+/** An invoice's balance or a quote's total, with how much of the total or deposit is paid. */
+export function BalanceCard({ document }: { document: BillingDocument }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useThemedStyles(createStyles);
+  const status = getDisplayStatus(document, useToday());
+  const sendingText = useSendingText(document);
+  const { paidCents } = document;
+  const requestedCents = isQuote(document) ? document.depositCents : document.total;
+  const hasProgress = requestedCents > 0 && status !== 'void';
+  const caption = joinDetails(
+    hasProgress &&
+      t(isQuote(document) ? 'billing.detail.depositPaidOf' : 'billing.detail.paidOf', {
+        paid: formatCents(paidCents),
+        total: formatCents(requestedCents),
+      }),
+    sendingText,
+  );
+
+  return (
+    <Card>
+      <View style={layout.spreadRow}>
+        <View style={layout.shrink}>
+          <AppText variant="secondary">
+            {t(isQuote(document) ? 'billing.detail.quoteTotal' : 'billing.detail.balanceDue')}
+          </AppText>
+          <AppText variant="headline" numberOfLines={1} adjustsFontSizeToFit>
+            {formatCents(isQuote(document) ? document.total : getBalanceCents(document))}
+          </AppText>
+        </View>
+        <DocumentStatusBadge status={status} />
+      </View>
+      {caption !== '' && (
+        <View style={layout.tightStack}>
+          {hasProgress && (
+            <View aria-hidden style={styles.track}>
+              <View style={[styles.paid, { width: `${(100 * paidCents) / requestedCents}%` }]} />
+            </View>
+          )}
+          <AppText variant="secondary">{caption}</AppText>
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const createStyles = (palette: Palette) =>
+  StyleSheet.create({
+    track: { height: 8, borderRadius: radii.pill, backgroundColor: palette.inputFill },
+    paid: {
+      height: 8,
+      maxWidth: '100%',
+      borderRadius: radii.pill,
+      backgroundColor: palette.success,
+    },
+  });

@@ -1,0 +1,60 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { ListRow } from '../../components/ListRow';
+import { RecordSyncBadge } from '../../components/RecordSyncBadge';
+import type { BillingDocument } from '../../domain/billing/records';
+import { getDisplayStatus, isQuote } from '../../domain/billing/status';
+import { useToday } from '../../hooks/useToday';
+import { useAppNavigation } from '../../navigation/routes';
+import { useRecord } from '../../store/records/hooks';
+import { useCompany } from '../../store/session/hooks';
+import { spacing } from '../../styles/tokens';
+import { formatCents, joinDetails } from '../../utils/format';
+import { describeTiming, formatDocumentNumber, formatDocumentTitle } from './billingText';
+import { DocumentStatusBadge } from './DocumentStatusBadge';
+
+interface DocumentRowProps {
+  document: BillingDocument;
+  /** For a list that mixes customers. */
+  showsCustomer?: boolean;
+}
+
+export const DocumentRow = memo(function DocumentRow({
+  document,
+  showsCustomer,
+}: DocumentRowProps): ReactElement {
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const customer = useRecord('customer', document.customerId);
+  const timing = describeTiming(document, today, useCompany().timeZone);
+  const title = showsCustomer ? customer?.name : isQuote(document) && document.title;
+
+  function handlePress(): void {
+    if (isQuote(document)) {
+      navigation.navigate('QuoteDetail', { quoteId: document.id });
+    } else {
+      navigation.navigate('InvoiceDetail', { invoiceId: document.id });
+    }
+  }
+
+  return (
+    <ListRow
+      title={title || formatDocumentTitle(document)}
+      subtitle={joinDetails(title && formatDocumentNumber(document), timing)}
+      trailing={
+        <View style={styles.trailing}>
+          <AppText variant="amount">{formatCents(document.total)}</AppText>
+          <DocumentStatusBadge status={getDisplayStatus(document, today)} />
+          <RecordSyncBadge type={isQuote(document) ? 'quote' : 'invoice'} id={document.id} />
+        </View>
+      }
+      hasChevron={false}
+      onPress={handlePress}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  trailing: { alignItems: 'flex-end', gap: spacing.tiny / 2 },
+});

@@ -1,0 +1,111 @@
+import { useState, type ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { DateTimeField } from '../../components/forms/DateTimeField';
+import { FieldRow } from '../../components/forms/FieldFrame';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { UnavailableScreen } from '../../components/UnavailableScreen';
+import { listJobLines } from '../../domain/billing/invoiceRules';
+import type { InvoiceFields } from '../../domain/billing/records';
+import { addDays } from '../../domain/calendar';
+import { calculateTotals } from '../../domain/money';
+import { useRecordEditor } from '../../hooks/useRecordEditor';
+import { useToday } from '../../hooks/useToday';
+import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import { useBillingSettings, useNextInvoiceId, useTaxRate } from '../../store/billing/hooks';
+import { useAppDispatch } from '../../store/hooks';
+import { useRecord, useRecordsBy } from '../../store/records/hooks';
+import { runRuleSteps } from '../../store/records/queries';
+import { usePermission } from '../../store/session/hooks';
+import { formatCents } from '../../utils/format';
+import { trimValues } from '../../utils/formValues';
+import { CustomerField } from './CustomerField';
+import { LinesField, reuseUnchangedLines } from './LinesField';
+import { NotesFields } from './NotesFields';
+import { SiteField } from './SiteFields';
+
+type EditorFields = InvoiceFields & { customerId: string };
+
+function pickEditorFields(fields: EditorFields): EditorFields {
+  const { customerId, siteId, issueDate, dueDate, lines, notes, terms } = fields;
+  return { customerId, siteId, issueDate, dueDate, lines, notes, terms };
+}
+
+function useBlankInvoice(jobId: string, customerId: string): EditorFields {
+  const dispatch = useAppDispatch();
+  const today = useToday();
+  const { defaultDueDays } = useBillingSettings();
+  const job = useRecord('job', jobId);
+  const [lines] = useState(() =>
+    dispatch((_dispatch, getState) => runRuleSteps(getState().replica.tables, listJobLines(jobId))),
+  );
+  return {
+    customerId: job?.customerId ?? customerId,
+    siteId: job?.siteId ?? '',
+    issueDate: today,
+    dueDate: addDays(today, defaultDueDays),
+    lines,
+    notes: '',
+    terms: '',
+  };
+}
+
+export function InvoiceEditor({ route }: ScreenProps<'InvoiceEditor'>): ReactElement {
+  const { invoiceId, jobId = '', rejectedId } = route.params;
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const canEdit = usePermission('documents.edit');
+  const invoice = useRecord('invoice', invoiceId);
+  const [quote] = useRecordsBy('quote', 'jobId', jobId);
+  const [jobInvoiceId] = useState(useNextInvoiceId(jobId));
+  const { recordId, initialFields, save } = useRecordEditor<EditorFields>({
+    record: invoice,
+    blankFields: useBlankInvoice(jobId, route.params.customerId ?? ''),
+    rejectedId,
+    buildCreate: (fields, id) => ({
+      type: 'createInvoice',
+      input: jobId ? { ...fields, id: jobInvoiceId, jobId } : { ...fields, id },
+    }),
+    buildUpdate: (changes, id) => ({ type: 'updateInvoice', input: { ...changes, id } }),
+  });
+  const form = useForm({ defaultValues: pickEditorFields(initialFields) });
+  const [customerId, lines] = useWatch({ control: form.control, name: ['customerId', 'lines'] });
+  const taxRate = useTaxRate(invoice ?? { customerId, quoteId: quote?.id });
+  const { total } = calculateTotals(lines, taxRate);
+  const title = t(invoice ? 'billing.editTitles.invoice' : 'billing.newTitles.invoice');
+
+  function handleSave(values: EditorFields): void {
+    save({
+      ...trimValues(values),
+      siteId: values.siteId || null,
+      lines: reuseUnchangedLines(values.lines, initialFields.lines),
+    });
+  }
+
+  function openNewInvoice(): void {
+    navigation.replace('InvoiceDetail', { invoiceId: jobId ? jobInvoiceId : recordId });
+  }
+
+  if (!canEdit) {
+    return <UnavailableScreen title={title} reason="forbidden" />;
+  }
+  return (
+    <FormScreen
+      title={title}
+      subtitle={t('billing.editor.liveTotal', { amount: formatCents(total) })}
+      form={form}
+      submitTitle={invoice?.sentAt ? undefined : t('billing.editor.saveDraft')}
+      onSave={handleSave}
+      onSaved={invoice ? undefined : openNewInvoice}
+    >
+      <CustomerField isFixed={Boolean(invoice ?? jobId)} />
+      {!(invoice?.jobId ?? jobId) && <SiteField />}
+      <FieldRow>
+        <DateTimeField name="issueDate" label={t('billing.editor.issueDate')} mode="date" />
+        <DateTimeField name="dueDate" label={t('billing.editor.dueDate')} mode="date" />
+      </FieldRow>
+      <LinesField taxRate={taxRate} />
+      <NotesFields />
+    </FormScreen>
+  );
+}
