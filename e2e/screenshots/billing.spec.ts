@@ -1,0 +1,85 @@
+import { addCustomLine, createInvoice, openDocument, startQuote } from '../support/billing';
+import { test } from '../support/fixtures';
+
+test.describe('the demo company', () => {
+  test.beforeEach(async ({ phone, backend }) => phone.launch(await backend.openDemoSession('ray')));
+
+  test('money', async ({ phone, capture }) => {
+    await phone.openTab('Money');
+    await capture('billing-money');
+    await phone.tapText('Quotes');
+    await capture('billing-money-quotes');
+    await phone.page.getByRole('searchbox').fill('zzzz');
+    await capture('billing-money-no-match');
+    await phone.tap('Invoice settings');
+    await capture('billing-settings');
+    await phone.tap('Back');
+    await phone.openTab('Customers');
+    await capture('billing-customers');
+  });
+
+  test('invoice', async ({ phone, capture }) => {
+    await openDocument(phone, 'INV-0017');
+    await capture('billing-invoice');
+    await phone.getText('Created').scrollIntoViewIfNeeded();
+    await capture('billing-invoice-activity');
+    await phone.setOffline(true);
+    await phone.tap('Record payment');
+    await phone.fill({ Amount: '1,500', 'Check number': '1042' });
+    await capture('billing-payment');
+    await phone.tap('Review');
+    await capture('billing-payment-review');
+    await phone.tap('Confirm payment');
+    await phone.tap(/Check 1042/);
+    await phone.tap(/Record refund/);
+    await capture('billing-refund');
+  });
+
+  test('sending offline', async ({ phone, capture }) => {
+    await openDocument(phone, 'INV-0013');
+    await phone.setOffline(true);
+    await phone.tap(/^Send/);
+    await capture('billing-send');
+    await phone.tap(/^Send (text|email)/);
+    await capture('billing-send-waiting');
+  });
+
+  test('quote', async ({ phone, capture }) => {
+    await openDocument(phone, 'Q-0003');
+    await capture('billing-quote-accepted');
+  });
+
+  test('quote editor', async ({ phone, capture }) => {
+    await phone.setOffline(true);
+    await startQuote(phone);
+    await addCustomLine(
+      phone,
+      'Stainless submersible pump with a three-wire motor and control box',
+      '1,685',
+    );
+    await capture('billing-quote-editor');
+    await phone.fill({ Deposit: '9,000' });
+    await phone.tap('Save draft');
+    await capture('billing-quote-editor-error');
+    await phone.tap('Half');
+    await phone.tap('Save draft');
+    await capture('billing-quote-draft');
+    await phone.tap('More actions');
+    await capture('billing-quote-menu');
+  });
+});
+
+test('a new company', async ({ phone, backend, capture }) => {
+  const owner = await backend.createOwner();
+  await phone.launch(owner);
+  await phone.openTab('Money');
+  await capture('billing-money-empty');
+  await phone.tap('New invoice');
+  await phone.tap('Save draft');
+  await capture('billing-invoice-editor');
+  await createInvoice(owner);
+  await phone.restart();
+  await openDocument(phone, 'INV-0001');
+  await phone.tap('Send');
+  await capture('billing-send-blocked');
+});
