@@ -1,6 +1,6 @@
 import { DomainError } from '../errors';
 import type { Job, JobSchedule } from '../jobs/records';
-import { alignStatusWithDate, canTransitionJob } from '../jobs/status';
+import { alignStatusWithDate, isJobOpen } from '../jobs/status';
 import { putRecord } from '../records';
 import {
   findRecords,
@@ -31,7 +31,7 @@ function* requireActiveCrew(crewId: string): RuleSteps<void> {
 
 /** The crew and date of a finished or cancelled job are history, so only an open job moves. */
 export function canMoveJob(job: Job): boolean {
-  return canTransitionJob(job, 'complete');
+  return isJobOpen(job);
 }
 
 const createCrew: Rule<{ id: string } & CrewFields> = {

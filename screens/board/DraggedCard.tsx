@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, {
   measure,
   useAnimatedReaction,
@@ -8,6 +8,7 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 import type { Job } from '../../domain/jobs/records';
+import { usePalette } from '../../hooks/useThemedStyles';
 import { radii, spacing } from '../../styles/tokens';
 import type { Point } from './dragGeometry';
 import { JobCard } from './JobCard';
@@ -22,6 +23,7 @@ interface DraggedCardProps {
 /** An overlay on which the dragged job's card follows the pointer. */
 export function DraggedCard({ drag, width, onMove }: DraggedCardProps): ReactElement {
   const { pointer, grabOffset, target, draggedJob } = drag;
+  const palette = usePalette();
   const overlayRef = useAnimatedRef();
   const origin = useSharedValue<Point | null>(null);
 
@@ -61,8 +63,8 @@ export function DraggedCard({ drag, width, onMove }: DraggedCardProps): ReactEle
       <Animated.View style={[{ width }, cardStyle]}>
         {draggedJob && (
           <>
-            <Animated.View style={styles.shadow} />
             <JobCard job={draggedJob} onMove={onMove} />
+            <View style={[styles.frame, { borderColor: palette.link }]} />
           </>
         )}
       </Animated.View>
@@ -71,12 +73,13 @@ export function DraggedCard({ drag, width, onMove }: DraggedCardProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  shadow: {
+  frame: {
     position: 'absolute',
     top: spacing.small,
     right: spacing.small,
     bottom: 0,
     left: spacing.small,
+    borderWidth: 1,
     borderRadius: radii.card,
     boxShadow: '0 10px 24px rgba(0, 0, 0, 0.25)',
   },

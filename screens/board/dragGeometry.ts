@@ -47,6 +47,7 @@ export function computeEdgeScrollOffset(
   'worklet';
   const startDepth = Math.max(0, edgeSize - position);
   const endDepth = Math.max(0, position - (scroll.viewportSize - edgeSize));
-  const distance = ((endDepth - startDepth) / edgeSize) * maxScrollPointsPerMs * elapsedMs;
+  const speedRatio = Math.max(-1, Math.min((endDepth - startDepth) / edgeSize, 1));
+  const distance = speedRatio * maxScrollPointsPerMs * elapsedMs;
   return Math.max(0, Math.min(scroll.offset + distance, scroll.contentSize - scroll.viewportSize));
 }

@@ -15,7 +15,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { spacing } from '../../styles/tokens';
-import { computeEdgeScrollOffset, containsPoint } from './dragGeometry';
+import { computeEdgeScrollOffset } from './dragGeometry';
 import { useDragFrames, type BoardDrag } from './useBoardDrag';
 
 export const columnGap = spacing.small;
@@ -74,7 +74,8 @@ export function useColumnPager(
   useDragFrames(drag, (point, elapsedMs) => {
     'worklet';
     const bounds = measure(viewportRef);
-    if (bounds && containsPoint(bounds, point)) {
+    // Only the height is tested, because a tablet has margins beside the columns.
+    if (bounds && point.y >= bounds.pageY) {
       const scroll = { offset: scrollOffset.value, viewportSize, contentSize };
       const offset = computeEdgeScrollOffset(scroll, point.x - bounds.pageX, elapsedMs);
       if (offset !== scroll.offset) {
