@@ -67,7 +67,14 @@ const styles = StyleSheet.create({
   // The minimum applies on phones without a home indicator, where the default bar is cramped.
   tabBar: { minHeight: 58 },
   hiddenTabBar: { display: 'none' },
-  label: { fontFamily: fonts.semiBold, fontWeight: 'normal', fontSize: 11, lineHeight: 14 },
+  label: {
+    fontFamily: fonts.semiBold,
+    fontWeight: 'normal',
+    fontSize: 11,
+    lineHeight: 14,
+    marginHorizontal: -4,
+    maxWidth: '130%',
+  },
 });
 
 export const Tabs = createBottomTabNavigator({

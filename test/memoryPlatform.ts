@@ -3,8 +3,8 @@ import { createElement } from 'react';
 import { View } from 'react-native';
 import { createFakeBarcodeScanner } from '../dev/fakes/barcodeScanner';
 import { createFakeBiometrics } from '../dev/fakes/biometrics';
-import { createFakeEntitlements } from '../dev/fakes/entitlements';
 import { createFakePush } from '../dev/fakes/push';
+import { createMemoryEntitlements } from './memoryEntitlements';
 
 export function createMemoryStorage() {
   const values = new Map();
@@ -76,7 +76,7 @@ export function createMemoryPlatform(apiUrl) {
     barcodeScanner: createFakeBarcodeScanner(),
     biometrics: createFakeBiometrics(),
     push: createFakePush(),
-    entitlements: createFakeEntitlements(apiUrl),
+    entitlements: createMemoryEntitlements(),
     crashReporter: { reportError: error => reportedErrors.push(error) },
 
     getStorage,

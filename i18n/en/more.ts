@@ -7,6 +7,9 @@ export const more = {
   pumps: 'Pumps',
   pumpBrands: 'Pump brands',
   companyCurves: 'Company curves',
+  time: 'Time',
+  myTime: 'My time',
+  timesheets: 'Timesheets',
   thisPhone: 'This phone',
   signOut: {
     title: 'Sign out?',

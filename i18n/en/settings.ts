@@ -6,6 +6,8 @@ export const settings = {
   security: 'Security',
   accountSecurity: 'Two-step and account',
   accountSecurityHint: 'Sign-in codes, password and devices',
+  payments: 'Payments',
+  paymentsHint: 'Take cards and bank transfers',
   plan: 'Manage plan',
   planHint: 'Seats and add-ons, on the web',
   help: 'Help',

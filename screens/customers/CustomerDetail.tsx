@@ -10,7 +10,9 @@ import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { useRecord } from '../../store/records/hooks';
 import { usePermission } from '../../store/session/hooks';
 import { joinDetails } from '../../utils/format';
+import { AccountingErrorNotice } from '../accounting/AccountingErrorNotice';
 import { CustomerBillingSection } from '../billing/CustomerBillingSection';
+import { HomeownerLinkSection } from '../homeowners/HomeownerLinkSection';
 import { CustomerJobsSection } from '../jobs/CustomerJobsSection';
 import { ContactCard } from './ContactCard';
 import { ArchivedNotice, RecordMenu } from './RecordActions';
@@ -44,6 +46,7 @@ export function CustomerDetail({ route }: ScreenProps<'CustomerDetail'>): ReactE
       body="refresh"
     >
       <ArchivedNotice type="customer" record={customer} />
+      <AccountingErrorNotice recordIds={[customerId]} />
       <TwoPane
         first={
           <>
@@ -64,6 +67,7 @@ export function CustomerDetail({ route }: ScreenProps<'CustomerDetail'>): ReactE
           <>
             <CustomerJobsSection customerId={customerId} />
             <CustomerBillingSection customerId={customerId} />
+            <HomeownerLinkSection customerId={customerId} />
           </>
         }
       />

@@ -9,7 +9,9 @@ import { useRecordsBy } from '../../store/records/hooks';
 import { joinDetails } from '../../utils/format';
 import { VisitTimeline } from '../equipment/VisitTimeline';
 import { InstalledSection, PulledSection } from '../equipment/WellEquipmentSections';
+import { WellCareSection } from '../homeowners/WellCareSection';
 import { WellSizingSection } from '../sizing/WellSizingSection';
+import { WellReadingsSection } from '../wellTests/WellReadingsSection';
 import { ArchivedNotice, RecordMenu } from './RecordActions';
 import { useWellWithParents } from './useCustomerRecords';
 import { WellActions } from './WellActions';
@@ -52,7 +54,9 @@ export function WellDetail({ route }: ScreenProps<'WellDetail'>): ReactElement {
             <InstalledSection wellId={wellId} />
             <PulledSection wellId={wellId} />
             <VisitTimeline wellId={wellId} />
+            <WellReadingsSection wellId={wellId} />
             <WellSizingSection wellId={wellId} />
+            <WellCareSection wellId={wellId} />
           </>
         }
       />

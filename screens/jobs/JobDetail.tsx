@@ -13,6 +13,8 @@ import { usePermission } from '../../store/session/hooks';
 import { joinDetails } from '../../utils/format';
 import { JobBillingSection } from '../billing/JobBillingSection';
 import { JobEquipmentSection } from '../equipment/JobEquipmentSection';
+import { JobLoadListSection } from '../mechanics/JobLoadListSection';
+import { JobPieceWorkSection } from '../time/JobPieceWorkSection';
 import { JobFactRows } from './JobFactRows';
 import { JobLinesSection } from './JobLinesSection';
 import { JobMenu } from './JobMenu';
@@ -64,6 +66,7 @@ export function JobDetail({ route }: ScreenProps<'JobDetail'>): ReactElement {
             <JobVisitCard job={job} />
             <JobFactRows job={job} />
             <JobEquipmentSection job={job} />
+            <JobLoadListSection job={job} />
           </>
         }
         second={
@@ -72,6 +75,7 @@ export function JobDetail({ route }: ScreenProps<'JobDetail'>): ReactElement {
             <JobPhotosSection jobId={job.id} />
             <JobLinesSection job={job} />
             <JobBillingSection job={job} />
+            <JobPieceWorkSection job={job} />
             <JobSignatureSection jobId={job.id} />
           </>
         }

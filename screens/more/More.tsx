@@ -54,6 +54,18 @@ export function More(): ReactElement {
         </RowGroup>
       )}
       <MenuSection
+        title={t('more.time')}
+        links={[
+          { title: t('more.myTime'), icon: 'time-outline', onPress: () => navigate('MyTime') },
+          {
+            title: t('more.timesheets'),
+            icon: 'checkmark-done-outline',
+            permission: 'time.manage',
+            onPress: () => navigate('Timesheets'),
+          },
+        ]}
+      />
+      <MenuSection
         title={t('more.company')}
         links={[
           {

@@ -55,6 +55,13 @@ export function Settings(): ReactElement {
             onPress: () => navigate('QuoteDefaultsEditor', {}),
           },
           {
+            title: t('settings.payments'),
+            subtitle: t('settings.paymentsHint'),
+            icon: 'card-outline',
+            permission: 'payments.manage',
+            onPress: () => navigate('PaymentsSetup'),
+          },
+          {
             title: t('settings.plan'),
             subtitle: t('settings.planHint'),
             icon: 'open-outline',

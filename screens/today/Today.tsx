@@ -10,6 +10,7 @@ import { usePermission } from '../../store/session/hooks';
 import { formatLongDate, joinDetails } from '../../utils/format';
 import { SetupChecklist } from '../setup/SetupChecklist';
 import { useGuidedSetup } from '../setup/useGuidedSetup';
+import { ClockCard } from '../time/ClockCard';
 import { CrewDay, DispatchDay } from './DaySections';
 import { EmptyDay } from './EmptyDay';
 import { JobListSection } from './JobListSection';
@@ -61,6 +62,7 @@ export function Today(): ReactElement {
       actions={<TodayActions />}
       body="refresh"
     >
+      <ClockCard />
       <TwoPane
         first={
           plan.jobs.length === 0 ? <EmptyDay isMissingCrew={isMissingCrew} /> : <Day plan={plan} />

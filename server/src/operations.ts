@@ -16,7 +16,6 @@ import { kioskOperations } from './features/kiosk/routes';
 import { mechanicOperations } from './features/mechanics/routes';
 import { notificationOperations } from './features/notifications/routes';
 import { gatewayPaymentOperations } from './features/payments/routes';
-import { planOperations } from './features/plans/routes';
 import { profileOperations } from './features/profile/routes';
 import { pumpOperations } from './features/pumps/routes';
 import { createSyncOperations } from './features/sync/routes';
@@ -37,7 +36,6 @@ const featureOperations: Operation[] = [
   ...equipmentOperations,
   ...teamOperations,
   ...billingOperations,
-  ...planOperations,
   ...unlockOperations,
   ...profileOperations,
   ...feedbackOperations,
