@@ -11,7 +11,9 @@ create table document_links (
 -- The gateway's account has the company's ID. Every event up to reconciled_sequence is applied.
 create table payment_accounts (
   company_id uuid primary key references companies (company_id),
-  reconciled_sequence integer not null default 0
+  reconciled_sequence integer not null default 0,
+  bank_label text not null default '',
+  pending_reason text not null default ''
 );
 
 -- The gateway's events that have been applied, so that a repeat is ignored.

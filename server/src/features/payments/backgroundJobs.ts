@@ -1,3 +1,29 @@
-import type { BackgroundJob } from '../../jobs/job';
+import { enqueueJob, type BackgroundJob } from '../../jobs/job';
+import { reconcileAccount } from './reconciliation';
 
-export const paymentBackgroundJobs: BackgroundJob<unknown>[] = [];
+// Neither job is retried, because the next scheduled run does the same work.
+const reconcileAccountJob: BackgroundJob<{ companyId: string }> = {
+  name: 'reconcilePaymentAccount',
+  maxAttempts: 1,
+  run: ({ companyId }, services) => reconcileAccount(services, companyId),
+};
+
+export const reconcilePaymentsJob: BackgroundJob<unknown> = {
+  name: 'reconcilePayments',
+  maxAttempts: 1,
+  schedule: '*/10 * * * *',
+  async run(_payload, { database, gateways }) {
+    if (!gateways.payments) {
+      return;
+    }
+    const accounts = await database.selectFrom('paymentAccounts').select('companyId').execute();
+    for (const account of accounts) {
+      await enqueueJob(database, reconcileAccountJob, account);
+    }
+  },
+};
+
+export const paymentBackgroundJobs: BackgroundJob<unknown>[] = [
+  reconcileAccountJob,
+  reconcilePaymentsJob,
+];
