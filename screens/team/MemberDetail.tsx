@@ -38,12 +38,14 @@ export function MemberDetail({ route }: ScreenProps<'MemberDetail'>): ReactEleme
           <ListRow
             title={email}
             leading={<IconTile icon="mail-outline" />}
+            hasChevron={false}
             onPress={() => startEmail(email)}
           />
           {phone !== '' && (
             <ListRow
               title={phone}
               leading={<IconTile icon="call-outline" />}
+              hasChevron={false}
               onPress={() => startCall(phone)}
             />
           )}

@@ -3,9 +3,16 @@ import { buildNewCompany } from '@domain/company/rules';
 import { DomainError } from '@domain/errors';
 import type { Actor, Role } from '@domain/permissions';
 import { putRecord } from '@domain/records';
+import { parsePhoneNumberWithError } from 'libphonenumber-js';
 import type { Database } from '../../db/database';
 import { runCompanyWrite, type CompanyWrite } from '../../records/companyWrite';
 import { loadMembership } from '../auth/sessions';
+
+/** Formats an E.164 number as people write it, such as (512) 555-0142. */
+function formatPhone(smsPhone: string): string {
+  const phoneNumber = parsePhoneNumberWithError(smsPhone);
+  return phoneNumber.format(phoneNumber.countryCallingCode === '1' ? 'NATIONAL' : 'INTERNATIONAL');
+}
 
 /** Gives the member to the user, and to each of the user's sessions that has no company. */
 export async function linkUserToMember(
@@ -51,7 +58,7 @@ export async function addMember(write: CompanyWrite, userId: string, role: Role)
       id: memberId,
       name: user.name,
       email: user.email,
-      phone: user.smsPhone ?? '',
+      phone: user.smsPhone ? formatPhone(user.smsPhone) : '',
       role,
       active: true,
       crewId: null,
