@@ -16,6 +16,9 @@ import { WellSummary } from '../equipment/WellSummary';
 import { JobStatusBadge } from './JobStatusBadge';
 import { VisitButtons } from './VisitButtons';
 
+/** A longer title can be cut off in the heading of a small phone. */
+const maxHeadingTitleLength = 36;
+
 /** What a crew needs on the way: where, how to get in, the problem, and what is in the well. */
 export function JobVisitCard({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation();
@@ -46,6 +49,9 @@ export function JobVisitCard({ job }: { job: Job }): ReactElement {
         <Notice tone="primary" icon="key-outline" text={site.accessNotes} />
       ) : null}
       {job.wellId !== null && <WellSummary wellId={job.wellId} />}
+      {job.title.length > maxHeadingTitleLength && (
+        <DetailText label={t('jobs.fields.title')} value={job.title} />
+      )}
       <DetailText label={t('jobs.fields.description')} value={job.description} />
     </Card>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { ActionButton } from '../../components/ActionButton';
 import { FieldFrame } from '../../components/forms/FieldFrame';
@@ -31,7 +31,7 @@ export function SignatureField({ name }: { name: string }): ReactElement {
         errorText={fieldState.error && t('jobs.signature.tooLong')}
       >
         <GestureDetector gesture={pan}>
-          <View onLayout={handleLayout} collapsable={false}>
+          <View onLayout={handleLayout} collapsable={false} style={styles.pad}>
             <SignatureDrawing svgPath={field.value} label={t('jobs.signature.pad')} />
           </View>
         </GestureDetector>
@@ -46,3 +46,8 @@ export function SignatureField({ name }: { name: string }): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // The pad takes every touch, so in landscape it must leave room to scroll the form.
+  pad: { maxWidth: 440 },
+});

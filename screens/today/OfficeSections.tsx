@@ -1,13 +1,12 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../components/Card';
 import { EmptySectionText } from '../../components/EmptySectionText';
 import { Section } from '../../components/Section';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
-import { useRecordsBy } from '../../store/records/hooks';
+import { selectUninvoicedJobs } from '../../store/jobs/statusSelectors';
 import { hasRecords } from '../../store/records/queries';
-import { sortNewestFirst } from '../../utils/sorting';
 import { ServiceRequestRow } from '../jobs/ServiceRequestRow';
 import { useServiceRequests } from '../jobs/useServiceRequests';
 import { JobListSection } from './JobListSection';
@@ -46,10 +45,6 @@ export function ServiceRequestsSection(): ReactElement | null {
 
 export function UninvoicedJobsSection(): ReactElement {
   const { t } = useTranslation();
-  const doneJobs = useRecordsBy('job', 'status', 'done');
-  const jobs = useMemo(
-    () => sortNewestFirst(doneJobs, job => job.completedAt ?? job.createdAt),
-    [doneJobs],
-  );
+  const jobs = useAppSelector(selectUninvoicedJobs);
   return <JobListSection title={t('today.notInvoiced')} jobs={jobs} />;
 }

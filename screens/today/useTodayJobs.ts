@@ -1,4 +1,3 @@
-import { shallowEqual } from 'react-redux';
 import type { CalendarDate } from '../../domain/calendar';
 import {
   buildDayPlan,
@@ -7,10 +6,9 @@ import {
   type DayPlan,
 } from '../../domain/jobs/dayPlan';
 import type { Job } from '../../domain/jobs/records';
-import { openJobStatuses } from '../../domain/jobs/status';
 import { useAppSelector } from '../../store/hooks';
+import { selectOpenJobs } from '../../store/jobs/statusSelectors';
 import { useRecord, useRecordsBy } from '../../store/records/hooks';
-import { listRecordsBy } from '../../store/records/queries';
 import { useActor } from '../../store/session/hooks';
 import { sortNewestFirst } from '../../utils/sorting';
 
@@ -25,13 +23,7 @@ export function useTodayJobs(today: CalendarDate): TodayJobs {
   const { memberId, role } = useActor();
   const crewId = useRecord('member', memberId)?.crewId ?? null;
   const viewer = { crewId, role };
-  const openJobs = useAppSelector(
-    state =>
-      openJobStatuses.flatMap(status =>
-        listRecordsBy(state.replica.tables, 'job', 'status', status),
-      ),
-    shallowEqual,
-  );
+  const openJobs = useAppSelector(selectOpenJobs);
   return {
     crewId,
     plan: buildDayPlan(useRecordsBy('job', 'date', today), viewer),
