@@ -64,6 +64,50 @@ test('a quote drafted offline gets its number when the phone reconnects', async 
   await expect(phone.getText('Q-0001')).toBeVisible();
 });
 
+test('a duplicate is a new draft with the same lines', async ({ phone }) => {
+  const { customer, site } = await createCustomerWithWell(owner);
+  await owner.create('/quotes', { customerId: customer.id, siteId: site.id, lines: [pumpLine] });
+  await phone.launch(owner);
+  await openDocument(phone, 'Q-0001');
+
+  await chooseMenuItem(phone, 'Duplicate');
+  await phone.tap('Save draft');
+
+  await expect(phone.getText('Q-0002')).toBeVisible();
+  expect(await listItems(owner, '/quotes')).toMatchObject([{ total: 10_800 }, { total: 10_800 }]);
+});
+
+test('editing an invoice updates its total', async ({ phone }) => {
+  await createInvoice(owner);
+  await phone.launch(owner);
+  await openDocument(phone, 'INV-0001');
+
+  await chooseMenuItem(phone, 'Edit invoice');
+  await phone.tap(/^Pump/);
+  await phone.fill({ Quantity: '2' });
+  await phone.tap('Save');
+  await phone.tap('Save draft');
+
+  await expect.poll(() => listItems(owner, '/invoices')).toMatchObject([{ total: 21_600 }]);
+});
+
+test('a finished job is invoiced with its lines', async ({ phone }) => {
+  const { site } = await createCustomerWithWell(owner);
+  const job = await owner.create('/jobs', { siteId: site.id, title: 'No water' });
+  await owner.create('/job-lines', { jobId: job.id, ...pumpLine });
+  await owner.call('POST', `/jobs/${job.id}/complete`);
+  await phone.launch(owner);
+  await phone.openTab('Customers');
+  await phone.tapText('Dana Whitfield');
+  await phone.tapText('No water');
+
+  await phone.tap('Create invoice');
+  await phone.tap('Save draft');
+
+  await expect(phone.getText('INV-0001')).toBeVisible();
+  expect(await listItems(owner, '/invoices')).toMatchObject([{ jobId: job.id, total: 10_800 }]);
+});
+
 test('a send that waits offline can be cancelled', async ({ phone, backend }) => {
   await createInvoice(owner);
   await backend.queryDatabase(

@@ -16,6 +16,9 @@ test.describe('the demo company', () => {
     await phone.tap('Back');
     await phone.openTab('Customers');
     await capture('billing-customers');
+    await phone.tapText('Jo Burke');
+    await phone.getText('New quote').scrollIntoViewIfNeeded();
+    await capture('billing-customer');
   });
 
   test('invoice', async ({ phone, capture }) => {

@@ -43,7 +43,7 @@ export const billing = {
     add: 'New quote or invoice',
     owed: 'Owed to you',
     paidIn: 'Paid in {{month}}',
-    search: 'Search name, address or number',
+    search: 'Name, address or number',
     emptyTitles: { quote: 'No quotes yet', invoice: 'No invoices yet' },
     emptyMessages: {
       quote: 'Price the work here. When the customer accepts, the quote becomes a job.',

@@ -51,12 +51,12 @@ export function BalanceCard({ document }: { document: BillingDocument }): ReactE
 
   return (
     <Card>
-      <View style={layout.spreadRow}>
+      <View style={[layout.spreadRow, styles.heading]}>
         <View style={layout.shrink}>
           <AppText variant="secondary">
             {t(isQuote(document) ? 'billing.detail.quoteTotal' : 'billing.detail.balanceDue')}
           </AppText>
-          <AppText variant="headline" numberOfLines={1} adjustsFontSizeToFit>
+          <AppText variant="headline">
             {formatCents(isQuote(document) ? document.total : getBalanceCents(document))}
           </AppText>
         </View>
@@ -78,6 +78,7 @@ export function BalanceCard({ document }: { document: BillingDocument }): ReactE
 
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
+    heading: { flexWrap: 'wrap' },
     track: { height: 8, borderRadius: radii.pill, backgroundColor: palette.inputFill },
     paid: {
       height: 8,
