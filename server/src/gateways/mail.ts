@@ -1,7 +1,10 @@
 import { createTransport } from 'nodemailer';
+import parseAddresses from 'nodemailer/lib/addressparser';
 
 export interface MailMessage {
   to: string;
+  /** Replaces the display name of the sender, whose address stays the same. */
+  senderName?: string;
   replyTo?: string;
   subject: string;
   text: string;
@@ -19,10 +22,14 @@ export interface MailGateway {
 }
 
 export function createSmtpGateway(smtpUrl: string, from: string): MailGateway {
-  const transport = createTransport(smtpUrl, { from });
+  const transport = createTransport(smtpUrl);
+  const [{ address = from } = {}] = parseAddresses(from, { flatten: true });
   return {
-    async sendMail(message) {
-      await transport.sendMail(message);
+    async sendMail({ senderName, ...message }) {
+      await transport.sendMail({
+        ...message,
+        from: senderName ? { name: senderName, address } : from,
+      });
     },
   };
 }

@@ -16,8 +16,10 @@ export async function enqueueJob<Payload>(
   database: Database,
   job: BackgroundJob<Payload>,
   payload: Payload,
+  { delayMinutes = 0 } = {},
 ): Promise<void> {
   await sql`select graphile_worker.add_job(
-    ${job.name}, ${JSON.stringify(payload)}::json, max_attempts => ${job.maxAttempts}::int
+    ${job.name}, ${JSON.stringify(payload)}::json, max_attempts => ${job.maxAttempts}::int,
+    run_at => now() + make_interval(mins => ${delayMinutes}::int)
   )`.execute(database);
 }

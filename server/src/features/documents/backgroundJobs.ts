@@ -1,3 +1,8 @@
 import type { BackgroundJob } from '../../jobs/job';
+import { deliverDocumentJob } from './deliveries';
+import { sendReceiptJob } from './receipts';
 
-export const documentBackgroundJobs: BackgroundJob<unknown>[] = [];
+export const documentBackgroundJobs: BackgroundJob<unknown>[] = [
+  deliverDocumentJob,
+  sendReceiptJob,
+];

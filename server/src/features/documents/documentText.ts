@@ -1,0 +1,24 @@
+import type { BillingDocument, Payment } from '@domain/billing/records';
+import { isQuote } from '@domain/billing/status';
+import type { Customer } from '@domain/customers/records';
+
+const methodNames: Record<Payment['method'], string> = {
+  card: 'Card',
+  ach: 'Bank transfer',
+  cash: 'Cash',
+  check: 'Check',
+  credit: 'Account credit',
+};
+
+export function formatPaymentMethod({ method, label, checkNumber }: Payment): string {
+  return label || (checkNumber ? `Check #${checkNumber}` : methodNames[method]);
+}
+
+/** Such as "Invoice INV-0042". */
+export function formatDocumentName(document: BillingDocument): string {
+  return `${isQuote(document) ? 'Quote' : 'Invoice'} ${document.number}`;
+}
+
+export function formatContact({ name, phone, email }: Customer): string {
+  return [name, phone, email].filter(Boolean).join('\n');
+}

@@ -1,0 +1,69 @@
+import type { Delivery } from '@domain/billing/records';
+import { getDocumentReference } from '@domain/billing/status';
+import type { Company } from '@domain/company/records';
+import { parsePhoneNumberFromString } from 'libphonenumber-js';
+import type { Services } from '../../services';
+import { getDocumentUrl } from '../payments/documentLinks';
+import { sendContractorMail } from './contractorMail';
+import type { DocumentMessage } from './documentMessages';
+import type { DocumentRecords } from './documentRecords';
+import { formatDocumentName } from './documentText';
+import { renderDocumentPdf } from './pdf';
+
+/** A failure that no retry can fix. Its message is shown on the document. */
+export class UndeliverableError extends Error {}
+
+export interface OutgoingDocument extends DocumentRecords {
+  company: Company;
+  recipient: string;
+  message: DocumentMessage;
+  subjectPrefix: string;
+  hasPaymentDetails: boolean;
+}
+
+/** An SMTP reply of 5xx is permanent, and one of 4xx asks for a later attempt. */
+function isRecipientRefusal(error: unknown): boolean {
+  const { command, responseCode = 0 } = error as { command?: string; responseCode?: number };
+  return command === 'RCPT TO' && responseCode >= 500;
+}
+
+async function sendByEmail(services: Services, outgoing: OutgoingDocument): Promise<void> {
+  const { company, customer, document, message, hasPaymentDetails } = outgoing;
+  const reference = getDocumentReference(document);
+  const url = await getDocumentUrl(services, company.id, reference);
+  const content = await renderDocumentPdf(services, company.id, reference, { hasPaymentDetails });
+  try {
+    await sendContractorMail(services, company, {
+      to: outgoing.recipient,
+      subject: `${outgoing.subjectPrefix}${formatDocumentName(document)} from ${company.name}`,
+      paragraphs: [`Hello ${customer.name},`, message.summary, 'A copy is attached.'],
+      link: { label: message.linkLabel, url },
+      pdf: { baseName: document.number ?? reference.type, content },
+    });
+  } catch (error) {
+    throw isRecipientRefusal(error)
+      ? new UndeliverableError('The address was refused. Check its spelling and send again.')
+      : error;
+  }
+}
+
+async function sendByText(services: Services, outgoing: OutgoingDocument): Promise<void> {
+  const { company, document, message, recipient } = outgoing;
+  if (!services.gateways.sms) {
+    throw new UndeliverableError('Text messages are not available. Send it by email.');
+  }
+  const phoneNumber = parsePhoneNumberFromString(recipient, 'US');
+  if (!phoneNumber?.isPossible()) {
+    throw new UndeliverableError('That is not a full phone number. Check it and send again.');
+  }
+  const url = await getDocumentUrl(services, company.id, getDocumentReference(document));
+  await services.gateways.sms.sendSms({
+    to: phoneNumber.number,
+    text: `${message.summary} ${message.linkLabel}: ${url}`,
+  });
+}
+
+export const transports: Record<Delivery['method'], typeof sendByEmail> = {
+  email: sendByEmail,
+  text: sendByText,
+};
