@@ -68,6 +68,8 @@ export function checkCurve(draft: CurveDraft): ViolationsByField {
   }
   const points = listCurvePoints(draft.curve);
   const isComplete = points.length >= minCurvePointCount && canDrawCurve(points);
+  const rowViolations = checkRows(draft.curve, points);
+  const hasBadRow = Object.values(rowViolations).some(Boolean);
   const firstGpm = points[0]?.gpm ?? 0;
   const lastGpm = points[points.length - 1]?.gpm ?? 0;
   return {
@@ -75,8 +77,8 @@ export function checkCurve(draft: CurveDraft): ViolationsByField {
     model: checkText(draft.model, { required: true, maxLength: maxNameLength }),
     hp: checkNumber(draft.hp, { required: true, above: 0, max: 1_000 }),
     diameterIn: checkNumber(draft.diameterIn, { required: true, above: 0, max: 48 }),
-    ...checkRows(draft.curve, points),
-    pointCount: isComplete ? null : { code: 'too_few_points', limit: minCurvePointCount },
+    ...rowViolations,
+    pointCount: isComplete || hasBadRow ? null : { code: 'too_few_points', limit: minCurvePointCount },
     minGpm: isComplete ? checkNumber(draft.minGpm, { min: firstGpm, max: lastGpm }) : null,
     maxGpm: isComplete
       ? checkNumber(draft.maxGpm, { above: draft.minGpm ?? firstGpm, max: lastGpm })

@@ -62,7 +62,7 @@ function readRows(content: Uint8Array): Row[] {
       },
     );
   } catch (error) {
-    throw new CurveFileError([`Cannot read the file as UTF-8 CSV. ${(error as Error).message}`]);
+    throw new CurveFileError([`The file is not a valid curve CSV. ${(error as Error).message}`]);
   }
 }
 
@@ -105,7 +105,8 @@ function describeFieldError(rows: ModelRows, { field, code, limit }: FieldError)
   const column =
     columnsByField[(pointField ?? modelField) as keyof typeof columnsByField] ?? 'model';
   const message = fieldErrorMessages[code].replace('{{limit}}', String(limit));
-  return describeCell(rows[Number(pointIndex)] ?? rows[0], column, message);
+  const hint = code === 'too_few_points' ? ' Its rows must spell the brand and model alike.' : '';
+  return describeCell(rows[Number(pointIndex)] ?? rows[0], column, message + hint);
 }
 
 function listProblems(model: CatalogModel, rows: ModelRows): string[] {
