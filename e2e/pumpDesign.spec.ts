@@ -31,6 +31,83 @@ async function sizeHouseWell(phone) {
   await phone.fill({ Flow: '10', 'Rise to tank': '15', 'Pipe length': '300' });
 }
 
+test('offline, a well leads to the best-fit pump with its wire and tank, and on to a draft quote', async ({
+  phone,
+  backend,
+}) => {
+  const { owner, well } = await createCompany(backend);
+  await owner.create('/price-items', {
+    name: 'Drop pipe, 1″ PE',
+    unit: 'ft',
+    priceCents: 170,
+    taxable: true,
+  });
+  await launchWithGrundfos(phone, await backend.createMember(owner, 'tech'));
+  await phone.openTab('Customers');
+  await phone.setOffline(true);
+
+  await sizeHouseWell(phone);
+  await phone.tap(/Best fit: Grundfos 10SQE07-240/);
+  await expect(phone.getText('14 AWG copper wire')).toBeVisible();
+  await expect(phone.getText('Pressure tank, 40 gal or larger')).toBeVisible();
+  await phone.tap('Add to quote');
+  await phone.tap('Save draft');
+  await expect(phone.getText('It gets its number when this phone syncs.')).toBeVisible();
+  await phone.setOffline(false);
+
+  await expect
+    .poll(async () => (await owner.call('GET', '/quotes')).items)
+    .toMatchObject([
+      {
+        status: 'draft',
+        wellId: well.id,
+        lines: [
+          { desc: 'Submersible pump, Grundfos 10SQE07-240, 0.75 hp', qty: 1, unitCents: 0 },
+          { desc: 'Drop pipe, 1″ PE', qty: 300, unitCents: 170 },
+          { desc: 'Submersible pump wire, copper, 14 AWG', qty: 300 },
+          { desc: 'Pressure tank, 40 gal or larger', qty: 1 },
+        ],
+      },
+    ]);
+});
+
+test('a saved sizing becomes quote lines for a member who has not unlocked its brand', async ({
+  phone,
+  backend,
+}) => {
+  const { owner, well } = await createCompany(backend);
+  await owner.create('/sizing-runs', {
+    wellId: well.id,
+    inputs: {
+      flowGpm: 10,
+      pumpLevelFt: 120,
+      elevFt: 15,
+      psi: 50,
+      pipeLenFt: 300,
+      pipeIdIn: 1.049,
+      c: 150,
+    },
+    pipeOptionId: 'pe-SIDR-1',
+    chosenModel: {
+      id: 'Grundfos:10S10-15',
+      brand: 'Grundfos',
+      model: '10S10-15',
+      hp: 1,
+      headFt: 293.4,
+      deliveredGpm: 10.8,
+    },
+  });
+  await phone.launch(owner);
+  await openWell(phone);
+
+  await phone.tap(/10S10-15.*267 ft/);
+  await expect(phone.getText('Unlock Grundfos to see this pump’s curve.')).toBeVisible();
+  await phone.tap('Add to quote');
+
+  await expect(phone.getText('Submersible pump wire, copper, 12 AWG')).toBeVisible();
+  await expect(phone.getText('Pressure tank, 42 gal or larger')).toBeVisible();
+});
+
 test('the 45S50-9 is listed first and marked as oversized', async ({ phone, backend }) => {
   await launchWithGrundfos(phone, (await createCompany(backend)).owner);
 

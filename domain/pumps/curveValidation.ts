@@ -78,7 +78,8 @@ export function checkCurve(draft: CurveDraft): ViolationsByField {
     hp: checkNumber(draft.hp, { required: true, above: 0, max: 1_000 }),
     diameterIn: checkNumber(draft.diameterIn, { required: true, above: 0, max: 48 }),
     ...rowViolations,
-    pointCount: isComplete || hasBadRow ? null : { code: 'too_few_points', limit: minCurvePointCount },
+    pointCount:
+      isComplete || hasBadRow ? null : { code: 'too_few_points', limit: minCurvePointCount },
     minGpm: isComplete ? checkNumber(draft.minGpm, { min: firstGpm, max: lastGpm }) : null,
     maxGpm: isComplete
       ? checkNumber(draft.maxGpm, { above: draft.minGpm ?? firstGpm, max: lastGpm })

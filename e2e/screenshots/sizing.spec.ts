@@ -29,6 +29,9 @@ test('pump design', async ({ phone, capture }) => {
   }
   await phone.page.getByRole('img', { name: /Curve of/ }).click({ position: { x: 80, y: 80 } });
   await capture('design-05-compare');
+  await phone.tap('Add to quote');
+  await scrollToTop(phone.getText(/Submersible pump, /));
+  await capture('design-05-quote');
 });
 
 test('design advice', async ({ phone, capture }) => {

@@ -7,7 +7,8 @@ async function addressSizingRun(owner) {
 }
 
 async function addressCompanyCurve(owner) {
-  return { params: { id: (await postRecord(owner, '/company-curves', companyCurveFields)).id } };
+  const fields = { ...companyCurveFields, model: randomUUID() };
+  return { params: { id: (await postRecord(owner, '/company-curves', fields)).id } };
 }
 
 export default {
