@@ -160,6 +160,8 @@ export const sizing = {
   },
   quote: {
     add: 'Add to quote',
+    unpriced_one: 'Added. {{count}} line still needs a price.',
+    unpriced_other: 'Added. {{count}} lines still need a price.',
     pump: 'Submersible pump, {{brand}} {{model}}, {{hp}}',
     genericPump: '{{hp}} pump',
     pipe: 'Drop pipe, {{pipe}}',

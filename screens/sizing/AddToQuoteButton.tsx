@@ -4,6 +4,7 @@ import { ActionButton } from '../../components/ActionButton';
 import type { ChosenModel } from '../../domain/pumps/records';
 import { useAppNavigation } from '../../navigation/routes';
 import { useRecords } from '../../store/records/hooks';
+import { showSuccessToast } from '../../utils/toasts';
 import { useWellWithParents } from '../customers/useCustomerRecords';
 import { buildQuoteLines } from './quoteLines';
 import type { SizingDraft } from './Stack';
@@ -26,11 +27,16 @@ export function AddToQuoteButton({
   const { well, customer } = useWellWithParents(draft.wellId);
 
   function handlePress(): void {
+    const draftLines = buildQuoteLines(draft, chosenModel, priceItems);
+    const unpricedCount = draftLines.filter(line => line.unitCents === 0).length;
+    if (unpricedCount > 0) {
+      showSuccessToast(t('sizing.quote.unpriced', { count: unpricedCount }));
+    }
     navigation.navigate('QuoteEditor', {
       customerId: customer?.id,
       siteId: well?.siteId,
       wellId: well?.id,
-      draftLines: buildQuoteLines(draft, chosenModel, priceItems),
+      draftLines,
     });
   }
 

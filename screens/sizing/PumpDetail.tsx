@@ -1,9 +1,8 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ButtonRow } from '../../components/ActionButton';
+import { ActionButton, ButtonRow } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { IconAction } from '../../components/IconAction';
 import { OptionSheet } from '../../components/OptionSheet';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { TwoPane } from '../../components/TwoPane';
@@ -58,16 +57,6 @@ export function PumpDetail({ route }: ScreenProps<'PumpDetail'>): ReactElement {
           diameter: model.diameterIn,
         }),
       )}
-      actions={
-        chartedIds.length < maxChartedPumpCount &&
-        otherMatches.length > 0 && (
-          <IconAction
-            icon="git-compare-outline"
-            label={t('sizing.compare.add')}
-            onPress={compareSheet.open}
-          />
-        )
-      }
       footer={
         <ButtonRow>
           <AddToQuoteButton draft={draft} chosenModel={chosenModel} variant="secondary" />
@@ -95,6 +84,15 @@ export function PumpDetail({ route }: ScreenProps<'PumpDetail'>): ReactElement {
                 pumps={comparedPumps}
                 onChoose={id => setChartedIds([id, ...listIdsWithout(id)])}
                 onRemove={id => setChartedIds(listIdsWithout(id))}
+              />
+            )}
+            {chartedIds.length < maxChartedPumpCount && otherMatches.length > 0 && (
+              <ActionButton
+                title={t('sizing.compare.add')}
+                icon="git-compare-outline"
+                variant="secondary"
+                isCompact
+                onPress={compareSheet.open}
               />
             )}
             <CheckList pump={pump} design={draft} />
