@@ -66,3 +66,47 @@ export function addMonths(date: CalendarDate, monthCount: number): CalendarDate 
   const lastDay = addDays(getMonthStart(date, monthCount + 1), -1);
   return sameDay < lastDay ? sameDay : lastDay;
 }
+
+/** `HH:mm` on a 24-hour clock, in the company's time zone. */
+export type WallTime = string;
+
+const timeFormatsByTimeZone = new Map<string, Intl.DateTimeFormat>();
+
+function getTimeFormat(timeZone: string): Intl.DateTimeFormat {
+  let timeFormat = timeFormatsByTimeZone.get(timeZone);
+  if (!timeFormat) {
+    timeFormat = new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      hour: '2-digit',
+      minute: '2-digit',
+      hour12: false,
+    });
+    timeFormatsByTimeZone.set(timeZone, timeFormat);
+  }
+  return timeFormat;
+}
+
+export function toWallTime(instant: string, timeZone: string): WallTime {
+  // With `hour12: false`, some engines write the hour after midnight as 24.
+  return getTimeFormat(timeZone).format(new Date(instant)).replace(/^24/, '00').slice(0, 5);
+}
+
+function getUtcOffsetMs(epochMs: number, timeZone: string): number {
+  const instant = new Date(epochMs).toISOString();
+  const wallClock = `${toCalendarDate(instant, timeZone)}T${toWallTime(instant, timeZone)}:00Z`;
+  return Date.parse(wallClock) - epochMs;
+}
+
+/**
+ * The instant at which clocks in `timeZone` show `time` on `date`. A time that occurs twice gives
+ * its first occurrence, and a time that a clock change skips moves forward by that change.
+ */
+export function toInstant(date: CalendarDate, time: WallTime, timeZone: string): string {
+  const wallClockMs = Date.parse(`${date}T${time}:00Z`);
+  const offsetBefore = getUtcOffsetMs(wallClockMs - dayMs, timeZone);
+  const offsetAfter = getUtcOffsetMs(wallClockMs + dayMs, timeZone);
+  const offset = [offsetBefore, offsetAfter].find(
+    candidate => getUtcOffsetMs(wallClockMs - candidate, timeZone) === candidate,
+  );
+  return new Date(wallClockMs - (offset ?? offsetBefore)).toISOString();
+}

@@ -1,0 +1,117 @@
+import { addDays, getWeekStart, toCalendarDate, toInstant, type CalendarDate } from './calendar';
+
+export interface ShiftTimes {
+  inAt: string;
+  /** `null` while the shift is open. */
+  outAt: string | null;
+}
+
+export interface WorkWeek {
+  timeZone: string;
+  /** Sunday is 0. */
+  weekStartDay: number;
+}
+
+export interface WorkedMinutes {
+  regularMinutes: number;
+  overtimeMinutes: number;
+}
+
+export interface WeeklyTotal extends WorkedMinutes {
+  weekStart: CalendarDate;
+}
+
+/** The part of a shift that lies in one week. */
+export interface ShiftSegment<Item> extends WeeklyTotal {
+  shift: Item;
+  /** The shift's start day, or the first day of the week that the shift runs into. */
+  date: CalendarDate;
+}
+
+const overtimeThresholdMinutes = 40 * 60;
+
+/** Drops the seconds, so that durations agree with the clock times that people see. */
+export function toEpochMinute(instant: string): number {
+  return Math.floor(Date.parse(instant) / 60_000);
+}
+
+export function countMinutes(inAt: string, outAt: string): number {
+  return Math.max(0, toEpochMinute(outAt) - toEpochMinute(inAt));
+}
+
+/** The first instant of the week, and the first instant after it. */
+export function getWeekBounds(
+  weekStart: CalendarDate,
+  timeZone: string,
+): { startAt: string; endAt: string } {
+  return {
+    startAt: toInstant(weekStart, '00:00', timeZone),
+    endAt: toInstant(addDays(weekStart, 7), '00:00', timeZone),
+  };
+}
+
+/**
+ * Splits one member's closed shifts at week boundaries, oldest first. The minutes that follow
+ * the 40th hour of a week are overtime.
+ */
+export function splitShiftsByWeek<Item extends ShiftTimes>(
+  shifts: readonly Item[],
+  { timeZone, weekStartDay }: WorkWeek,
+): ShiftSegment<Item>[] {
+  const weeksByStart = new Map<CalendarDate, { endMinute: number; minutes: number }>();
+  const segments: ShiftSegment<Item>[] = [];
+  const sortedShifts = [...shifts].sort(
+    (first, second) => Date.parse(first.inAt) - Date.parse(second.inAt),
+  );
+  for (const shift of sortedShifts) {
+    if (shift.outAt === null) {
+      continue;
+    }
+    const outMinute = toEpochMinute(shift.outAt);
+    let startMinute = toEpochMinute(shift.inAt);
+    let date = toCalendarDate(shift.inAt, timeZone);
+    do {
+      const weekStart = getWeekStart(date, weekStartDay);
+      const week = weeksByStart.get(weekStart) ?? {
+        endMinute: toEpochMinute(toInstant(addDays(weekStart, 7), '00:00', timeZone)),
+        minutes: 0,
+      };
+      const minutes = Math.max(0, Math.min(outMinute, week.endMinute) - startMinute);
+      const regularMinutes = Math.min(
+        minutes,
+        Math.max(0, overtimeThresholdMinutes - week.minutes),
+      );
+      segments.push({
+        shift,
+        date,
+        weekStart,
+        regularMinutes,
+        overtimeMinutes: minutes - regularMinutes,
+      });
+      weeksByStart.set(weekStart, { ...week, minutes: week.minutes + minutes });
+      startMinute = week.endMinute;
+      date = addDays(weekStart, 7);
+    } while (startMinute < outMinute);
+  }
+  return segments;
+}
+
+export function sumWorkedMinutes(items: readonly WorkedMinutes[]): WorkedMinutes {
+  return {
+    regularMinutes: items.reduce((sum, item) => sum + item.regularMinutes, 0),
+    overtimeMinutes: items.reduce((sum, item) => sum + item.overtimeMinutes, 0),
+  };
+}
+
+/** One member's totals for each week that has a closed shift, oldest first. */
+export function calculateWeeklyTotals(
+  shifts: readonly ShiftTimes[],
+  workWeek: WorkWeek,
+): WeeklyTotal[] {
+  const segments = splitShiftsByWeek(shifts, workWeek);
+  const weekStarts = [...new Set(segments.map(segment => segment.weekStart))].sort();
+  return weekStarts.map(weekStart => ({
+    weekStart,
+    ...sumWorkedMinutes(segments.filter(segment => segment.weekStart === weekStart)),
+  }));
+}
