@@ -1,3 +1,4 @@
+import { findJobInvoice } from '../billing/documents';
 import { toCalendarDate, type CalendarDate } from '../calendar';
 import { DomainError } from '../errors';
 import { putRecord } from '../records';
@@ -50,13 +51,9 @@ const completeJob: Rule<{ id: string }> = {
     // A finished job must not occupy a later day on the Board or in the well's history.
     const workDate = yield* findWorkDate(context);
     const date = job.date !== null && job.date < workDate ? job.date : workDate;
-    return [
-      putRecord('job', {
-        ...transitionJob(job, 'complete'),
-        date,
-        completedAt: context.occurredAt,
-      }),
-    ];
+    const doneJob = { ...transitionJob(job, 'complete'), date, completedAt: context.occurredAt };
+    const isInvoiced = (yield* findJobInvoice(id)) !== undefined;
+    return [putRecord('job', isInvoiced ? transitionJob(doneJob, 'invoice') : doneJob)];
   },
 };
 
