@@ -3,6 +3,7 @@ const transformedPackages = [
   '@?react-native[\\w-]*',
   '@react-navigation',
   '@rneui',
+  '@noble',
   '@shopify/flash-list',
   '@reduxjs/toolkit',
   'react-redux',

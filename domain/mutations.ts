@@ -15,7 +15,6 @@ import { profileRules } from './profile/rules';
 import { pumpRules } from './pumps/rules';
 import type { RecordChange } from './records';
 import type { Rule, RuleContext, RuleSteps } from './rule';
-import { teamRules } from './team/rules';
 import { timeRules } from './time/rules';
 import { wellTestRules } from './wellTests/rules';
 
@@ -30,7 +29,6 @@ const rules = {
   ...crewRules,
   ...jobRules,
   ...equipmentRules,
-  ...teamRules,
   ...billingRules,
   ...profileRules,
   ...timeRules,

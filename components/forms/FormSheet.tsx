@@ -13,13 +13,14 @@ interface FormSheetProps<Values extends FieldValues> extends SheetProps {
   form: UseFormReturn<Values>;
   /** Throws to refuse the values. Otherwise the sheet closes. See `useFormSubmit`. */
   onSave(values: Values): void;
+  submitTitle?: string;
   onHidden?(): void;
   children: ReactNode;
 }
 
 /** A short form in a sheet. It asks in place before discarding, since iOS cannot stack sheets. */
 export function FormSheet<Values extends FieldValues>(props: FormSheetProps<Values>): ReactElement {
-  const { title, form, isOpen, onClose, onSave, onHidden, children } = props;
+  const { title, form, isOpen, onClose, onSave, submitTitle, onHidden, children } = props;
   const { t } = useTranslation();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const { isDirty } = form.formState;
@@ -61,7 +62,7 @@ export function FormSheet<Values extends FieldValues>(props: FormSheetProps<Valu
           isConfirmingDiscard ? (
             discardPrompt
           ) : (
-            <SubmitButton title={t('common.save')} onPress={handleSubmit} />
+            <SubmitButton title={submitTitle ?? t('common.save')} onPress={handleSubmit} />
           )
         }
       >

@@ -1,5 +1,6 @@
 import type { CalendarDate } from '../calendar';
 import type { Member } from '../company/records';
+import { sortByBoardOrder } from '../crews/boardOrder';
 import { hasPermission } from '../permissions';
 import type { Job } from './records';
 import { isJobFinished, isJobOpen } from './status';
@@ -9,10 +10,6 @@ type Viewer = Pick<Member, 'crewId' | 'role'>;
 /** Without a crew, the office sees every job, and anyone else the jobs that have no crew. */
 function isJobForMember(job: Job, { crewId, role }: Viewer): boolean {
   return job.crewId === crewId || (crewId === null && hasPermission(role, 'board.edit'));
-}
-
-function compareBoardOrder(first: Job, second: Job): number {
-  return first.order - second.order || (first.id < second.id ? -1 : 1);
 }
 
 export interface DayPlan {
@@ -25,9 +22,9 @@ export interface DayPlan {
 }
 
 export function buildDayPlan(jobsOfDay: readonly Job[], viewer: Viewer): DayPlan {
-  const jobs = jobsOfDay
-    .filter(job => job.status !== 'cancelled' && isJobForMember(job, viewer))
-    .sort(compareBoardOrder);
+  const jobs = sortByBoardOrder(
+    jobsOfDay.filter(job => job.status !== 'cancelled' && isJobForMember(job, viewer)),
+  );
   const openJobs = jobs.filter(isJobOpen);
   const currentJob = openJobs.find(job => job.status === 'in_progress') ?? openJobs[0];
   return {

@@ -29,6 +29,10 @@ export const test = base.extend({
     const animationMs = 450;
     await provide(async (name, page = phone.page) => {
       await page.waitForTimeout(animationMs);
+      // Playwright scrolls the document to reach a sheet that is still sliding in, which a user cannot.
+      await page.evaluate(() =>
+        [document.documentElement, document.body].forEach(node => node.scrollTo(0, 0)),
+      );
       await page.screenshot({ path: `build/screenshots/${variant}/${name}.png` });
     });
   },

@@ -10,6 +10,8 @@ export const more = {
   time: 'Time',
   myTime: 'My time',
   timesheets: 'Timesheets',
+  checkupsDue: 'Checkups due',
+  mechanics: 'Trucks and shop',
   thisPhone: 'This phone',
   signOut: {
     title: 'Sign out?',

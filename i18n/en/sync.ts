@@ -9,7 +9,6 @@ import { mechanicMutationTitles } from './mechanics';
 import { profileMutationTitles } from './settings';
 import { setupMutationTitles } from './setup';
 import { sizingMutationTitles } from './sizing';
-import { teamMutationTitles } from './team';
 import { timeMutationTitles } from './time';
 import { wellTestMutationTitles } from './wellTests';
 
@@ -20,7 +19,6 @@ const mutations: Record<MutationType, string> = {
   ...crewMutationTitles,
   ...jobMutationTitles,
   ...equipmentMutationTitles,
-  ...teamMutationTitles,
   ...billingMutationTitles,
   ...profileMutationTitles,
   ...timeMutationTitles,

@@ -74,5 +74,3 @@ export const team = {
     shownOnce: 'It is shown only now. If it gets lost, reset again.',
   },
 };
-
-export const teamMutationTitles = {};

@@ -75,6 +75,13 @@ export function More(): ReactElement {
             onPress: () => navigate('ServiceRequests'),
           },
           {
+            title: t('more.checkupsDue'),
+            icon: 'calendar-outline',
+            permission: 'homeowners.edit',
+            onPress: () => navigate('CheckupsDue'),
+          },
+          { title: t('more.mechanics'), icon: 'car-outline', onPress: () => navigate('Mechanics') },
+          {
             title: t('more.team'),
             icon: 'people-outline',
             permission: 'team.read',

@@ -71,6 +71,45 @@ export function Settings(): ReactElement {
         ]}
       />
       <MenuSection
+        title={t('settings.kiosk')}
+        links={[
+          {
+            title: t('settings.kioskPin'),
+            icon: 'keypad-outline',
+            onPress: () => navigate('KioskPin'),
+          },
+          {
+            title: t('settings.startKiosk'),
+            icon: 'tablet-portrait-outline',
+            permission: 'time.manage',
+            onPress: () => navigate('KioskSetup'),
+          },
+        ]}
+      />
+      <MenuSection
+        title={t('settings.data')}
+        links={[
+          {
+            title: t('settings.import'),
+            icon: 'document-text-outline',
+            permission: 'imports.run',
+            onPress: () => navigate('Import', {}),
+          },
+          {
+            title: t('settings.accounting'),
+            icon: 'swap-horizontal-outline',
+            permission: 'accounting.manage',
+            onPress: () => navigate('Accounting'),
+          },
+          {
+            title: t('settings.export'),
+            icon: 'share-outline',
+            permission: 'accounting.manage',
+            onPress: () => navigate('AccountingExport'),
+          },
+        ]}
+      />
+      <MenuSection
         title={t('settings.help')}
         links={[
           {

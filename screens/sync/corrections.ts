@@ -10,7 +10,6 @@ import { mechanicCorrections } from '../mechanics/corrections';
 import { profileCorrections } from '../settings/corrections';
 import { setupCorrections } from '../setup/corrections';
 import { sizingCorrections } from '../sizing/corrections';
-import { teamCorrections } from '../team/corrections';
 import { timeCorrections } from '../time/corrections';
 import { wellTestCorrections } from '../wellTests/corrections';
 
@@ -25,7 +24,6 @@ const corrections: Corrections = {
   ...crewCorrections,
   ...jobCorrections,
   ...equipmentCorrections,
-  ...teamCorrections,
   ...billingCorrections,
   ...profileCorrections,
   ...sizingCorrections,

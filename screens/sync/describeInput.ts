@@ -3,7 +3,7 @@ import { formatCents, formatNumber, joinDetails } from '../../utils/format';
 
 /** IDs and the values of enumerations, which mean nothing to the user. */
 const internalFieldPattern =
-  /^(id|type|status|role|method|source|direction|order|phase|failureReason)$|Ids?$|At$/;
+  /^(id|svgPath|type|status|role|method|source|direction|order|phase|failureReason)$|Ids?$|At$/;
 
 function listTypedValues(value: unknown, field: string): string[] {
   if (internalFieldPattern.test(field)) {

@@ -1,5 +1,4 @@
 import { crewColors } from '@domain/crews/records';
-import type { DemoWell } from './customers';
 import { applySeedMutations, type SeedContext } from './seedContext';
 
 export const demoCrewIds = {
@@ -7,10 +6,7 @@ export const demoCrewIds = {
   second: '6f1c2a52-8d0e-4b7a-9c31-5e2f7a4b0002',
 };
 
-export async function seedCrews(
-  { services, actors }: SeedContext,
-  _wells: DemoWell[],
-): Promise<void> {
+export async function seedCrews({ services, actors }: SeedContext): Promise<void> {
   const { first, second } = demoCrewIds;
   await applySeedMutations(services, actors.office, [
     { type: 'createCrew', input: { id: first, name: 'Crew 1', color: crewColors.blue } },

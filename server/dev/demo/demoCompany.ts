@@ -68,10 +68,10 @@ export async function seedDemoCompany(services: Services): Promise<void> {
   await seedCompanySetup(context);
   const wells = await seedCustomers(context);
   await seedSizing(context, wells);
-  await seedCrews(context, wells);
+  await seedCrews(context);
   await seedJobs(context, wells);
   await seedEquipment(context, wells);
-  await seedTeam(context, wells);
+  await seedTeam(context);
   await seedBilling(context, wells);
   await seedPayments(context, wells);
   await seedTime(context, wells);

@@ -10,7 +10,6 @@ import {
 import type { Pool } from 'pg';
 import { accountingBackgroundJobs } from '../features/accounting/backgroundJobs';
 import { deleteExpiredCredentialsJob } from '../features/auth/cleanupJob';
-import { billingBackgroundJobs } from '../features/billing/backgroundJobs';
 import { documentBackgroundJobs } from '../features/documents/backgroundJobs';
 import { homeownerBackgroundJobs } from '../features/homeowners/backgroundJobs';
 import { importBackgroundJobs } from '../features/imports/backgroundJobs';
@@ -24,7 +23,6 @@ const backgroundJobs: BackgroundJob<unknown>[] = [
   sendMailJob,
   sendSmsJob,
   deleteExpiredCredentialsJob,
-  ...billingBackgroundJobs,
   ...notificationBackgroundJobs,
   ...paymentBackgroundJobs,
   ...documentBackgroundJobs,

@@ -1,3 +1,0 @@
-import type { Corrections } from '../sync/corrections';
-
-export const teamCorrections: Corrections = {};

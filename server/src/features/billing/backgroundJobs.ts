@@ -1,3 +1,0 @@
-import type { BackgroundJob } from '../../jobs/job';
-
-export const billingBackgroundJobs: BackgroundJob<unknown>[] = [];
