@@ -10,6 +10,10 @@ export const billingErrors = {
     status: 409,
     message: 'This invoice has a payment. Reverse or refund the payment first.',
   },
+  opening_balance_not_editable: {
+    status: 409,
+    message: 'An opening balance cannot be edited. Void it, or invoice the new work separately.',
+  },
   payment_processing: {
     status: 409,
     message: 'A bank transfer is still processing. Wait until it clears or fails.',

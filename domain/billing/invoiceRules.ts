@@ -25,7 +25,7 @@ import {
 import { recordQuoteAcceptance } from './quoteRules';
 import type { Invoice, InvoiceFields, Quote } from './records';
 import { allocateNumber, findBillingSettings } from './settingsRules';
-import { isInvoiceEditable } from './status';
+import { isInvoiceEditable, isOpeningBalance } from './status';
 
 type NewInvoiceInput = Pick<Invoice, 'id' | 'customerId'> & Partial<InvoiceFields>;
 
@@ -68,6 +68,7 @@ function* addInvoice(
     number,
     jobId: job?.id ?? null,
     quoteId: quote?.id ?? null,
+    kind: 'sale' as const,
     status: 'draft' as const,
     paidCents: quote?.paidCents ?? 0,
     pendingCents: quote?.pendingCents ?? 0,
@@ -132,6 +133,9 @@ const updateInvoice: Rule<Patch<InvoiceFields>> = {
   *apply(patch, context) {
     const current = yield* requireRecord('invoice', patch.id);
     assertNotVoid(current);
+    if (isOpeningBalance(current)) {
+      throw new DomainError('opening_balance_not_editable');
+    }
     if (!isInvoiceEditable(current)) {
       throw new DomainError('invoice_has_payments');
     }

@@ -48,7 +48,7 @@ export interface DocumentContent {
 
 export interface DocumentBase extends DocumentContent, Totals, Settlement {
   id: string;
-  /** Such as `INV-0042`. `null` on a phone until the server has assigned it. */
+  /** Such as `INV-0042`. `null` on a phone until the server has assigned it, and on an opening balance. */
   number: string | null;
   customerId: string;
   jobId: string | null;
@@ -81,6 +81,9 @@ export interface Quote extends DocumentBase, QuoteFields {
 
 export const invoiceStatuses = ['draft', 'sent', 'partial', 'paid', 'void'] as const;
 
+/** An `openingBalance` is imported. It has no number, is no sale, and is not sent to accounting. */
+export const invoiceKinds = ['sale', 'openingBalance'] as const;
+
 export interface InvoiceFields extends DocumentContent {
   siteId: string | null;
   issueDate: CalendarDate;
@@ -88,6 +91,7 @@ export interface InvoiceFields extends DocumentContent {
 }
 
 export interface Invoice extends DocumentBase, InvoiceFields {
+  kind: (typeof invoiceKinds)[number];
   status: (typeof invoiceStatuses)[number];
   quoteId: string | null;
   /** The date of the latest payment that counts toward `paidCents`. */

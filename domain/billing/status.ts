@@ -7,6 +7,10 @@ export function isQuote(document: BillingDocument): document is Quote {
   return 'depositCents' in document;
 }
 
+export function isOpeningBalance(document: BillingDocument): boolean {
+  return !isQuote(document) && document.kind === 'openingBalance';
+}
+
 export function getDocumentReference(document: BillingDocument): DocumentReference {
   return { type: isQuote(document) ? 'quote' : 'invoice', documentId: document.id };
 }
@@ -67,7 +71,11 @@ export function isOverdue(invoice: Invoice, today: CalendarDate): boolean {
 }
 
 /** A draft stays editable with a deposit on it, because the work can differ from the quote. */
-export function isInvoiceEditable({ status, paidCents, pendingCents }: Invoice): boolean {
+export function isInvoiceEditable({ kind, status, paidCents, pendingCents }: Invoice): boolean {
+  // A sale added to an opening balance would miss the sales tax report and the books.
+  if (kind === 'openingBalance') {
+    return false;
+  }
   return status === 'draft' || (status !== 'void' && paidCents + pendingCents === 0);
 }
 

@@ -3,6 +3,7 @@ export const billing = {
   plurals: { quote: 'Quotes', invoice: 'Invoices' },
   newTitles: { quote: 'New quote', invoice: 'New invoice' },
   editTitles: { quote: 'Edit quote', invoice: 'Edit invoice' },
+  openingBalance: 'Opening balance',
   noNumber: 'No number yet',
   statuses: {
     all: 'All',

@@ -1,5 +1,5 @@
 import type { BillingDocument, Payment } from '../../domain/billing/records';
-import { getDisplayStatus, isQuote } from '../../domain/billing/status';
+import { getDisplayStatus, isOpeningBalance, isQuote } from '../../domain/billing/status';
 import { countDaysBetween, toCalendarDate, type CalendarDate } from '../../domain/calendar';
 import { i18n } from '../../i18n';
 import { formatDate, formatNumber } from '../../utils/format';
@@ -9,11 +9,17 @@ export function formatDollars(cents: number): string {
   return `${cents < 0 ? '-' : ''}$${formatNumber(Math.abs(cents) / 100, 0)}`;
 }
 
-export function formatDocumentNumber({ number }: BillingDocument): string {
-  return number ?? i18n.t('billing.noNumber');
+export function formatDocumentNumber(document: BillingDocument): string {
+  return (
+    document.number ??
+    i18n.t(isOpeningBalance(document) ? 'billing.openingBalance' : 'billing.noNumber')
+  );
 }
 
 export function formatDocumentTitle(document: BillingDocument): string {
+  if (isOpeningBalance(document)) {
+    return i18n.t('billing.openingBalance');
+  }
   return document.number ?? i18n.t(`billing.types.${isQuote(document) ? 'quote' : 'invoice'}`);
 }
 

@@ -2,6 +2,7 @@ import {
   deliveryMethods,
   deliveryStatuses,
   documentTypes,
+  invoiceKinds,
   invoiceStatuses,
   paymentAccountStatuses,
   paymentFailureKinds,
@@ -114,6 +115,7 @@ export const billingTables: RecordTables<BillingRecords> = {
       .object({
         ...documentShape,
         ...invoiceFieldsSchema.shape,
+        kind: z.enum(invoiceKinds),
         status: z.enum(invoiceStatuses),
         quoteId: idSchema.nullable(),
         lastPaymentDate: dateSchema.nullable(),
