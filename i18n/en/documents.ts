@@ -1,1 +1,18 @@
-export const documents = {};
+export const documents = {
+  share: 'Share PDF',
+  shareReport: 'Share sizing report',
+  blockedLabel: '{{action}}. {{reason}}',
+  preparing: 'Making the PDF',
+  blockers: {
+    offline: 'You need a signal to make the PDF.',
+    noNumber: 'The PDF is ready once this draft has synced and has its number.',
+    unsynced: 'The PDF is ready once your latest changes have synced.',
+  },
+  names: { quote: 'Quote {{number}}', invoice: 'Invoice {{number}}' },
+  receipt: 'Receipt for {{amount}}, {{date}}',
+  fileNames: { receipt: 'Receipt {{number}} {{date}}', report: 'Pump sizing {{model}}' },
+  reminders: {
+    label: 'Remind customers who are overdue',
+    hint: 'Up to {{maxCount}} reminders, {{intervalDays}} days apart, sent the way the invoice went out. They need online payments to be set up.',
+  },
+};

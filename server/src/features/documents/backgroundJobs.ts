@@ -1,6 +1,7 @@
 import type { BackgroundJob } from '../../jobs/job';
 import { deliverDocumentJob } from './deliveries';
 import { sendReceiptJob } from './receipts';
+import { queueOverdueRemindersJob } from './reminders';
 
 export const documentBackgroundJobs: BackgroundJob<unknown>[] = [
   deliverDocumentJob,

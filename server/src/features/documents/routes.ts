@@ -9,6 +9,7 @@ import { pdfContentType } from '../../pdf/renderPdf';
 import { readSnapshot } from './documentRecords';
 import { renderDocumentPdf } from './pdf';
 import { findReceiptRecords, renderReceiptPdf } from './receiptPdf';
+import { sizingReportOperations } from './sizingReport/routes';
 
 function defineDocumentDownload(id: string, type: DocumentType): Operation {
   return defineOperation({
@@ -51,4 +52,5 @@ export const documentFileOperations: Operation[] = [
       return { contentType: pdfContentType, content };
     },
   }),
+  ...sizingReportOperations,
 ];
