@@ -1,4 +1,7 @@
+import { randomUUID } from 'node:crypto';
+import { upsertGatewayPayment } from '@domain/billing/gatewayPayments';
 import { defaultDesignOptions } from '@domain/pumps/design';
+import { runCompanyWrite, runRuleSteps } from '../src/records/companyWrite';
 import { readPdfPages } from './pdfText';
 import { buildSizingRun } from './records';
 
@@ -25,4 +28,29 @@ export function buildUnsavedSizing(fields = {}) {
     chosenModel: null,
     ...fields,
   };
+}
+
+/** Returns the payment's ID. */
+export async function recordPendingTransfer(server, { companyId }, invoice, cents) {
+  const state = {
+    id: randomUUID(),
+    externalId: randomUUID(),
+    type: 'invoice' as const,
+    documentId: invoice.id,
+    method: 'ach' as const,
+    status: 'pending' as const,
+    cents,
+    label: '',
+    failure: null,
+    refunds: [],
+  };
+  const context = { companyId, occurredAt: new Date().toISOString() };
+  await runCompanyWrite(server.database, companyId, async write =>
+    write.saveChanges(await runRuleSteps(write, upsertGatewayPayment(state, context))),
+  );
+  return state.id;
+}
+
+export function createEmailAddress() {
+  return `${randomUUID()}@example.com`;
 }
