@@ -15,6 +15,7 @@ import { useRecord } from '../../store/records/hooks';
 import { useCompany } from '../../store/session/hooks';
 import { selectSyncProblem } from '../../store/sync/slice';
 import { formatCents, joinDetails } from '../../utils/format';
+import { ShareDocumentButton } from '../documents/ShareDocumentButton';
 import { LineRow } from '../lines/LineRow';
 import { BalanceCard } from './BalanceCard';
 import { describeTiming, formatDocumentTitle } from './billingText';
@@ -81,10 +82,13 @@ export function DocumentScreen(props: DocumentScreenProps): ReactElement {
       title={title}
       subtitle={joinDetails(customer?.name, timing)}
       actions={
-        <OverflowMenu
-          title={title}
-          items={menuItems.filter(item => item !== mainAction && item !== secondAction)}
-        />
+        <>
+          <ShareDocumentButton document={document} />
+          <OverflowMenu
+            title={title}
+            items={menuItems.filter(item => item !== mainAction && item !== secondAction)}
+          />
+        </>
       }
       body="refresh"
       footer={footer}

@@ -12,6 +12,7 @@ import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { useRecord } from '../../store/records/hooks';
 import { usePermission } from '../../store/session/hooks';
 import { joinDetails } from '../../utils/format';
+import { ShareSizingButton } from '../documents/ShareSizingButton';
 import { AddToQuoteButton } from './AddToQuoteButton';
 import { MaterialsSection } from './MaterialsSection';
 import { SavedPump } from './SavedPump';
@@ -56,22 +57,25 @@ export function SavedSizing({ route }: ScreenProps<'SavedSizing'>): ReactElement
         chosenModel && <AddToQuoteButton draft={run} chosenModel={chosenModel} variant="primary" />
       }
       actions={
-        <OverflowMenu
-          title={t('sizing.saved.title')}
-          items={[
-            canEdit && {
-              title: t('sizing.saved.sizeAgain'),
-              icon: 'speedometer-outline',
-              onPress: handleSizeAgain,
-            },
-            canEdit && {
-              title: t('sizing.saved.delete'),
-              icon: 'trash-outline',
-              isDestructive: true,
-              onPress: deleteSheet.open,
-            },
-          ]}
-        />
+        <>
+          <ShareSizingButton sizing={run} />
+          <OverflowMenu
+            title={t('sizing.saved.title')}
+            items={[
+              canEdit && {
+                title: t('sizing.saved.sizeAgain'),
+                icon: 'speedometer-outline',
+                onPress: handleSizeAgain,
+              },
+              canEdit && {
+                title: t('sizing.saved.delete'),
+                icon: 'trash-outline',
+                isDestructive: true,
+                onPress: deleteSheet.open,
+              },
+            ]}
+          />
+        </>
       }
     >
       {chosenModel ? (

@@ -33,6 +33,8 @@ const textStyles = {
   title: { font: 'extraBold', size: 22, color: 'primary' },
   figure: { font: 'extraBold', size: 16, color: 'primary' },
   heading: { font: 'bold', size: 12, color: 'primary' },
+  // For a heading that a user typed: Manrope lacks glyphs that Inter has, such as the inch mark.
+  name: { font: 'semiBold', size: 13, color: 'primary' },
   body: { font: 'regular', size: 10, color: 'text' },
   strong: { font: 'semiBold', size: 10, color: 'text' },
   secondary: { font: 'regular', size: 9, color: 'muted' },

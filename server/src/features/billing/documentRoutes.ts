@@ -4,6 +4,7 @@ import type { Operation } from '../../http/operation';
 import { idParamsSchema, idSchema, textSchema } from '../../http/schemas';
 import { defineMutation } from '../../records/mutationOperation';
 import { defineReadOperations } from '../../records/readOperations';
+import { enqueueDelivery } from '../documents/deliveries';
 import { documentReferenceSchema, invoiceFieldsSchema, quoteFieldsSchema } from './schemas';
 
 export const documentOperations: Operation[] = [
@@ -113,6 +114,7 @@ export const documentOperations: Operation[] = [
     }),
     status: 201,
     returns: 'delivery',
+    afterSave: enqueueDelivery,
   }),
   defineMutation({
     type: 'handOverDocument',

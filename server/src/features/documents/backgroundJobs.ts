@@ -6,4 +6,5 @@ import { queueOverdueRemindersJob } from './reminders';
 export const documentBackgroundJobs: BackgroundJob<unknown>[] = [
   deliverDocumentJob,
   sendReceiptJob,
+  queueOverdueRemindersJob,
 ];

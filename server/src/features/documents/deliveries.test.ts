@@ -102,7 +102,10 @@ test('a text fails when there is no SMS gateway', async () => {
 
   const result = await runAttempt(delivery, { sms: null });
 
-  expect(result).toMatchObject({ status: 'failed', failureReason: expect.stringMatching(/not available/) });
+  expect(result).toMatchObject({
+    status: 'failed',
+    failureReason: expect.stringMatching(/not available/),
+  });
 });
 
 test('a text to a number without its area code fails', async () => {
@@ -111,7 +114,10 @@ test('a text to a number without its area code fails', async () => {
 
   const result = await runAttempt(delivery);
 
-  expect(result).toMatchObject({ status: 'failed', failureReason: expect.stringMatching(/not a full phone number/) });
+  expect(result).toMatchObject({
+    status: 'failed',
+    failureReason: expect.stringMatching(/not a full phone number/),
+  });
 });
 
 test('a refused address fails without a retry', async () => {
@@ -120,7 +126,10 @@ test('a refused address fails without a retry', async () => {
 
   const result = await runAttempt(delivery);
 
-  expect(result).toMatchObject({ status: 'failed', failureReason: expect.stringMatching(/address was refused/) });
+  expect(result).toMatchObject({
+    status: 'failed',
+    failureReason: expect.stringMatching(/address was refused/),
+  });
 });
 
 test('a temporary refusal is retried, and the mail arrives once', async () => {

@@ -15,29 +15,33 @@ import { findDocumentRecords, readSnapshot, type DocumentRecords } from './docum
 import { formatContact, formatPaymentMethod } from './documentText';
 import { drawDocumentTotals, sumCountedCents } from './documentTotals';
 
-function drawParties(pdf: Pdf, { document, customer, site }: DocumentRecords): void {
+function listDateLines(document: BillingDocument, company: Company): string[] {
+  if (!isQuote(document)) {
+    return [
+      `Issued ${formatFullDate(document.issueDate)}`,
+      `Due ${formatFullDate(document.dueDate)}`,
+    ];
+  }
+  const { sentAt, createdAt, validUntil } = document;
+  return [
+    `Quoted ${formatFullDate(toCalendarDate(sentAt ?? createdAt, company.timeZone))}`,
+    validUntil
+      ? `Valid through ${formatFullDate(validUntil)}`
+      : `Valid for ${company.quoteValidDays} days`,
+  ];
+}
+
+function drawParticulars(
+  pdf: Pdf,
+  { document, customer, site }: DocumentRecords,
+  company: Company,
+): void {
   const entries = [
     { label: isQuote(document) ? 'Prepared for' : 'Bill to', value: formatContact(customer) },
     { label: 'Service address', value: site?.address ?? '' },
+    { label: 'Dates', value: listDateLines(document, company).join('\n') },
   ];
-  drawKeyValues(pdf, entries, { columnCount: 2 });
-}
-
-function drawDates(pdf: Pdf, document: BillingDocument, company: Company): void {
-  if (!isQuote(document)) {
-    drawKeyValues(pdf, [
-      { label: 'Issued', value: formatFullDate(document.issueDate) },
-      { label: 'Due', value: formatFullDate(document.dueDate) },
-    ]);
-    return;
-  }
-  const { sentAt, createdAt, validUntil } = document;
-  drawKeyValues(pdf, [
-    { label: 'Date', value: formatFullDate(toCalendarDate(sentAt ?? createdAt, company.timeZone)) },
-    validUntil
-      ? { label: 'Valid through', value: formatFullDate(validUntil) }
-      : { label: 'Valid for', value: `${company.quoteValidDays} days` },
-  ]);
+  drawKeyValues(pdf, entries, { columnCount: 3 });
 }
 
 function drawLines(pdf: Pdf, { lines, tax }: BillingDocument): void {
@@ -110,10 +114,9 @@ export async function renderDocumentPdf(
     if (statusNotice) {
       drawNotice(pdf, statusNotice.tone, statusNotice.text);
     }
-    drawParties(pdf, records);
-    drawDates(pdf, document, letterhead.company);
+    drawParticulars(pdf, records, letterhead.company);
     if (isQuote(document) && document.title !== '') {
-      drawHeading(pdf, document.title);
+      drawParagraph(pdf, document.title, 'name');
     }
     drawLines(pdf, document);
     drawDocumentTotals(pdf, records);

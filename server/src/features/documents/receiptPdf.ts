@@ -27,7 +27,7 @@ export function renderReceiptPdf(
     formatFullDate(toCalendarDate(instant, letterhead.company.timeZone));
   const documentName = formatDocumentName(document);
 
-  return renderPdf({ letterhead, title: 'Receipt', subtitle: documentName }, pdf => {
+  return renderPdf({ letterhead, title: 'Receipt', subtitle: `For ${document.number}` }, pdf => {
     drawKeyValues(
       pdf,
       [

@@ -17,7 +17,7 @@ async function createOverdueInvoice({ hasOverdueReminders = true } = {}) {
   const owner = await createOwner(server);
   await markPaymentsReady(server, owner);
   if (hasOverdueReminders) {
-    await owner.api.patch('PREFS').send({ hasOverdueReminders }).expect(200);
+    await owner.api.patch('/billing-settings').send({ hasOverdueReminders }).expect(200);
   }
   const { id: customerId, email } = await createCustomer(owner, { email: createEmailAddress() });
   const dueDate = addDays(today, -5);

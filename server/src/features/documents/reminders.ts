@@ -97,7 +97,9 @@ export async function queueOverdueReminders(database: Database, now: string): Pr
     .where('hasOverdueReminders', '=', true)
     .where('paymentStatus', '=', 'ready')
     .execute();
-  for (const { companyId, timeZone } of companies.filter(company => isSendingHour(now, company.timeZone))) {
+  for (const { companyId, timeZone } of companies.filter(company =>
+    isSendingHour(now, company.timeZone),
+  )) {
     const today = toCalendarDate(now, timeZone);
     for (const invoiceId of await listCandidateIds(database, companyId, today)) {
       await runCompanyWrite(database, companyId, write =>

@@ -43,6 +43,8 @@ export function drawCurve(pdf: Pdf, model: DesignModel, design: SystemDesign): v
   const source = model.isCompanyCurve
     ? joinDetails('Curve entered by the contractor', model.source)
     : `Curve from: ${model.source}`;
-  const deliveries = joinDetails(...listSwitchDeliveries(model.curve, design).map(describeDelivery));
+  const deliveries = joinDetails(
+    ...listSwitchDeliveries(model.curve, design).map(describeDelivery),
+  );
   drawParagraph(pdf, [deliveries, source].filter(Boolean).join('\n'), 'secondary');
 }

@@ -3,7 +3,7 @@ import { formatFullDate, formatNumber, formatTenths, joinDetails } from '@domain
 import type { Actor } from '@domain/permissions';
 import { evaluateModel, listFailedChecks, type PumpEvaluation } from '@domain/pumps/evaluation';
 import type { ChosenModel } from '@domain/pumps/records';
-import { drawHeading, drawKeyValues, drawNotice, drawParagraph } from '../../../pdf/blocks';
+import { drawKeyValues, drawNotice, drawParagraph } from '../../../pdf/blocks';
 import { loadLetterhead } from '../../../pdf/letterhead';
 import { renderPdf } from '../../../pdf/renderPdf';
 import type { Pdf } from '../../../pdf/theme';
@@ -17,7 +17,7 @@ import { findSubjectEntries, loadUsableModel, type ReportedSizing } from './repo
 
 function drawPerformance(pdf: Pdf, run: ReportedSizing, chosenModel: ChosenModel): void {
   const { brand, model, hp, headFt, deliveredGpm } = chosenModel;
-  drawHeading(pdf, joinDetails(brand, model, `${formatNumber(hp)} hp`));
+  drawParagraph(pdf, joinDetails(brand, model, `${formatNumber(hp)} hp`), 'name');
   drawKeyValues(
     pdf,
     [

@@ -33,7 +33,10 @@ export async function loadUsableModel(
 }
 
 /** Whose well the sizing is for, and who made it. */
-export function* findSubjectEntries({ wellId, memberId }: ReportedSizing): RuleSteps<LabeledValue[]> {
+export function* findSubjectEntries({
+  wellId,
+  memberId,
+}: ReportedSizing): RuleSteps<LabeledValue[]> {
   const [author] = yield* findRecords('member', 'id', memberId);
   const authorEntry = { label: 'Prepared by', value: author?.name ?? '' };
   if (wellId === null) {

@@ -40,7 +40,10 @@ export const sizingReportOperations: Operation[] = [
     response: 'file',
     async handle({ services, actor, params }) {
       const run = await loadVisibleRecord(services.database, actor, 'sizingRun', params.id);
-      return { contentType: pdfContentType, content: await renderSizingReport(services, actor, run) };
+      return {
+        contentType: pdfContentType,
+        content: await renderSizingReport(services, actor, run),
+      };
     },
   }),
   defineOperation({
@@ -53,7 +56,10 @@ export const sizingReportOperations: Operation[] = [
     response: 'file',
     async handle({ services, actor, query }) {
       const run = parseUnsavedSizing(query.sizing, actor);
-      return { contentType: pdfContentType, content: await renderSizingReport(services, actor, run) };
+      return {
+        contentType: pdfContentType,
+        content: await renderSizingReport(services, actor, run),
+      };
     },
   }),
 ];
