@@ -1,3 +1,4 @@
+import type { Payment } from '../billing/records';
 import { putRecord, type RecordChange } from '../records';
 import { findRecords, type RuleSteps } from '../rule';
 import { payoutStatuses, type Payout } from './records';
@@ -8,4 +9,12 @@ export function* upsertPayout(payout: Payout): RuleSteps<RecordChange[]> {
   const isNewer =
     !stored || payoutStatuses.indexOf(payout.status) > payoutStatuses.indexOf(stored.status);
   return isNewer ? [putRecord('payout', payout)] : [];
+}
+
+export function* findPayoutPayments({ paymentExternalIds }: Payout): RuleSteps<Payment[]> {
+  const payments: Payment[] = [];
+  for (const externalId of paymentExternalIds) {
+    payments.push(...(yield* findRecords('payment', 'externalId', externalId)));
+  }
+  return payments;
 }

@@ -13,12 +13,14 @@ import { StatusBadge } from '../../components/StatusBadge';
 import { calculateLedger } from '../../domain/billing/ledger';
 import type { BillingDocument, Payment } from '../../domain/billing/records';
 import { getRefundedCents, isManuallyRefundable, isReversible } from '../../domain/billing/status';
+import { isGatewayRefundable } from '../../domain/payments/refunds';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useToggle } from '../../hooks/useToggle';
 import { useDocumentPayments } from '../../store/billing/hooks';
 import { useRecordsBy } from '../../store/records/hooks';
 import { spacing } from '../../styles/tokens';
 import { formatCents, joinDetails } from '../../utils/format';
+import { GatewayRefundSheet } from '../payments/GatewayRefundSheet';
 import { formatPaymentName } from './billingText';
 import { RefundSheet, ReversalSheet } from './PaymentAdjustmentSheets';
 
@@ -43,12 +45,18 @@ function PaymentItem({ payment, appliedCents = payment.cents }: PaymentItemProps
   const menu = useToggle();
   const reversalSheet = useToggle();
   const refundSheet = useToggle();
+  const gatewayRefundSheet = useToggle();
   const refundedCents = getRefundedCents(payment);
   const menuItems: (MenuItem | false)[] = [
     isManuallyRefundable(payment) && {
       title: t('billing.payments.refund'),
       icon: 'return-down-back-outline',
       onPress: refundSheet.open,
+    },
+    isGatewayRefundable(payment) && {
+      title: t('payments.refund.title'),
+      icon: 'return-down-back-outline',
+      onPress: gatewayRefundSheet.open,
     },
     isReversible(payment) && {
       title: t('billing.payments.reverse'),
@@ -101,6 +109,11 @@ function PaymentItem({ payment, appliedCents = payment.cents }: PaymentItemProps
         onClose={reversalSheet.close}
       />
       <RefundSheet payment={payment} isOpen={refundSheet.isOpen} onClose={refundSheet.close} />
+      <GatewayRefundSheet
+        payment={payment}
+        isOpen={gatewayRefundSheet.isOpen}
+        onClose={gatewayRefundSheet.close}
+      />
     </>
   );
 }

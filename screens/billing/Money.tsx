@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconAction } from '../../components/IconAction';
 import { MenuSheet } from '../../components/MenuSheet';
+import { Notice } from '../../components/Notice';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { documentTypes, type DocumentType } from '../../domain/billing/records';
@@ -9,6 +10,7 @@ import { useToggle } from '../../hooks/useToggle';
 import { useAppNavigation } from '../../navigation/routes';
 import { useBillingSettings } from '../../store/billing/hooks';
 import { usePermission } from '../../store/session/hooks';
+import { PayoutList } from '../payments/PayoutList';
 import { DocumentList } from './DocumentList';
 import { MoneySummary } from './MoneySummary';
 
@@ -19,13 +21,41 @@ export function Money(): ReactElement {
   const navigation = useAppNavigation();
   const { paymentStatus } = useBillingSettings();
   const canEditSettings = usePermission('prices.edit');
+  const canManagePayments = usePermission('payments.manage');
   const addMenu = useToggle();
-  const [type, setType] = useState<DocumentType>('invoice');
+  const [type, setType] = useState<DocumentType | 'payout'>('invoice');
 
   function handleAdd(newType: DocumentType): void {
     setType(newType);
     navigation.navigate(editorRoutes[newType], {});
   }
+
+  const listSwitch = (
+    <SegmentedControl
+      options={[
+        ...documentTypes.map(value => ({ value, label: t(`billing.plurals.${value}`) })),
+        ...(canManagePayments
+          ? [{ value: 'payout' as const, label: t('payments.payouts.title') }]
+          : []),
+      ]}
+      value={type}
+      onChange={setType}
+    />
+  );
+  const summary = (
+    <>
+      {canManagePayments && paymentStatus !== 'ready' && (
+        <Notice
+          tone="primary"
+          icon="card-outline"
+          text={t('payments.setup.headings.not_connected')}
+          trailingText={t('payments.setup.open')}
+          onPress={() => navigation.navigate('PaymentsSetup')}
+        />
+      )}
+      <MoneySummary />
+    </>
+  );
 
   return (
     <ScreenLayout
@@ -47,19 +77,17 @@ export function Money(): ReactElement {
       }
       body="fixed"
     >
-      <DocumentList
-        key={type}
-        type={type}
-        summary={<MoneySummary />}
-        listSwitch={
-          <SegmentedControl
-            options={documentTypes.map(value => ({ value, label: t(`billing.plurals.${value}`) }))}
-            value={type}
-            onChange={setType}
-          />
-        }
-        onAdd={() => handleAdd(type)}
-      />
+      {type === 'payout' ? (
+        <PayoutList summary={summary} listSwitch={listSwitch} />
+      ) : (
+        <DocumentList
+          key={type}
+          type={type}
+          summary={summary}
+          listSwitch={listSwitch}
+          onAdd={() => handleAdd(type)}
+        />
+      )}
       <MenuSheet
         title={t('common.add')}
         items={[

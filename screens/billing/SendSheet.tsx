@@ -13,10 +13,12 @@ import { deliveryMethods, type BillingDocument, type Delivery } from '../../doma
 import { getDocumentReference } from '../../domain/billing/status';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useSheetChoice } from '../../hooks/useSheetChoice';
+import { useAppNavigation } from '../../navigation/routes';
 import { useBillingSettings } from '../../store/billing/hooks';
 import { useAppDispatch, useAppSelector, usePlatform } from '../../store/hooks';
 import { submitMutations } from '../../store/outbox/actions';
 import { useRecord } from '../../store/records/hooks';
+import { usePermission } from '../../store/session/hooks';
 import { selectIsOffline } from '../../store/sync/slice';
 
 interface SendSheetProps extends SheetProps {
@@ -26,6 +28,8 @@ interface SendSheetProps extends SheetProps {
 
 function BlockedSendSheet({ document, isOpen, onClose, onHandOver }: SendSheetProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const canManagePayments = usePermission('payments.manage');
   const { choose, onHidden } = useSheetChoice(onClose);
   return (
     <ModalSheet
@@ -36,6 +40,12 @@ function BlockedSendSheet({ document, isOpen, onClose, onHandOver }: SendSheetPr
     >
       <Notice tone="warning" icon="card-outline" text={t('errors.payments_not_ready')} />
       <AppText color="muted">{t('billing.send.withoutPayments')}</AppText>
+      {canManagePayments && (
+        <ActionButton
+          title={t('payments.setup.title')}
+          onPress={() => choose(() => navigation.navigate('PaymentsSetup'))}
+        />
+      )}
       {document.handedOverAt === null && (
         <ActionButton
           title={t('billing.detail.handOver')}

@@ -1,8 +1,8 @@
 import { fileURLToPath } from 'node:url';
 import { addDays } from '@domain/calendar';
+import { formatCents } from '@domain/format';
 import { Eta } from 'eta';
 import express, { Router } from 'express';
-import { formatCents } from '../../src/features/payments/format';
 import {
   addPayment,
   createPayout,

@@ -1,5 +1,4 @@
 import { findBillingSettings } from '@domain/billing/settingsRules';
-import { hasPermission, type Actor } from '@domain/permissions';
 import { requireRecord } from '@domain/rule';
 import { runRuleSteps } from '../../records/companyWrite';
 import type { Services } from '../../services';
@@ -10,7 +9,7 @@ import type { PaymentAccount } from './schemas';
 
 export async function refreshAccount(
   services: Services,
-  { companyId, role }: Actor,
+  companyId: string,
 ): Promise<PaymentAccount> {
   const { database, gateways } = services;
   if (!gateways.payments) {
@@ -18,9 +17,7 @@ export async function refreshAccount(
   }
   await reconcileAccount(services, companyId);
   const settings = await runRuleSteps({ database, companyId }, findBillingSettings(companyId));
-  const row = hasPermission(role, 'payments.manage')
-    ? await findAccountRow(database, companyId)
-    : undefined;
+  const row = await findAccountRow(database, companyId);
   return {
     status: settings.paymentStatus,
     bankLabel: row?.bankLabel ?? '',

@@ -3,13 +3,13 @@ import { reconcileAccount } from './reconciliation';
 
 // Neither job is retried, because the next scheduled run does the same work.
 const reconcileAccountJob: BackgroundJob<{ companyId: string }> = {
-  name: 'reconcilePaymentAccount',
+  name: 'reconcile_payment_account',
   maxAttempts: 1,
   run: ({ companyId }, services) => reconcileAccount(services, companyId),
 };
 
 export const reconcilePaymentsJob: BackgroundJob<unknown> = {
-  name: 'reconcilePayments',
+  name: 'reconcile_payments',
   maxAttempts: 1,
   schedule: '*/10 * * * *',
   async run(_payload, { database, gateways }) {

@@ -6,6 +6,8 @@ import { putRecord } from '@domain/records';
 import type { Database } from '../../db/database';
 import type { GatewayAccount, GatewayEvent, GatewayPayment } from '../../gateways/paymentProtocol';
 import { runCompanyWrite, runRuleSteps, type CompanyWrite } from '../../records/companyWrite';
+import { loadRecords } from '../../records/recordQueries';
+import { enqueueReceiptMail } from '../documents/receipts';
 
 /** An account can go back from ready to pending, so only the sequence tells which report is newer. */
 async function saveAccount(
@@ -34,10 +36,19 @@ async function saveAccount(
 }
 
 async function savePayment(write: CompanyWrite, payment: GatewayPayment): Promise<void> {
-  const { companyId } = write;
-  const state = { ...payment, ...payment.reference, id: randomUUID(), externalId: payment.id };
+  const { database, companyId } = write;
+  const [stored] = await loadRecords(write, 'payment', 'externalId', payment.id);
+  const id = stored?.id ?? randomUUID();
+  const state = { ...payment, ...payment.reference, id, externalId: payment.id };
   const steps = upsertGatewayPayment(state, { companyId, occurredAt: payment.createdAt });
   await write.saveChanges(await runRuleSteps(write, steps));
+  if (payment.status === 'succeeded' && (!stored || stored.status === 'pending')) {
+    await enqueueReceiptMail(database, {
+      companyId,
+      paymentId: id,
+      recipient: payment.receiptEmail,
+    });
+  }
 }
 
 async function saveEventData(write: CompanyWrite, event: GatewayEvent): Promise<void> {

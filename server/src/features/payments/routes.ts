@@ -21,9 +21,9 @@ export const gatewayPaymentOperations: Operation[] = [
     summary: 'Catch up with the payment gateway, and get the state of the company’s account',
     method: 'post',
     path: '/payment-account/refresh',
-    access: 'documents.edit',
+    access: 'payments.manage',
     response: paymentAccountSchema,
-    handle: ({ services, actor }) => refreshAccount(services, actor),
+    handle: ({ services, actor }) => refreshAccount(services, actor.companyId),
   }),
   defineOperation({
     id: 'startPaymentOnboarding',
