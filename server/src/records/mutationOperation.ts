@@ -11,15 +11,16 @@ import { redactRecord } from '@domain/visibility';
 import { z } from 'zod';
 import { defineOperation, type Operation } from '../http/operation';
 import { idParamsSchema, parseInput } from '../http/schemas';
-import { runCompanyWrite, runRuleSteps, type CompanyWrite } from './companyWrite';
+import { runCompanyWrite, type CompanyWrite } from './companyWrite';
+import { RecordBatch, type PlannedMutation } from './recordBatch';
 import { recordTables } from './recordTables';
 
-/** Validates `input`, runs the domain rule and saves its changes. Serves both REST and sync. */
+/** Validates `input` and runs the domain rule. Serves both REST and sync. */
 export type MutationHandler = (
-  write: CompanyWrite,
+  batch: RecordBatch,
   input: unknown,
   context: RuleContext,
-) => Promise<RecordChange[]>;
+) => Promise<PlannedMutation>;
 
 interface MutationDefinition<T extends MutationType> {
   type: T;
@@ -48,12 +49,13 @@ export function defineMutation<T extends MutationType>(
     ([field]) => !(hasIdParam && field === 'id'),
   );
 
-  const handleMutation: MutationHandler = async (write, rawInput, context) => {
+  const handleMutation: MutationHandler = async (batch, rawInput, context) => {
     const input = parseInput<MutationInput<T>>(definition.input, rawInput);
-    const changes = await runRuleSteps(write, applyMutation({ type, input } as Mutation, context));
-    await write.saveChanges(changes);
-    await afterSave?.(write, { input, changes, context });
-    return changes;
+    const changes = await batch.runRuleSteps(applyMutation({ type, input } as Mutation, context));
+    return {
+      changes,
+      afterSave: afterSave && (write => afterSave(write, { input, changes, context })),
+    };
   };
 
   return defineOperation({
@@ -69,9 +71,13 @@ export function defineMutation<T extends MutationType>(
     mutation: handleMutation,
     async handle({ services, actor, params, body }): Promise<unknown> {
       const context = { ...actor, occurredAt: new Date().toISOString() };
-      const changes = await runCompanyWrite(services.database, actor.companyId, write =>
-        handleMutation(write, { ...body, ...params }, context),
-      );
+      const changes = await runCompanyWrite(services.database, actor.companyId, async write => {
+        const batch = new RecordBatch(write);
+        const planned = await handleMutation(batch, { ...body, ...params }, context);
+        await batch.add(planned);
+        await batch.flush();
+        return planned.changes;
+      });
       const change = changes.find(candidate => candidate.type === returns);
       return change?.record && redactRecord(change.type, change.record, actor);
     },

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { createMember, createOwner } from '../../../test/members';
-import { createCustomer } from '../../../test/records';
+import { createCustomer, createWell } from '../../../test/records';
 import { buildMutation, pullRecords, pushMutations } from '../../../test/sync';
 import { startTestServer } from '../../../test/testServer';
 
@@ -123,4 +123,28 @@ test('more than 500 mutations are refused', async () => {
   const response = await owner.api.post('/sync').send({ mutations });
 
   expect(response.status).toBe(400);
+});
+
+test('a mutation sees the earlier edits of the same push', async () => {
+  const owner = await createOwner(server);
+  const { id } = await createWell(owner, { depthFt: 400 });
+
+  const results = await pushMutations(owner, [
+    buildMutation('updateWell', { id, depthFt: 240 }),
+    buildMutation('updateWell', { id, staticLevelFt: 300 }),
+  ]);
+
+  expect(results.map(result => result.outcome)).toEqual(['applied', 'rejected']);
+});
+
+test('a lookup by field sees a record that the same push added', async () => {
+  const owner = await createOwner(server);
+  const pump = { wellId: (await createWell(owner)).id, type: 'pump', serial: 'K1' };
+
+  const results = await pushMutations(
+    owner,
+    [1, 2].map(() => buildMutation('installEquipment', { ...pump, id: randomUUID() })),
+  );
+
+  expect(results[1].error.message).toBe('This serial is already installed in this well.');
 });

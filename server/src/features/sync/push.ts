@@ -1,22 +1,10 @@
-import { DomainError, errorCatalog, toErrorBody } from '@domain/errors';
 import type { Actor } from '@domain/permissions';
 import { sql } from 'kysely';
-import type { Logger } from 'pino';
-import { toRefusal } from '../../http/errorHandler';
-import { runCompanyWrite, type CompanyWrite } from '../../records/companyWrite';
-import type { MutationHandler } from '../../records/mutationOperation';
+import { runCompanyWrite } from '../../records/companyWrite';
 import type { Services } from '../../services';
+import { applyMutations, type MutationHandlers, type PushContext } from './applyMutations';
 import { decodeCursor, isKnownCursor } from './cursor';
 import type { MutationResult, PushRequest, PushResponse, QueuedMutation } from './schemas';
-
-export type MutationHandlers = ReadonlyMap<string, MutationHandler>;
-
-interface PushContext {
-  write: CompanyWrite;
-  actor: Actor;
-  handlers: MutationHandlers;
-  logger: Logger;
-}
 
 async function loadStoredResults(
   { write, actor }: PushContext,
@@ -53,53 +41,17 @@ async function storeResults(
     .execute();
 }
 
-/** A refusal undoes only this mutation. Any other error fails the push, which is then resent. */
-async function runMutation(
-  context: PushContext,
-  mutation: QueuedMutation,
-): Promise<MutationResult> {
-  const { write, actor, handlers, logger } = context;
-  const { id, type, input, occurredAt } = mutation;
-  await sql`savepoint mutation`.execute(write.database);
-  try {
-    const handleMutation = handlers.get(type);
-    if (!handleMutation) {
-      throw new DomainError('malformed_request');
-    }
-    await handleMutation(write, input, { ...actor, occurredAt });
-    return { id, outcome: 'applied' };
-  } catch (error) {
-    const refusal = toRefusal(error);
-    if (!refusal) {
-      throw error;
-    }
-    if (refusal !== error) {
-      logger.error({ type, stack: (error as Error).stack }, 'PostgreSQL refused a mutation');
-    }
-    await sql`rollback to savepoint mutation`.execute(write.database);
-    const { status } = errorCatalog[refusal.code];
-    return { id, outcome: 'rejected', status, error: toErrorBody(refusal) };
-  }
-}
-
 async function runMutations(
   context: PushContext,
   mutations: QueuedMutation[],
 ): Promise<MutationResult[]> {
   const resultsById = await loadStoredResults(context, mutations);
-  const newResults: MutationResult[] = [];
-  const results: MutationResult[] = [];
-  for (const mutation of mutations) {
-    let result = resultsById.get(mutation.id);
-    if (!result) {
-      result = await runMutation(context, mutation);
-      resultsById.set(mutation.id, result);
-      newResults.push(result);
-    }
-    results.push(result);
-  }
+  const mutationsById = new Map(mutations.map(mutation => [mutation.id, mutation]));
+  const newMutations = [...mutationsById.values()].filter(({ id }) => !resultsById.has(id));
+  const newResults = await applyMutations(context, newMutations);
   await storeResults(context, newResults);
-  return results;
+  newResults.forEach(result => resultsById.set(result.id, result));
+  return mutations.flatMap(({ id }) => resultsById.get(id) ?? []);
 }
 
 export function pushMutations(

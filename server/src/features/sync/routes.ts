@@ -1,8 +1,9 @@
 import type { Response } from 'express';
 import { z } from 'zod';
 import { defineOperation, type Operation } from '../../http/operation';
+import type { MutationHandlers } from './applyMutations';
 import { pullChanges } from './pull';
-import { pushMutations, type MutationHandlers } from './push';
+import { pushMutations } from './push';
 import { cursorTextSchema, pullPageSchema, pushRequestSchema, pushResponseSchema } from './schemas';
 import { waitForChanges } from './waitForChanges';
 
