@@ -47,5 +47,5 @@ export function putRecord<T extends RecordType>(type: T, record: RecordMap[T]): 
 }
 
 export function deleteRecord(type: RecordType, id: string): RecordChange {
-  return { type, id, record: null };
+  return { type, id, record: null } as RecordChange;
 }

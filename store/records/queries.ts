@@ -59,6 +59,9 @@ export function listRecordsBy<T extends RecordType>(
   const table = getTable(tables, type);
   const findIds = (layer: Layer<RecordMap[T]>): string[] =>
     layer.size > 0 ? (getIndex(layer, field).get(value) ?? []) : [];
+  if (table.recent.size + table.pending.size === 0) {
+    return findIds(table.snapshot).map(id => table.snapshot.get(id) as RecordMap[T]);
+  }
   const candidateIds = findIds(table.snapshot).concat(
     findIds(table.recent),
     findIds(table.pending),
