@@ -12,7 +12,7 @@ export const documents = {
   receipt: 'Receipt for {{amount}}, {{date}}',
   fileNames: { receipt: 'Receipt {{number}} {{date}}', report: 'Pump sizing {{model}}' },
   reminders: {
-    label: 'Remind customers who are overdue',
-    hint: 'Up to {{maxCount}} reminders, {{intervalDays}} days apart, sent the way the invoice went out. They need online payments to be set up.',
+    label: 'Overdue reminders',
+    hint: 'Up to {{maxCount}} for each invoice, {{intervalDays}} days apart, by email or text. Needs online payments.',
   },
 };

@@ -15,8 +15,10 @@ import { submitMutations } from '../../store/outbox/actions';
 import { selectOutboxEntry } from '../../store/outbox/selectors';
 import { usePermission } from '../../store/session/hooks';
 import { formatNumberInput } from '../../utils/format';
+import { RemindersField } from '../documents/RemindersField';
 
-type SettingsValues = Record<'defaultDueDays' | 'nextQuoteNumber' | 'nextInvoiceNumber', string>;
+type NumberName = 'defaultDueDays' | 'nextQuoteNumber' | 'nextInvoiceNumber';
+type SettingsValues = Record<NumberName, string> & { hasOverdueReminders: boolean };
 
 export function BillingSettingsEditor({
   route,
@@ -33,18 +35,25 @@ export function BillingSettingsEditor({
   const form = useForm<SettingsValues>({
     defaultValues: {
       defaultDueDays: formatNumberInput(initialSettings.defaultDueDays),
+      hasOverdueReminders: initialSettings.hasOverdueReminders,
       nextQuoteNumber: formatNumberInput(initialSettings.nextQuoteNumber),
       nextInvoiceNumber: formatNumberInput(initialSettings.nextInvoiceNumber),
     },
   });
 
   function handleSave(values: SettingsValues): void {
-    function pickChange(name: keyof SettingsValues): Record<string, number> {
+    function pickChange(name: NumberName): Record<string, number> {
       const value = parseNumberInput(values[name]) ?? NaN;
       return value === original[name] ? {} : { [name]: value };
     }
+    const { hasOverdueReminders } = values;
+    const reminderChange =
+      hasOverdueReminders === original.hasOverdueReminders ? {} : { hasOverdueReminders };
     const mutations: Mutation[] = [
-      { type: 'updateBillingPreferences', input: pickChange('defaultDueDays') },
+      {
+        type: 'updateBillingPreferences',
+        input: { ...pickChange('defaultDueDays'), ...reminderChange },
+      },
       {
         type: 'raiseNextNumbers',
         input: { ...pickChange('nextQuoteNumber'), ...pickChange('nextInvoiceNumber') },
@@ -67,6 +76,7 @@ export function BillingSettingsEditor({
         unit={t('common.units.days')}
         selectTextOnFocus
       />
+      <RemindersField />
       {canRaiseNumbers && (
         <>
           <FieldRow>

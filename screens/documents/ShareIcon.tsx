@@ -37,6 +37,7 @@ export function ShareIcon({ label, blocker, isPending, onPress }: ShareIconProps
       <View style={styles.blocked}>
         <IconAction
           icon="share-outline"
+          variant="plain"
           color="muted"
           label={t('documents.blockedLabel', { action: label, reason })}
           onPress={() => showErrorToast(reason)}
@@ -44,7 +45,7 @@ export function ShareIcon({ label, blocker, isPending, onPress }: ShareIconProps
       </View>
     );
   }
-  return <IconAction icon="share-outline" label={label} onPress={onPress} />;
+  return <IconAction icon="share-outline" variant="plain" label={label} onPress={onPress} />;
 }
 
 const styles = StyleSheet.create({

@@ -16,6 +16,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { selectUsableModels } from '../../store/catalog/selectors';
 import { useAppSelector } from '../../store/hooks';
 import { joinDetails } from '../../utils/format';
+import { ShareSizingButton } from '../documents/ShareSizingButton';
 import { AddToQuoteButton } from './AddToQuoteButton';
 import { CheckList } from './CheckList';
 import { formatPumpSummary } from './checkText';
@@ -57,6 +58,7 @@ export function PumpDetail({ route }: ScreenProps<'PumpDetail'>): ReactElement {
           diameter: model.diameterIn,
         }),
       )}
+      actions={<ShareSizingButton sizing={{ ...draft, chosenModel }} />}
       footer={
         <ButtonRow>
           <AddToQuoteButton draft={draft} chosenModel={chosenModel} variant="secondary" />
