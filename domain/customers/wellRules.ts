@@ -17,14 +17,17 @@ export const blankWell: WellFields = {
   notes: '',
 };
 
-function checkWaterLevel(levelFt: number | null, depthFt: number | null): Violation | null {
+export function checkWaterLevel(levelFt: number | null, depthFt: number | null): Violation | null {
   if (levelFt !== null && depthFt !== null && depthFt > 0 && levelFt > depthFt) {
     return { code: 'below_well_bottom', limit: depthFt };
   }
   return checkNumber(levelFt, { min: 0, max: maxDepthFt });
 }
 
-function checkDrawdown({ pumpingLevelFt, staticLevelFt }: WellFields): Violation | null {
+export function checkDrawdown({
+  pumpingLevelFt,
+  staticLevelFt,
+}: Pick<WellFields, 'pumpingLevelFt' | 'staticLevelFt'>): Violation | null {
   return pumpingLevelFt !== null && staticLevelFt !== null && pumpingLevelFt < staticLevelFt
     ? { code: 'above_static_level', limit: staticLevelFt }
     : null;

@@ -1,1 +1,5 @@
-export const wellTestRules = {};
+import { flowMeasurementRules } from './flowMeasurementRules';
+import { flowTestRules } from './flowTestRules';
+import { readingRules } from './readingRules';
+
+export const wellTestRules = { ...readingRules, ...flowTestRules, ...flowMeasurementRules };

@@ -1,0 +1,92 @@
+import { countMinutesBetween } from './flowTestTimer';
+import type { FlowMeasurement, FlowTest, FlowTestPhase } from './records';
+
+/** A figure is `null` until the measurements that it needs exist. */
+export interface FlowTestResults {
+  /** Until the pump stops, this is the time of the last measurement. */
+  pumpingMinutes: number;
+  /** The last level measured while pumping. */
+  pumpingLevelFt: number | null;
+  drawdownFt: number | null;
+  averageFlowGpm: number | null;
+  gallonsPumped: number | null;
+  /** Average gpm per foot of drawdown. `null` when the drawdown is 0. */
+  specificCapacity: number | null;
+  /** The share of the drawdown that was regained at the last recovery measurement. */
+  recovery: { percent: number; elapsedMinutes: number } | null;
+}
+
+/** Earliest first. */
+export function listPhaseMeasurements(
+  measurements: readonly FlowMeasurement[],
+  phase: FlowTestPhase,
+): FlowMeasurement[] {
+  return measurements
+    .filter(measurement => measurement.phase === phase)
+    .sort(
+      (first, second) =>
+        first.elapsedMinutes - second.elapsedMinutes ||
+        Date.parse(first.createdAt) - Date.parse(second.createdAt),
+    );
+}
+
+/** 0 for a level at or above the static level. */
+export function getDrawdownFt(test: FlowTest, { levelFt }: FlowMeasurement): number {
+  return Math.max(0, levelFt - test.staticLevelFt);
+}
+
+/**
+ * Weights each flow by the time since the previous one, and extends the last to `pumpingMinutes`.
+ * An unweighted mean would overstate the first minutes, when measurements are frequent.
+ */
+function getAverageFlow(pumping: FlowMeasurement[], pumpingMinutes: number): number | null {
+  let gallons = 0;
+  let countedMinutes = 0;
+  let lastFlowGpm: number | null = null;
+  for (const { elapsedMinutes, flowGpm } of pumping) {
+    if (flowGpm !== null) {
+      gallons += flowGpm * (elapsedMinutes - countedMinutes);
+      countedMinutes = elapsedMinutes;
+      lastFlowGpm = flowGpm;
+    }
+  }
+  if (lastFlowGpm === null || pumpingMinutes === 0) {
+    return lastFlowGpm;
+  }
+  return (gallons + lastFlowGpm * (pumpingMinutes - countedMinutes)) / pumpingMinutes;
+}
+
+function getRecovery(
+  test: FlowTest,
+  drawdownFt: number | null,
+  last: FlowMeasurement | undefined,
+): FlowTestResults['recovery'] {
+  if (!last || !drawdownFt) {
+    return null;
+  }
+  const regainedFt = Math.max(0, drawdownFt - getDrawdownFt(test, last));
+  return { percent: (100 * regainedFt) / drawdownFt, elapsedMinutes: last.elapsedMinutes };
+}
+
+export function calculateFlowTestResults(
+  test: FlowTest,
+  measurements: readonly FlowMeasurement[],
+): FlowTestResults {
+  const pumping = listPhaseMeasurements(measurements, 'pumping');
+  const lastPumping = pumping.at(-1);
+  const pumpingMinutes = Math.max(
+    countMinutesBetween(test.startedAt, test.pumpStoppedAt ?? test.startedAt),
+    lastPumping?.elapsedMinutes ?? 0,
+  );
+  const drawdownFt = lastPumping ? getDrawdownFt(test, lastPumping) : null;
+  const averageFlowGpm = getAverageFlow(pumping, pumpingMinutes);
+  return {
+    pumpingMinutes,
+    pumpingLevelFt: lastPumping?.levelFt ?? null,
+    drawdownFt,
+    averageFlowGpm,
+    gallonsPumped: averageFlowGpm === null ? null : averageFlowGpm * pumpingMinutes,
+    specificCapacity: averageFlowGpm !== null && drawdownFt ? averageFlowGpm / drawdownFt : null,
+    recovery: getRecovery(test, drawdownFt, listPhaseMeasurements(measurements, 'recovery').at(-1)),
+  };
+}
