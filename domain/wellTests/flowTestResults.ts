@@ -1,5 +1,6 @@
+import { toCalendarDate } from '../calendar';
 import { countMinutesBetween } from './flowTestTimer';
-import type { FlowMeasurement, FlowTest, FlowTestPhase } from './records';
+import type { FlowMeasurement, FlowTest, FlowTestPhase, WellReadingFields } from './records';
 
 /** A figure is `null` until the measurements that it needs exist. */
 export interface FlowTestResults {
@@ -88,5 +89,16 @@ export function calculateFlowTestResults(
     gallonsPumped: averageFlowGpm === null ? null : averageFlowGpm * pumpingMinutes,
     specificCapacity: averageFlowGpm !== null && drawdownFt ? averageFlowGpm / drawdownFt : null,
     recovery: getRecovery(test, drawdownFt, listPhaseMeasurements(measurements, 'recovery').at(-1)),
+  };
+}
+
+/** The reading that summarizes a flow test. */
+export function buildReadingFields(test: FlowTest, measurements: readonly FlowMeasurement[], timeZone: string): Partial<WellReadingFields> {
+  const { pumpingLevelFt, averageFlowGpm } = calculateFlowTestResults(test, measurements);
+  return {
+    date: toCalendarDate(test.startedAt, timeZone),
+    staticLevelFt: test.staticLevelFt,
+    pumpingLevelFt,
+    flowGpm: averageFlowGpm === null ? null : Number(averageFlowGpm.toFixed(1)),
   };
 }
