@@ -93,7 +93,11 @@ export function calculateFlowTestResults(
 }
 
 /** The reading that summarizes a flow test. */
-export function buildReadingFields(test: FlowTest, measurements: readonly FlowMeasurement[], timeZone: string): Partial<WellReadingFields> {
+export function buildReadingFields(
+  test: FlowTest,
+  measurements: readonly FlowMeasurement[],
+  timeZone: string,
+): Partial<WellReadingFields> {
   const { pumpingLevelFt, averageFlowGpm } = calculateFlowTestResults(test, measurements);
   return {
     date: toCalendarDate(test.startedAt, timeZone),

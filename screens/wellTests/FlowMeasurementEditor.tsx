@@ -7,7 +7,11 @@ import { TextField } from '../../components/forms/TextField';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
 import type { MeasurementInput } from '../../domain/wellTests/flowMeasurementRules';
 import { listPhaseMeasurements } from '../../domain/wellTests/flowTestResults';
-import { getFlowTestStatus, getPhaseMinutes, roundMinutes } from '../../domain/wellTests/flowTestTimer';
+import {
+  getFlowTestStatus,
+  getPhaseMinutes,
+  roundMinutes,
+} from '../../domain/wellTests/flowTestTimer';
 import { useRecordEditor } from '../../hooks/useRecordEditor';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRecord, useRecordsBy } from '../../store/records/hooks';
@@ -18,7 +22,9 @@ import { useDeleteAndGoBack } from './useDeleteAndGoBack';
 
 const numberNames = ['levelFt', 'flowGpm', 'elapsedMinutes'] as const;
 
-export function FlowMeasurementEditor({ route }: ScreenProps<'FlowMeasurementEditor'>): ReactElement {
+export function FlowMeasurementEditor({
+  route,
+}: ScreenProps<'FlowMeasurementEditor'>): ReactElement {
   const { measurementId, rejectedId } = route.params;
   const { t } = useTranslation();
   const deleteAndGoBack = useDeleteAndGoBack();
@@ -33,16 +39,27 @@ export function FlowMeasurementEditor({ route }: ScreenProps<'FlowMeasurementEdi
     blankFields: {
       levelFt: null,
       flowGpm: null,
-      elapsedMinutes: isLive ? roundMinutes(getPhaseMinutes(test, phase, new Date().toISOString())) : null,
+      elapsedMinutes: isLive
+        ? roundMinutes(getPhaseMinutes(test, phase, new Date().toISOString()))
+        : null,
     },
     rejectedId,
-    buildCreate: (fields, id) => ({ type: 'createFlowMeasurement', input: { ...fields, id, flowTestId, phase } }),
+    buildCreate: (fields, id) => ({
+      type: 'createFlowMeasurement',
+      input: { ...fields, id, flowTestId, phase },
+    }),
     buildUpdate: (changes, id) => ({ type: 'updateFlowMeasurement', input: { ...changes, id } }),
   });
   const form = useForm({ defaultValues: formatNumberValues(numberNames, initialFields) });
-  const title = t(measurementId ? 'wellTests.measurements.editTitle' : `wellTests.measurements.newTitles.${phase}`);
+  const title = t(
+    measurementId
+      ? 'wellTests.measurements.editTitle'
+      : `wellTests.measurements.newTitles.${phase}`,
+  );
   const formatHint = (value: number | null | undefined): string | undefined =>
-    typeof value === 'number' ? t('wellTests.measurements.previous', { value: formatNumber(value) }) : undefined;
+    typeof value === 'number'
+      ? t('wellTests.measurements.previous', { value: formatNumber(value) })
+      : undefined;
 
   if (!test) {
     return <UnavailableScreen title={title} reason="missing" />;
@@ -50,13 +67,17 @@ export function FlowMeasurementEditor({ route }: ScreenProps<'FlowMeasurementEdi
   return (
     <FormScreen
       title={title}
-      subtitle={t('wellTests.readings.static', { value: t('common.feet', { value: formatNumber(test.staticLevelFt) }) })}
+      subtitle={t('wellTests.readings.static', {
+        value: t('common.feet', { value: formatNumber(test.staticLevelFt) }),
+      })}
       actions={
         measurement && (
           <DeleteAction
             title={t('wellTests.measurements.deleteTitle')}
             message={t('wellTests.measurements.deleteMessage')}
-            onConfirm={() => deleteAndGoBack({ type: 'deleteFlowMeasurement', input: { id: measurement.id } })}
+            onConfirm={() =>
+              deleteAndGoBack({ type: 'deleteFlowMeasurement', input: { id: measurement.id } })
+            }
           />
         )
       }
@@ -64,12 +85,32 @@ export function FlowMeasurementEditor({ route }: ScreenProps<'FlowMeasurementEdi
       onSave={values => save(parseNumberValues(numberNames, values))}
     >
       <FieldRow>
-        <TextField name="levelFt" label={t('wellTests.measurements.level')} kind="decimal" unit={t('common.units.feet')} hint={formatHint(previous?.levelFt)} autoFocus={isLive} />
+        <TextField
+          name="levelFt"
+          label={t('wellTests.measurements.level')}
+          kind="decimal"
+          unit={t('common.units.feet')}
+          hint={formatHint(previous?.levelFt)}
+          autoFocus={isLive}
+        />
         {phase === 'pumping' && (
-          <TextField name="flowGpm" label={t('wellTests.quantities.flowGpm')} kind="decimal" unit={t('common.units.gpm')} hint={formatHint(previous?.flowGpm)} />
+          <TextField
+            name="flowGpm"
+            label={t('wellTests.quantities.flowGpm')}
+            kind="decimal"
+            unit={t('common.units.gpm')}
+            hint={formatHint(previous?.flowGpm)}
+          />
         )}
       </FieldRow>
-      <TextField name="elapsedMinutes" label={t('wellTests.measurements.elapsed')} kind="decimal" unit={t('wellTests.units.minutes')} hint={t(`wellTests.test.timerCaptions.${phase}`)} selectTextOnFocus />
+      <TextField
+        name="elapsedMinutes"
+        label={t('wellTests.measurements.elapsed')}
+        kind="decimal"
+        unit={t('wellTests.units.minutes')}
+        hint={t(`wellTests.test.timerCaptions.${phase}`)}
+        selectTextOnFocus
+      />
     </FormScreen>
   );
 }

@@ -23,8 +23,16 @@ export function FlowTestControls({ flowTestId, phase }: FlowTestControlsProps): 
   return (
     <>
       <ButtonRow>
-        <ActionButton title={t(`wellTests.test.endPhase.${phase}.action`)} variant="secondary" onPress={endSheet.open} />
-        <ActionButton title={t('wellTests.measurements.log')} icon="add" onPress={() => navigation.navigate('FlowMeasurementEditor', { flowTestId, phase })} />
+        <ActionButton
+          title={t(`wellTests.test.endPhase.${phase}.action`)}
+          variant="secondary"
+          onPress={endSheet.open}
+        />
+        <ActionButton
+          title={t('wellTests.measurements.log')}
+          icon="add"
+          onPress={() => navigation.navigate('FlowMeasurementEditor', { flowTestId, phase })}
+        />
       </ButtonRow>
       <ConfirmSheet
         title={t(`wellTests.test.endPhase.${phase}.title`)}

@@ -41,9 +41,22 @@ export function FlowTestDetail({ route }: ScreenProps<'FlowTestDetail'>): ReactE
     <ScreenLayout
       title={joinDetails(t('wellTests.test.title'), formatDayOfInstant(test.startedAt))}
       subtitle={joinDetails(well?.name, customer?.name)}
-      actions={canEdit && <FlowTestMenu {...records} onDelete={() => deleteAndGoBack({ type: 'deleteFlowTest', input: { id: flowTestId } })} />}
+      actions={
+        canEdit && (
+          <FlowTestMenu
+            {...records}
+            onDelete={() => deleteAndGoBack({ type: 'deleteFlowTest', input: { id: flowTestId } })}
+          />
+        )
+      }
       body="refresh"
-      footer={status === 'finished' ? <ShareReportButton test={test} /> : canEdit && <FlowTestControls flowTestId={flowTestId} phase={status} />}
+      footer={
+        status === 'finished' ? (
+          <ShareReportButton test={test} />
+        ) : (
+          canEdit && <FlowTestControls flowTestId={flowTestId} phase={status} />
+        )
+      }
     >
       <TwoPane
         first={
@@ -59,10 +72,16 @@ export function FlowTestDetail({ route }: ScreenProps<'FlowTestDetail'>): ReactE
             {status !== 'pumping' && <MeasurementSection {...records} phase="recovery" />}
             {test.notes ? (
               <Section title={t('wellTests.notes')}>
-                <Card><AppText>{test.notes}</AppText></Card>
+                <Card>
+                  <AppText>{test.notes}</AppText>
+                </Card>
               </Section>
             ) : null}
-            {tester && <AppText variant="secondary">{t('wellTests.test.testedBy', { name: tester.name })}</AppText>}
+            {tester && (
+              <AppText variant="secondary">
+                {t('wellTests.test.testedBy', { name: tester.name })}
+              </AppText>
+            )}
           </>
         }
       />

@@ -18,7 +18,9 @@ import { formatNumberValues, parseNumberValues } from './numberValues';
 const numberNames = ['staticLevelFt', 'pumpingMinutes'] as const;
 
 function getPumpingMinutes({ startedAt, pumpStoppedAt }: FlowTest): number | null {
-  return pumpStoppedAt === null ? null : roundMinutes(countMinutesBetween(startedAt, pumpStoppedAt));
+  return pumpStoppedAt === null
+    ? null
+    : roundMinutes(countMinutesBetween(startedAt, pumpStoppedAt));
 }
 
 export function FlowTestEditor({ route }: ScreenProps<'FlowTestEditor'>): ReactElement {
@@ -27,19 +29,28 @@ export function FlowTestEditor({ route }: ScreenProps<'FlowTestEditor'>): ReactE
   const navigation = useAppNavigation();
   const test = useRecord('flowTest', flowTestId);
   const well = useRecord('well', test?.wellId ?? wellId);
-  const { recordId, initialFields, save } = useRecordEditor<FlowTestFields & { pumpingMinutes: number | null }>({
+  const { recordId, initialFields, save } = useRecordEditor<
+    FlowTestFields & { pumpingMinutes: number | null }
+  >({
     record: test && { ...test, pumpingMinutes: getPumpingMinutes(test) },
     blankFields: { staticLevelFt: null, pumpingMinutes: null, notes: '' },
     rejectedId,
-    buildCreate: ({ staticLevelFt, notes }, id) => ({ type: 'startFlowTest', input: { id, wellId, staticLevelFt, notes } }),
+    buildCreate: ({ staticLevelFt, notes }, id) => ({
+      type: 'startFlowTest',
+      input: { id, wellId, staticLevelFt, notes },
+    }),
     buildUpdate: (changes, id) => ({ type: 'updateFlowTest', input: { ...changes, id } }),
   });
   const form = useForm({
-    defaultValues: { ...formatNumberValues(numberNames, initialFields), notes: initialFields.notes },
+    defaultValues: {
+      ...formatNumberValues(numberNames, initialFields),
+      notes: initialFields.notes,
+    },
   });
   const title = t(flowTestId ? 'wellTests.test.editTitle' : 'wellTests.test.newTitle');
   const isStarting = !flowTestId && !rejectedId;
-  const openTest = (): void => navigation.dispatch(StackActions.replace('FlowTestDetail', { flowTestId: recordId }));
+  const openTest = (): void =>
+    navigation.dispatch(StackActions.replace('FlowTestDetail', { flowTestId: recordId }));
 
   if (!well) {
     return <UnavailableScreen title={title} reason="missing" />;
@@ -50,21 +61,39 @@ export function FlowTestEditor({ route }: ScreenProps<'FlowTestEditor'>): ReactE
       subtitle={well.name}
       form={form}
       submitTitle={isStarting ? t('wellTests.test.start') : undefined}
-      onSave={values => save({ ...parseNumberValues(numberNames, values), notes: values.notes.trim() })}
+      onSave={values =>
+        save({ ...parseNumberValues(numberNames, values), notes: values.notes.trim() })
+      }
       onSaved={isStarting ? openTest : undefined}
     >
-      {isStarting && <Notice tone="primary" icon="stopwatch-outline" text={t('wellTests.test.startHint')} />}
+      {isStarting && (
+        <Notice tone="primary" icon="stopwatch-outline" text={t('wellTests.test.startHint')} />
+      )}
       <TextField
         name="staticLevelFt"
         label={t('wellTests.quantities.staticLevelFt')}
         kind="decimal"
         unit={t('common.units.feet')}
-        hint={isStarting && well.staticLevelFt !== null ? t('wellTests.test.lastStaticLevel', { value: formatNumber(well.staticLevelFt) }) : undefined}
+        hint={
+          isStarting && well.staticLevelFt !== null
+            ? t('wellTests.test.lastStaticLevel', { value: formatNumber(well.staticLevelFt) })
+            : undefined
+        }
       />
       {initialFields.pumpingMinutes !== null && (
-        <TextField name="pumpingMinutes" label={t('wellTests.results.pumpingTime')} kind="decimal" unit={t('wellTests.units.minutes')} />
+        <TextField
+          name="pumpingMinutes"
+          label={t('wellTests.results.pumpingTime')}
+          kind="decimal"
+          unit={t('wellTests.units.minutes')}
+        />
       )}
-      <TextField name="notes" label={t('wellTests.notes')} kind="multiline" hint={t('wellTests.test.notesHint')} />
+      <TextField
+        name="notes"
+        label={t('wellTests.notes')}
+        kind="multiline"
+        hint={t('wellTests.test.notesHint')}
+      />
     </FormScreen>
   );
 }

@@ -30,9 +30,22 @@ export function FlowTestMenu({ test, measurements, onDelete }: FlowTestMenuProps
       <OverflowMenu
         title={t('wellTests.test.title')}
         items={[
-          { title: t('wellTests.test.editTitle'), icon: 'create-outline', onPress: () => navigation.navigate('FlowTestEditor', { flowTestId: test.id }) },
-          test.pumpStoppedAt !== null && { title: t('wellTests.test.saveAsReading'), icon: 'analytics-outline', onPress: handleSaveAsReading },
-          { title: t('common.delete'), icon: 'trash-outline', isDestructive: true, onPress: confirmation.open },
+          {
+            title: t('wellTests.test.editTitle'),
+            icon: 'create-outline',
+            onPress: () => navigation.navigate('FlowTestEditor', { flowTestId: test.id }),
+          },
+          test.pumpStoppedAt !== null && {
+            title: t('wellTests.test.saveAsReading'),
+            icon: 'analytics-outline',
+            onPress: handleSaveAsReading,
+          },
+          {
+            title: t('common.delete'),
+            icon: 'trash-outline',
+            isDestructive: true,
+            onPress: confirmation.open,
+          },
         ]}
       />
       <ConfirmSheet

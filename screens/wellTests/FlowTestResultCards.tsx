@@ -26,24 +26,51 @@ export function ResultsCard({ test, measurements }: FlowTestResultProps): ReactE
   return (
     <Card>
       <FieldRow>
-        <MetricTile label={t('wellTests.results.averageFlow')} value={formatResult(results.averageFlowGpm, 1)} unit={t('common.units.gpm')} />
-        <MetricTile label={t('wellTests.results.drawdown')} value={formatResult(results.drawdownFt, 2)} unit={feet} />
-      </FieldRow>
-      <Hairline />
-      <FieldRow>
-        <MetricTile label={t('wellTests.results.specificCapacity')} value={formatResult(results.specificCapacity, 3)} unit={t('wellTests.units.specificCapacity')} />
         <MetricTile
-          label={t('wellTests.results.recovery')}
-          value={results.recovery && t('wellTests.results.percent', { value: formatNumber(results.recovery.percent, 0) })}
-          unit={t('wellTests.results.recoveryTime', { minutes: formatNumber(results.recovery?.elapsedMinutes ?? 0) })}
+          label={t('wellTests.results.averageFlow')}
+          value={formatResult(results.averageFlowGpm, 1)}
+          unit={t('common.units.gpm')}
+        />
+        <MetricTile
+          label={t('wellTests.results.drawdown')}
+          value={formatResult(results.drawdownFt, 2)}
+          unit={feet}
         />
       </FieldRow>
       <Hairline />
       <FieldRow>
-        <MetricTile label={t('wellTests.quantities.staticLevelFt')} value={formatNumber(test.staticLevelFt)} unit={feet} />
-        <MetricTile label={t('wellTests.results.gallonsPumped')} value={formatResult(results.gallonsPumped, 0)} unit={t('wellTests.units.gallons')} />
+        <MetricTile
+          label={t('wellTests.results.specificCapacity')}
+          value={formatResult(results.specificCapacity, 3)}
+          unit={t('wellTests.units.specificCapacity')}
+        />
+        <MetricTile
+          label={t('wellTests.results.recovery')}
+          value={
+            results.recovery &&
+            t('wellTests.results.percent', { value: formatNumber(results.recovery.percent, 0) })
+          }
+          unit={t('wellTests.results.recoveryTime', {
+            minutes: formatNumber(results.recovery?.elapsedMinutes ?? 0),
+          })}
+        />
       </FieldRow>
-      {results.drawdownFt === 0 && <AppText variant="secondary">{t('wellTests.results.noDrawdown')}</AppText>}
+      <Hairline />
+      <FieldRow>
+        <MetricTile
+          label={t('wellTests.quantities.staticLevelFt')}
+          value={formatNumber(test.staticLevelFt)}
+          unit={feet}
+        />
+        <MetricTile
+          label={t('wellTests.results.gallonsPumped')}
+          value={formatResult(results.gallonsPumped, 0)}
+          unit={t('wellTests.units.gallons')}
+        />
+      </FieldRow>
+      {results.drawdownFt === 0 && (
+        <AppText variant="secondary">{t('wellTests.results.noDrawdown')}</AppText>
+      )}
     </Card>
   );
 }
@@ -56,8 +83,15 @@ export function DrawdownCard({ test, measurements }: FlowTestResultProps): React
     return null;
   }
   const sentences = [
-    t('wellTests.results.chartDrawdown', { drawdown: formatNumber(drawdownFt, 2), minutes: formatNumber(pumpingMinutes, 1) }),
-    recovery && t('wellTests.results.chartRecovery', { percent: formatNumber(recovery.percent, 0), minutes: formatNumber(recovery.elapsedMinutes) }),
+    t('wellTests.results.chartDrawdown', {
+      drawdown: formatNumber(drawdownFt, 2),
+      minutes: formatNumber(pumpingMinutes, 1),
+    }),
+    recovery &&
+      t('wellTests.results.chartRecovery', {
+        percent: formatNumber(recovery.percent, 0),
+        minutes: formatNumber(recovery.elapsedMinutes),
+      }),
   ];
   return (
     <Card>
@@ -65,7 +99,10 @@ export function DrawdownCard({ test, measurements }: FlowTestResultProps): React
         layOut={size => layOutDrawdownChart(test, measurements, size)}
         formatX={formatNumber}
         axisTitle={t('wellTests.results.chartAxis')}
-        lineLabels={[t('wellTests.measurements.phases.pumping'), t('wellTests.measurements.phases.recovery')]}
+        lineLabels={[
+          t('wellTests.measurements.phases.pumping'),
+          t('wellTests.measurements.phases.recovery'),
+        ]}
         description={sentences.filter(Boolean).join(' ')}
       />
     </Card>

@@ -23,13 +23,22 @@ export function FlowTestRow({ test }: { test: FlowTest }): ReactElement {
   const summary =
     averageFlowGpm === null
       ? undefined
-      : t('wellTests.test.summary', { flow: formatNumber(averageFlowGpm, 1), minutes: formatNumber(pumpingMinutes, 0) });
+      : t('wellTests.test.summary', {
+          flow: formatNumber(averageFlowGpm, 1),
+          minutes: formatNumber(pumpingMinutes, 0),
+        });
   return (
     <ListRow
       title={joinDetails(t('wellTests.test.title'), formatDayOfInstant(test.startedAt))}
       subtitle={isFinished ? summary : t(`wellTests.test.statuses.${status}`)}
       leading={<IconTile icon="stopwatch-outline" tone={isFinished ? 'primary' : 'warning'} />}
-      trailing={isFinished ? <RecordSyncBadge type="flowTest" id={test.id} /> : <TimerBadge test={test} phase={status} />}
+      trailing={
+        isFinished ? (
+          <RecordSyncBadge type="flowTest" id={test.id} />
+        ) : (
+          <TimerBadge test={test} phase={status} />
+        )
+      }
       onPress={() => navigation.navigate('FlowTestDetail', { flowTestId: test.id })}
     />
   );

@@ -25,9 +25,14 @@ export function TimerCard({ test, phase }: FlowTestTimerProps): ReactElement {
       <View style={layout.spreadRow}>
         <View style={layout.shrink}>
           <AppText variant="secondary">{t(`wellTests.test.timerCaptions.${phase}`)}</AppText>
-          <AppText role="timer" variant="headline" color="primary">{timerText}</AppText>
+          <AppText role="timer" variant="headline" color="primary">
+            {timerText}
+          </AppText>
         </View>
-        <StatusBadge tone={phase === 'pumping' ? 'warning' : 'primary'} label={t(`wellTests.test.statuses.${phase}`)} />
+        <StatusBadge
+          tone={phase === 'pumping' ? 'warning' : 'primary'}
+          label={t(`wellTests.test.statuses.${phase}`)}
+        />
       </View>
     </Card>
   );

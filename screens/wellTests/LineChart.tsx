@@ -44,21 +44,34 @@ export function LineChart<XValue>(props: LineChartProps<XValue>): ReactElement {
       <View aria-hidden onLayout={handleLayout} style={styles.plot}>
         {width > 0 && (
           <Svg width={width} height={height}>
-            <Text {...font} x={0} y={11}>{axisTitle}</Text>
+            <Text {...font} x={0} y={11}>
+              {axisTitle}
+            </Text>
             {yTicks.map(({ value, position: y }) => (
               <Fragment key={value}>
                 <Line x1={plot.left} x2={plot.right} y1={y} y2={y} stroke={palette.border} />
-                <Text {...font} x={plot.left - 8} y={y + 4} textAnchor="end">{formatNumber(value)}</Text>
+                <Text {...font} x={plot.left - 8} y={y + 4} textAnchor="end">
+                  {formatNumber(value)}
+                </Text>
               </Fragment>
             ))}
             {xTicks.map(({ value, position: x }, index) => (
-              <Text key={index} {...font} x={x} y={plot.bottom + 18} textAnchor={getTextAnchor(x)}>{formatX(value)}</Text>
+              <Text key={index} {...font} x={x} y={plot.bottom + 18} textAnchor={getTextAnchor(x)}>
+                {formatX(value)}
+              </Text>
             ))}
             {lines.map(({ path, markers }, lineIndex) => {
               const { color, width: strokeWidth, dashes } = getLineStyle(lineIndex);
               return (
                 <Fragment key={lineIndex}>
-                  <Path d={path} fill="none" stroke={palette[color]} strokeWidth={strokeWidth} strokeDasharray={dashes} strokeLinejoin="round" />
+                  <Path
+                    d={path}
+                    fill="none"
+                    stroke={palette[color]}
+                    strokeWidth={strokeWidth}
+                    strokeDasharray={dashes}
+                    strokeLinejoin="round"
+                  />
                   {markers.map(({ x, y }, index) => (
                     <Circle key={index} cx={x} cy={y} r={3.5} fill={palette[color]} />
                   ))}
@@ -69,7 +82,9 @@ export function LineChart<XValue>(props: LineChartProps<XValue>): ReactElement {
         )}
       </View>
       {lineLabels.length > 1 && (
-        <ChartLegend entries={lineLabels.map((label, index) => ({ label, lineStyle: getLineStyle(index) }))} />
+        <ChartLegend
+          entries={lineLabels.map((label, index) => ({ label, lineStyle: getLineStyle(index) }))}
+        />
       )}
       <AppText variant="secondary">{description}</AppText>
     </>

@@ -19,7 +19,11 @@ interface MeasurementSectionProps {
   phase: FlowTestPhase;
 }
 
-export function MeasurementSection({ test, measurements, phase }: MeasurementSectionProps): ReactElement {
+export function MeasurementSection({
+  test,
+  measurements,
+  phase,
+}: MeasurementSectionProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const canEdit = usePermission('customers.edit');
@@ -30,7 +34,9 @@ export function MeasurementSection({ test, measurements, phase }: MeasurementSec
     <Section
       title={t(`wellTests.measurements.phases.${phase}`)}
       note={canAdd ? t(`wellTests.measurements.add.${phase}`) : undefined}
-      onNotePress={() => navigation.navigate('FlowMeasurementEditor', { flowTestId: test.id, phase })}
+      onNotePress={() =>
+        navigation.navigate('FlowMeasurementEditor', { flowTestId: test.id, phase })
+      }
     >
       {rows.length === 0 ? (
         <EmptySectionText text={t(`wellTests.measurements.none.${phase}`)} />
@@ -41,16 +47,24 @@ export function MeasurementSection({ test, measurements, phase }: MeasurementSec
               key={row.id}
               title={t('wellTests.minutes', { value: formatNumber(row.elapsedMinutes) })}
               subtitle={joinDetails(
-                t('wellTests.measurements.drawdown', { value: formatNumber(getDrawdownFt(test, row), 2) }),
+                t('wellTests.measurements.drawdown', {
+                  value: formatNumber(getDrawdownFt(test, row), 2),
+                }),
                 row.flowGpm !== null && t('common.gpm', { value: formatNumber(row.flowGpm) }),
               )}
               trailing={
                 <>
                   <RecordSyncBadge type="flowMeasurement" id={row.id} />
-                  <AppText variant="amount">{t('common.feet', { value: formatNumber(row.levelFt) })}</AppText>
+                  <AppText variant="amount">
+                    {t('common.feet', { value: formatNumber(row.levelFt) })}
+                  </AppText>
                 </>
               }
-              onPress={canEdit ? () => navigation.navigate('FlowMeasurementEditor', { measurementId: row.id }) : undefined}
+              onPress={
+                canEdit
+                  ? () => navigation.navigate('FlowMeasurementEditor', { measurementId: row.id })
+                  : undefined
+              }
             />
           ))}
         </RowGroup>

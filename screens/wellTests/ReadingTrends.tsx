@@ -17,7 +17,8 @@ interface Series {
 }
 
 function listSeries(readings: WellReading[], chartName: ChartName): Series[] {
-  const quantities: ReadingQuantity[] = chartName === 'levels' ? ['staticLevelFt', 'pumpingLevelFt'] : [chartName];
+  const quantities: ReadingQuantity[] =
+    chartName === 'levels' ? ['staticLevelFt', 'pumpingLevelFt'] : [chartName];
   return quantities
     .map(quantity => ({ quantity, points: listTrendPoints(readings, quantity) }))
     .filter(({ points }) => points.length > 0);
@@ -51,12 +52,28 @@ export function ReadingTrends({ readings }: { readings: WellReading[] }): ReactE
 
   return (
     <>
-      <FilterChips options={availableNames.map(value => ({ value, label: getLabel(value) }))} value={chartName} onChange={setChosenName} />
+      <FilterChips
+        options={availableNames.map(value => ({ value, label: getLabel(value) }))}
+        value={chartName}
+        onChange={setChosenName}
+      />
       <Card>
         <LineChart
-          layOut={size => layOutTrendChart(series.map(({ points }) => points), { ...size, isDepth })}
+          layOut={size =>
+            layOutTrendChart(
+              series.map(({ points }) => points),
+              { ...size, isDepth },
+            )
+          }
           formatX={formatDay}
-          axisTitle={isDepth ? t('wellTests.trends.depthAxis') : t('wellTests.trends.axis', { label: getLabel(chartName), unit: getQuantityUnit(chartName) })}
+          axisTitle={
+            isDepth
+              ? t('wellTests.trends.depthAxis')
+              : t('wellTests.trends.axis', {
+                  label: getLabel(chartName),
+                  unit: getQuantityUnit(chartName),
+                })
+          }
           lineLabels={series.map(({ quantity }) => getLabel(quantity))}
           description={series.map(describeSeries).join('\n')}
         />

@@ -31,14 +31,24 @@ export function ShareReportButton({ test }: { test: FlowTest }): ReactElement {
     const date = toCalendarDate(test.startedAt, timeZone);
     return share(
       { fileName: t('wellTests.test.reportFileName', { date }), mimeType: 'application/pdf' },
-      () => api.download('/flow-tests/{id}/report', { params: { id: test.id } }),
+      () => api.download('/flow-tests/{id}/pdf', { path: { id: test.id } }),
     );
   }
 
   return (
     <>
-      {hasPendingChanges && <AppText variant="secondary" style={layout.centeredText}>{t('wellTests.test.reportNeedsSync')}</AppText>}
-      <ActionButton title={t('wellTests.test.shareReport')} icon="share-outline" isLoading={isPending} isDisabled={hasPendingChanges} onPress={handlePress} />
+      {hasPendingChanges && (
+        <AppText variant="secondary" style={layout.centeredText}>
+          {t('wellTests.test.reportNeedsSync')}
+        </AppText>
+      )}
+      <ActionButton
+        title={t('wellTests.test.shareReport')}
+        icon="share-outline"
+        isLoading={isPending}
+        isDisabled={hasPendingChanges}
+        onPress={handlePress}
+      />
     </>
   );
 }

@@ -8,10 +8,20 @@ import { WellReadings } from './WellReadings';
 
 export type WellTestRoutes = {
   WellReadings: { wellId: string };
-  WellReadingEditor: { wellId?: string; readingId?: string; prefill?: Partial<WellReadingFields>; rejectedId?: string };
+  WellReadingEditor: {
+    wellId?: string;
+    readingId?: string;
+    prefill?: Partial<WellReadingFields>;
+    rejectedId?: string;
+  };
   FlowTestDetail: { flowTestId: string };
   FlowTestEditor: { wellId?: string; flowTestId?: string; rejectedId?: string };
-  FlowMeasurementEditor: { flowTestId?: string; phase?: FlowTestPhase; measurementId?: string; rejectedId?: string };
+  FlowMeasurementEditor: {
+    flowTestId?: string;
+    phase?: FlowTestPhase;
+    measurementId?: string;
+    rejectedId?: string;
+  };
 };
 
 export const wellTestStack: FeatureStack = {

@@ -8,7 +8,11 @@ import { FormScreen } from '../../components/forms/FormScreen';
 import { TextField } from '../../components/forms/TextField';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { blankReading } from '../../domain/wellTests/readingRules';
-import { readingQuantities, type ReadingQuantity, type WellReadingFields } from '../../domain/wellTests/records';
+import {
+  readingQuantities,
+  type ReadingQuantity,
+  type WellReadingFields,
+} from '../../domain/wellTests/records';
 import { useRecordEditor } from '../../hooks/useRecordEditor';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/routes';
@@ -20,7 +24,14 @@ import { getQuantityUnit } from './wellTestText';
 
 function QuantityField({ name }: { name: ReadingQuantity }): ReactElement {
   const { t } = useTranslation();
-  return <TextField name={name} label={t(`wellTests.quantities.${name}`)} kind="decimal" unit={getQuantityUnit(name)} />;
+  return (
+    <TextField
+      name={name}
+      label={t(`wellTests.quantities.${name}`)}
+      kind="decimal"
+      unit={getQuantityUnit(name)}
+    />
+  );
 }
 
 export function WellReadingEditor({ route }: ScreenProps<'WellReadingEditor'>): ReactElement {
@@ -38,7 +49,11 @@ export function WellReadingEditor({ route }: ScreenProps<'WellReadingEditor'>): 
     buildUpdate: (changes, id) => ({ type: 'updateWellReading', input: { ...changes, id } }),
   });
   const form = useForm({
-    defaultValues: { ...formatNumberValues(readingQuantities, initialFields), date: initialFields.date, notes: initialFields.notes },
+    defaultValues: {
+      ...formatNumberValues(readingQuantities, initialFields),
+      date: initialFields.date,
+      notes: initialFields.notes,
+    },
   });
   const title = t(readingId ? 'wellTests.readings.editTitle' : 'wellTests.readings.newTitle');
 
@@ -54,12 +69,20 @@ export function WellReadingEditor({ route }: ScreenProps<'WellReadingEditor'>): 
           <DeleteAction
             title={t('wellTests.readings.deleteTitle')}
             message={t('wellTests.readings.deleteMessage')}
-            onConfirm={() => deleteAndGoBack({ type: 'deleteWellReading', input: { id: reading.id } })}
+            onConfirm={() =>
+              deleteAndGoBack({ type: 'deleteWellReading', input: { id: reading.id } })
+            }
           />
         )
       }
       form={form}
-      onSave={values => save({ ...parseNumberValues(readingQuantities, values), date: values.date, notes: values.notes.trim() })}
+      onSave={values =>
+        save({
+          ...parseNumberValues(readingQuantities, values),
+          date: values.date,
+          notes: values.notes.trim(),
+        })
+      }
     >
       <DateTimeField name="date" label={t('wellTests.readings.date')} mode="date" />
       <FieldRow>

@@ -38,12 +38,20 @@ export function WellReadings({ route }: ScreenProps<'WellReadings'>): ReactEleme
     <ScreenLayout
       title={t('wellTests.readings.title')}
       subtitle={joinDetails(well.name, customer?.name)}
-      actions={canEdit && <IconAction icon="add" label={t('wellTests.readings.add')} onPress={handleAdd} />}
+      actions={
+        canEdit && <IconAction icon="add" label={t('wellTests.readings.add')} onPress={handleAdd} />
+      }
       body="refresh"
     >
       {readings.length === 0 ? (
-        <ListPlaceholder icon="analytics-outline" title={t('wellTests.readings.emptyTitle')} message={t('wellTests.readings.emptyMessage')}>
-          {canEdit && <ActionButton title={t('wellTests.readings.add')} icon="add" onPress={handleAdd} />}
+        <ListPlaceholder
+          icon="analytics-outline"
+          title={t('wellTests.readings.emptyTitle')}
+          message={t('wellTests.readings.emptyMessage')}
+        >
+          {canEdit && (
+            <ActionButton title={t('wellTests.readings.add')} icon="add" onPress={handleAdd} />
+          )}
         </ListPlaceholder>
       ) : (
         <TwoPane
@@ -57,9 +65,17 @@ export function WellReadings({ route }: ScreenProps<'WellReadings'>): ReactEleme
                     title={formatDay(reading.date)}
                     subtitle={formatReading(reading)}
                     trailing={<RecordSyncBadge type="wellReading" id={reading.id} />}
-                    onPress={canEdit ? () => navigation.navigate('WellReadingEditor', { readingId: reading.id }) : undefined}
+                    onPress={
+                      canEdit
+                        ? () => navigation.navigate('WellReadingEditor', { readingId: reading.id })
+                        : undefined
+                    }
                   >
-                    {reading.notes ? <AppText variant="secondary" color="text">{reading.notes}</AppText> : null}
+                    {reading.notes ? (
+                      <AppText variant="secondary" color="text">
+                        {reading.notes}
+                      </AppText>
+                    ) : null}
                   </ListRow>
                 ))}
               </RowGroup>

@@ -33,10 +33,16 @@ export function WellReadingsSection({ wellId }: { wellId: string }): ReactElemen
     return null;
   }
   return (
-    <Section title={t('wellTests.section.title')} note={latest && t('wellTests.section.trends')} onNotePress={openReadings}>
+    <Section
+      title={t('wellTests.section.title')}
+      note={latest && t('wellTests.section.trends')}
+      onNotePress={openReadings}
+    >
       {hasRecords && (
         <RowGroup>
-          {runningTests.map(test => <FlowTestRow key={test.id} test={test} />)}
+          {runningTests.map(test => (
+            <FlowTestRow key={test.id} test={test} />
+          ))}
           {latest && (
             <ListRow
               title={joinDetails(t('wellTests.section.latest'), formatDay(latest.date))}
@@ -46,14 +52,28 @@ export function WellReadingsSection({ wellId }: { wellId: string }): ReactElemen
               onPress={openReadings}
             />
           )}
-          {finishedTests.map(test => <FlowTestRow key={test.id} test={test} />)}
+          {finishedTests.map(test => (
+            <FlowTestRow key={test.id} test={test} />
+          ))}
         </RowGroup>
       )}
       {canEdit && (
         <ButtonRow>
-          <ActionButton title={t('wellTests.readings.add')} icon="add" variant="secondary" isCompact onPress={() => navigation.navigate('WellReadingEditor', { wellId })} />
+          <ActionButton
+            title={t('wellTests.readings.add')}
+            icon="add"
+            variant="secondary"
+            isCompact
+            onPress={() => navigation.navigate('WellReadingEditor', { wellId })}
+          />
           {runningTests.length === 0 && (
-            <ActionButton title={t('wellTests.test.newTitle')} icon="stopwatch-outline" variant="secondary" isCompact onPress={() => navigation.navigate('FlowTestEditor', { wellId })} />
+            <ActionButton
+              title={t('wellTests.test.newTitle')}
+              icon="stopwatch-outline"
+              variant="secondary"
+              isCompact
+              onPress={() => navigation.navigate('FlowTestEditor', { wellId })}
+            />
           )}
         </ButtonRow>
       )}

@@ -16,7 +16,10 @@ export function getQuantityUnit(quantity: ReadingQuantity): string {
 }
 
 export function formatQuantity(quantity: ReadingQuantity, value: number): string {
-  return i18n.t('wellTests.valueWithUnit', { value: formatNumber(value), unit: getQuantityUnit(quantity) });
+  return i18n.t('wellTests.valueWithUnit', {
+    value: formatNumber(value),
+    unit: getQuantityUnit(quantity),
+  });
 }
 
 export function formatReading(reading: WellReading): string {

@@ -40,6 +40,7 @@ export default {
   stopFlowTestPump: addressTest,
   finishFlowTest: addressFinishedTest,
   deleteFlowTest: addressTest,
+  downloadFlowTestPdf: addressFinishedTest,
   listFlowMeasurements: listAfter(createMeasurement),
   getFlowMeasurement: addressMeasurement,
   createFlowMeasurement: async owner => ({
