@@ -72,7 +72,7 @@ export const wellTests = {
     },
     shareReport: 'Share report',
     reportFileName: 'Flow test {{date}}.pdf',
-    reportNeedsSync: 'The report can be shared once your changes have synced.',
+    reportNeedsSync: 'The report is ready once your changes have synced.',
     saveAsReading: 'Save as a reading',
     deleteTitle: 'Delete this flow test?',
     deleteMessage: 'The test and all of its measurements are removed for everyone.',

@@ -81,7 +81,7 @@ export function LineChart<XValue>(props: LineChartProps<XValue>): ReactElement {
           </Svg>
         )}
       </View>
-      {lineLabels.length > 1 && (
+      {lines.filter(({ markers }) => markers.length > 0).length > 1 && (
         <ChartLegend
           entries={lineLabels.map((label, index) => ({ label, lineStyle: getLineStyle(index) }))}
         />
