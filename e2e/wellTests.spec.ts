@@ -95,6 +95,6 @@ test('deleting a reading with unsaved changes returns to the list', async ({ pho
 test('a mechanic sees the readings and cannot add one', async ({ phone, backend }) => {
   await launchAtWell(phone, backend, 'mechanic');
 
-  await expect(phone.getButton(/Latest reading/)).toBeVisible();
+  await expect(phone.getButton(/Reading · May 11, 2024/)).toBeVisible();
   await expect(phone.getButton('Add reading')).toBeHidden();
 });

@@ -21,7 +21,7 @@ export const wellTests = {
   section: {
     title: 'Readings and tests',
     trends: 'Trends',
-    latest: 'Latest reading',
+    latest: 'Reading',
   },
   readings: {
     title: 'Readings',
