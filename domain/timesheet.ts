@@ -39,17 +39,6 @@ export function countMinutes(inAt: string, outAt: string): number {
   return Math.max(0, toEpochMinute(outAt) - toEpochMinute(inAt));
 }
 
-/** The first instant of the week, and the first instant after it. */
-export function getWeekBounds(
-  weekStart: CalendarDate,
-  timeZone: string,
-): { startAt: string; endAt: string } {
-  return {
-    startAt: toInstant(weekStart, '00:00', timeZone),
-    endAt: toInstant(addDays(weekStart, 7), '00:00', timeZone),
-  };
-}
-
 /**
  * Splits one member's closed shifts at week boundaries, oldest first. The minutes that follow
  * the 40th hour of a week are overtime.

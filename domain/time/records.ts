@@ -27,7 +27,7 @@ export interface Shift {
   isFromDeactivatedMember: boolean;
 }
 
-interface TimeEdit {
+export interface TimeEdit {
   id: string;
   /** The member whose time was edited. */
   memberId: string;

@@ -9,7 +9,7 @@ import {
   shiftTimes,
 } from '../time';
 
-// The examples share an owner, and shifts of no length cannot overlap.
+// Some tests reuse one owner, and shifts of no length cannot overlap.
 const addEmptyShift = owner => addShift(owner, { outAt: shiftTimes.inAt });
 
 const addressShift = async owner => ({ params: { id: (await addEmptyShift(owner)).id } });
@@ -43,6 +43,7 @@ export default {
   }),
   approveTime: async owner => ({ body: buildApproval([await addEmptyShift(owner)]) }),
   setWeekStartDay: async () => ({ body: { weekStartDay: 0 } }),
+  exportTime: async () => ({ query: { from: '2026-03-02', to: '2026-03-08', layout: 'shifts' } }),
   listPieceKinds: async owner => {
     await createPieceKind(owner);
     return {};

@@ -1,7 +1,10 @@
+import { exportLayouts, validateDateRange } from '@domain/time/payroll';
 import { z } from 'zod';
-import type { Operation } from '../../http/operation';
-import { idSchema, instantSchema } from '../../http/schemas';
+import { defineOperation, type Operation } from '../../http/operation';
+import { dateSchema, idSchema, instantSchema } from '../../http/schemas';
 import { defineMutation } from '../../records/mutationOperation';
+import { renderPayrollCsv } from './payrollCsv';
+import { loadPayroll } from './payrollData';
 import { pieceOperations } from './pieceRoutes';
 import { shiftOperations } from './shiftRoutes';
 
@@ -27,5 +30,25 @@ export const timeOperations: Operation[] = [
     path: '/time/settings',
     input: z.strictObject({ weekStartDay: z.number() }),
     returns: 'timeSettings',
+  }),
+  defineOperation({
+    id: 'exportTime',
+    summary: 'Export the closed shifts and piece work of the days from and to, inclusive, as CSV',
+    method: 'get',
+    path: '/time/export',
+    access: 'time.manage',
+    query: z.strictObject({
+      from: dateSchema,
+      to: dateSchema,
+      layout: z.enum(exportLayouts),
+      include: z.enum(['approved', 'all']).optional(),
+    }),
+    response: 'file',
+    async handle({ services, actor, query }) {
+      validateDateRange(query);
+      const scope = { database: services.database, companyId: actor.companyId };
+      const payroll = await loadPayroll(scope, query, query.include === 'all');
+      return { contentType: 'text/csv', content: Buffer.from(renderPayrollCsv(payroll, query.layout)) };
+    },
   }),
 ];

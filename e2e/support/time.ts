@@ -1,0 +1,18 @@
+import { readFile } from 'node:fs/promises';
+
+export async function openMoreItem(phone, title) {
+  await phone.openTab('More');
+  await phone.tapText(title);
+}
+
+export async function chooseMenuItem(phone, title) {
+  await phone.tap('More actions');
+  await phone.tapText(title);
+}
+
+/** Returns the rows of the file that the export screen shares. */
+export async function shareCsv(phone) {
+  const download = phone.page.waitForEvent('download');
+  await phone.tap('Share CSV');
+  return (await readFile(await (await download).path(), 'utf8')).trim().split('\r\n');
+}
