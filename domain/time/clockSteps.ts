@@ -20,6 +20,11 @@ export interface ClockEvent {
   isFromDeactivatedMember?: boolean;
 }
 
+/** False for a shift that the office cancelled by setting its end to its start. */
+function hasDuration(shift: Shift): boolean {
+  return shift.outAt !== shift.inAt;
+}
+
 function parseEventTime({ at }: ClockEvent): string {
   assertValid({ at: checkYear(at) });
   return normalizeInstant(at);
@@ -53,7 +58,7 @@ export function* recordClockIn(event: ClockEvent): RuleSteps<RecordChange[]> {
       putRecord('shift', { ...shift, outAt, hasSecondClockIn }),
     ];
   }
-  const nextShift = shifts.find(other => other.inAt > inAt);
+  const nextShift = shifts.find(other => other.inAt > inAt && hasDuration(other));
   return [
     putRecord(
       'shift',
@@ -93,7 +98,7 @@ export function* recordClockOut(event: ClockEvent): RuleSteps<RecordChange[]> {
     throw new DomainError('not_found');
   }
   const laterShifts = shifts.slice(shifts.indexOf(namedShift) + 1);
-  const shift = laterShifts.filter(other => other.inAt < at).pop() ?? namedShift;
+  const shift = laterShifts.filter(other => other.inAt < at && hasDuration(other)).pop() ?? namedShift;
   if (at === shift.outAt || at === shift.otherOutAt) {
     return [];
   }

@@ -1,4 +1,10 @@
-import { addDays, countDaysBetween, toCalendarDate, toInstant, type CalendarDate } from '../calendar';
+import {
+  addDays,
+  countDaysBetween,
+  toCalendarDate,
+  toInstant,
+  type CalendarDate,
+} from '../calendar';
 import { calculateLineCents } from '../money';
 import {
   splitShiftsByWeek,
@@ -55,7 +61,10 @@ export function isInRange(date: CalendarDate, { from, to }: DateRange): boolean 
 }
 
 /** The first instant of the range, and the first instant after it. */
-export function getRangeBounds({ from, to }: DateRange, timeZone: string): { startAt: string; endAt: string } {
+export function getRangeBounds(
+  { from, to }: DateRange,
+  timeZone: string,
+): { startAt: string; endAt: string } {
   return {
     startAt: toInstant(from, '00:00', timeZone),
     endAt: toInstant(addDays(to, 1), '00:00', timeZone),

@@ -24,8 +24,14 @@ export function getPieceEntryStatus(entry: PieceEntry): TimeStatus {
 }
 
 /** `null` for a week with no time. */
-export function getWeekStatus({ shifts, pieceEntries }: MemberWeek, now: string): TimeStatus | null {
-  const statuses = [...shifts.map(shift => getShiftStatus(shift, now)), ...pieceEntries.map(getPieceEntryStatus)];
+export function getWeekStatus(
+  { shifts, pieceEntries }: MemberWeek,
+  now: string,
+): TimeStatus | null {
+  const statuses = [
+    ...shifts.map(shift => getShiftStatus(shift, now)),
+    ...pieceEntries.map(getPieceEntryStatus),
+  ];
   return timeStatuses.find(status => statuses.includes(status)) ?? null;
 }
 

@@ -1,4 +1,11 @@
-import { addDays, toCalendarDate, toInstant, toWallTime, type CalendarDate, type WallTime } from '../calendar';
+import {
+  addDays,
+  toCalendarDate,
+  toInstant,
+  toWallTime,
+  type CalendarDate,
+  type WallTime,
+} from '../calendar';
 import { toEpochMinute, type ShiftTimes } from '../timesheet';
 
 /** A shift as the office types it, in the company's time zone. */
@@ -27,7 +34,10 @@ export function resolveShiftTimes(
 ): ShiftTimes {
   const before = original && toWallTimes(original, timeZone);
   const isSameDate = before?.date === date;
-  const inAt = original && isSameDate && before.start === start ? original.inAt : toInstant(date, start, timeZone);
+  const inAt =
+    original && isSameDate && before.start === start
+      ? original.inAt
+      : toInstant(date, start, timeZone);
   if (end === null) {
     return { inAt, outAt: null };
   }

@@ -46,7 +46,9 @@ export function summarizeMemberWeek(
   return {
     memberId,
     shifts: sortShifts(shifts).reverse(),
-    pieceEntries: dates.flatMap(date => period.pieceEntries.filter(entry => entry.date === date)).reverse(),
+    pieceEntries: dates
+      .flatMap(date => period.pieceEntries.filter(entry => entry.date === date))
+      .reverse(),
     days: dates.map(date => {
       const day = sumWorkedMinutes(period.segments.filter(segment => segment.date === date));
       return { date, minutes: day.regularMinutes + day.overtimeMinutes };
@@ -57,7 +59,10 @@ export function summarizeMemberWeek(
 }
 
 export function sumWeeks(weeks: readonly MemberWeek[]): PayrollTotals {
-  return { ...sumWorkedMinutes(weeks), bonusCents: weeks.reduce((sum, week) => sum + week.bonusCents, 0) };
+  return {
+    ...sumWorkedMinutes(weeks),
+    bonusCents: weeks.reduce((sum, week) => sum + week.bonusCents, 0),
+  };
 }
 
 export function listFlaggedShifts({ shifts }: TimeEntries, now: string): Shift[] {

@@ -11,6 +11,7 @@ export const time = {
   reason: 'Reason',
   approve: 'Approve',
   history: 'History',
+  shiftCount_zero: 'No shifts',
   shiftCount_one: '{{count}} shift',
   shiftCount_other: '{{count}} shifts',
   pieceEntryCount_one: '{{count}} piece entry',
@@ -22,7 +23,8 @@ export const time = {
     since: 'On the clock since {{time}}',
     offTheClock: 'Off the clock',
     today: 'today',
-    longShift: 'You have been on the clock for over 16 hours. If you forgot to clock out, do it now and the office will fix the time.',
+    longShift:
+      'You have been on the clock for over 16 hours. If you forgot to clock out, do it now and the office will fix the time.',
   },
   week: {
     previous: 'Previous week',
@@ -48,7 +50,8 @@ export const time = {
   },
   flagDetails: {
     long: 'This shift is over 16 hours long. A clock-out may be missing.',
-    secondClockIn: 'There were two clock-ins with no clock-out between them. This shift ends where the next one starts, so no time is lost or counted twice.',
+    secondClockIn:
+      'There were two clock-ins with no clock-out between them. This shift ends where the next one starts, so no time is lost or counted twice.',
     secondClockOut: 'A clock-out was also recorded for {{time}}. Check which time is right.',
     deactivatedMember: 'This time arrived after the person was deactivated.',
   },
@@ -57,7 +60,8 @@ export const time = {
     noShifts: 'No shifts this week. Clock in on Today to start one.',
     noShiftsOfMember: 'No shifts this week. Tap + to add a missing one.',
     noPieceWork: 'No piece work this week. It is logged on the job.',
-    overtimeWithBonus: 'This week has both overtime and a piece bonus. The bonus raises the overtime rate, so tell whoever runs payroll.',
+    overtimeWithBonus:
+      'This week has both overtime and a piece bonus. The bonus raises the overtime rate, so tell whoever runs payroll.',
   },
   timesheets: {
     title: 'Timesheets',
@@ -66,16 +70,16 @@ export const time = {
     since: 'Since {{time}}',
     needsReview: 'Needs a look',
     byPerson: 'Hours by person',
-    noTime: 'No time',
     overtimeHours: '{{duration}} overtime',
     bonus: '{{amount}} bonus',
     overtimeWithBonus: 'Overtime with a piece bonus',
     approveAll: 'Approve all',
-    approveUnflagged: 'Approve the rest',
+    approveUnflagged: 'Approve unflagged time',
     approveTitle: 'Approve {{time}}?',
     approveMessage: 'Approved time goes into the payroll export. A later edit clears its approval.',
     flaggedRemain_one: '{{count}} flagged shift is not included. Open it to fix or approve it.',
-    flaggedRemain_other: '{{count}} flagged shifts are not included. Open each to fix or approve it.',
+    flaggedRemain_other:
+      '{{count}} flagged shifts are not included. Open each to fix or approve it.',
     approvedToast: 'Approved {{time}}',
     weekStartDay: 'First day of the week',
   },
@@ -91,7 +95,7 @@ export const time = {
     clockedOut: 'Clocked out',
     openMap: '{{event}}: show on the map',
     until: '{{start}} – {{end}}',
-    now: 'now',
+    noEnd: 'no clock-out',
     editedNote: 'Edited: {{note}}',
     added: 'Added {{times}}',
     changed: 'Was {{before}}\nNow {{after}}',
@@ -116,7 +120,8 @@ export const time = {
     subtitle: 'Bonuses on top of hourly pay',
     add: 'Add piece rate',
     emptyTitle: 'Add your first piece rate',
-    emptyMessage: 'Pay a bonus per foot of pipe set or per pump pulled. Your crew then logs the quantity on each job.',
+    emptyMessage:
+      'Pay a bonus per foot of pipe set or per pump pulled. Your crew then logs the quantity on each job.',
     newTitle: 'New piece rate',
     editTitle: 'Edit piece rate',
     name: 'Name',
@@ -144,7 +149,8 @@ export const time = {
     leftOut: 'Unapproved time is left out: {{time}}.',
     included: 'Not approved yet: {{time}}.',
     allApproved: 'No time in these days is waiting for approval.',
-    unsent: 'This phone has changes that are not sent yet. The file would not have them, so wait for the sync to finish.',
+    unsent:
+      'This phone has changes that are not sent yet. The file would not have them, so wait for the sync to finish.',
     share: 'Share CSV',
   },
 };

@@ -2,14 +2,25 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { buildApproval, listFlaggedShifts, selectRoutineTime, type MemberWeek } from '../../domain/time/week';
+import {
+  buildApproval,
+  listFlaggedShifts,
+  selectRoutineTime,
+  type MemberWeek,
+} from '../../domain/time/week';
 import { useSubmitMutations } from '../../hooks/useSubmitMutations';
 import { useToggle } from '../../hooks/useToggle';
 import { showSuccessToast } from '../../utils/toasts';
 import { formatTimeCount } from './timeText';
 
 /** Approves the closed, unflagged time of `weeks`. Renders nothing when there is none. */
-export function ApproveAllButton({ weeks, now }: { weeks: MemberWeek[]; now: string }): ReactElement | null {
+export function ApproveAllButton({
+  weeks,
+  now,
+}: {
+  weeks: MemberWeek[];
+  now: string;
+}): ReactElement | null {
   const { t } = useTranslation();
   const submit = useSubmitMutations();
   const confirmSheet = useToggle();
@@ -29,7 +40,9 @@ export function ApproveAllButton({ weeks, now }: { weeks: MemberWeek[]; now: str
   return (
     <>
       <ActionButton
-        title={t(flaggedCount > 0 ? 'time.timesheets.approveUnflagged' : 'time.timesheets.approveAll')}
+        title={t(
+          flaggedCount > 0 ? 'time.timesheets.approveUnflagged' : 'time.timesheets.approveAll',
+        )}
         icon="checkmark-done"
         isCompact
         onPress={confirmSheet.open}

@@ -63,7 +63,9 @@ function RunningClock({ shift, onClockOut }: { shift: Shift; onClockOut(): void 
           />
         }
       />
-      {listShiftFlags(shift, now).includes('long') && <Notice tone="warning" text={t('time.clock.longShift')} />}
+      {listShiftFlags(shift, now).includes('long') && (
+        <Notice tone="warning" text={t('time.clock.longShift')} />
+      )}
     </>
   );
 }
@@ -87,7 +89,14 @@ function StoppedClock({ shifts, onClockIn }: { shifts: Shift[]; onClockIn(): voi
           <AppText variant="label" color="muted">{` ${t('time.clock.today')}`}</AppText>
         </>
       }
-      button={<ActionButton title={t('time.clock.clockIn')} icon="play-circle-outline" isCompact onPress={onClockIn} />}
+      button={
+        <ActionButton
+          title={t('time.clock.clockIn')}
+          icon="play-circle-outline"
+          isCompact
+          onPress={onClockIn}
+        />
+      }
     />
   );
 }

@@ -27,11 +27,19 @@ export function DayChart({ days }: { days: DayTotal[] }): ReactElement {
           key={date}
           accessible
           role="img"
-          aria-label={joinDetails(formatWorkDay(date), t('time.hours', { duration: formatDuration(minutes) }))}
+          aria-label={joinDetails(
+            formatWorkDay(date),
+            t('time.hours', { duration: formatDuration(minutes) }),
+          )}
           style={styles.day}
         >
           {minutes > 0 && (
-            <AppText variant="secondary" numberOfLines={1} adjustsFontSizeToFit style={layout.centeredText}>
+            <AppText
+              variant="secondary"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              style={layout.centeredText}
+            >
               {formatDuration(minutes)}
             </AppText>
           )}

@@ -20,7 +20,9 @@ function EditRow({ edit, description }: { edit: TimeEdit; description: string })
         {edit.note}
       </AppText>
       <AppText>{description}</AppText>
-      <AppText variant="secondary">{joinDetails(author?.name, formatDayOfInstant(edit.editedAt))}</AppText>
+      <AppText variant="secondary">
+        {joinDetails(author?.name, formatDayOfInstant(edit.editedAt))}
+      </AppText>
     </View>
   );
 }
@@ -30,7 +32,10 @@ interface EditHistoryProps<Edit> {
   describeEdit(edit: Edit): string;
 }
 
-export function EditHistory<Edit extends TimeEdit>({ edits, describeEdit }: EditHistoryProps<Edit>): ReactElement | null {
+export function EditHistory<Edit extends TimeEdit>({
+  edits,
+  describeEdit,
+}: EditHistoryProps<Edit>): ReactElement | null {
   const { t } = useTranslation();
   if (edits.length === 0) {
     return null;

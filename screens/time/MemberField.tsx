@@ -8,8 +8,9 @@ import { sortByText } from '../../utils/sorting';
 export function MemberField(): ReactElement {
   const { t } = useTranslation();
   const members = sortByText(useRecords('member'), member => member.name);
-  const options = [...members.filter(member => member.active), ...members.filter(member => !member.active)].map(
-    member => ({ value: member.id, label: member.name }),
-  );
+  const options = [
+    ...members.filter(member => member.active),
+    ...members.filter(member => !member.active),
+  ].map(member => ({ value: member.id, label: member.name }));
   return <SelectField name="memberId" label={t('time.person')} options={options} />;
 }

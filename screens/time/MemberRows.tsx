@@ -52,16 +52,21 @@ export function MemberWeekRow({ week, weekStart, now }: MemberWeekRowProps): Rea
   const { memberId, shifts, regularMinutes, overtimeMinutes, bonusCents } = week;
   const name = useRecord('member', memberId)?.name ?? '';
   const details = joinDetails(
-    shifts.length > 0 && t('time.shiftCount', { count: shifts.length }),
-    overtimeMinutes > 0 && t('time.timesheets.overtimeHours', { duration: formatDuration(overtimeMinutes) }),
+    overtimeMinutes > 0 &&
+      t('time.timesheets.overtimeHours', { duration: formatDuration(overtimeMinutes) }),
     bonusCents > 0 && t('time.timesheets.bonus', { amount: formatCents(bonusCents) }),
   );
   return (
     <ListRow
       title={name}
-      subtitle={details || t('time.timesheets.noTime')}
+      subtitle={details || t('time.shiftCount', { count: shifts.length })}
       leading={<InitialsTile name={name} />}
-      trailing={<FigureWithStatus figure={formatDuration(regularMinutes + overtimeMinutes)} status={getWeekStatus(week, now)} />}
+      trailing={
+        <FigureWithStatus
+          figure={formatDuration(regularMinutes + overtimeMinutes)}
+          status={getWeekStatus(week, now)}
+        />
+      }
       hasChevron={false}
       onPress={() => navigation.navigate('MemberTime', { memberId, weekStart })}
     >

@@ -35,7 +35,9 @@ function WeekLists({ week, now }: { week: MemberWeek; now: string }): ReactEleme
           emptyText: t(isOwnWeek ? 'time.myTime.noShifts' : 'time.myTime.noShiftsOfMember'),
         }
       : {
-          rows: week.pieceEntries.map(entry => <PieceEntryRow key={entry.id} entry={entry} shows="job" />),
+          rows: week.pieceEntries.map(entry => (
+            <PieceEntryRow key={entry.id} entry={entry} shows="job" />
+          )),
           emptyText: t('time.myTime.noPieceWork'),
         };
   return (
@@ -45,7 +47,11 @@ function WeekLists({ week, now }: { week: MemberWeek; now: string }): ReactEleme
         value={listName}
         onChange={setListName}
       />
-      {list.rows.length > 0 ? <RowList>{list.rows}</RowList> : <EmptySectionText text={list.emptyText} />}
+      {list.rows.length > 0 ? (
+        <RowList>{list.rows}</RowList>
+      ) : (
+        <EmptySectionText text={list.emptyText} />
+      )}
     </>
   );
 }
@@ -92,7 +98,9 @@ function WeekScreen({ title, memberId, initialDate, isReview }: WeekScreenProps)
             <WeekCard selection={selection} totals={week}>
               <DayChart days={week.days} />
             </WeekCard>
-            {isReview && week.hasOvertimeWithBonus && <Notice tone="warning" text={t('time.myTime.overtimeWithBonus')} />}
+            {isReview && week.hasOvertimeWithBonus && (
+              <Notice tone="warning" text={t('time.myTime.overtimeWithBonus')} />
+            )}
             {isReview && <ApproveAllButton weeks={[week]} now={now} />}
           </>
         }
@@ -113,7 +121,19 @@ export function MemberTime({ route }: ScreenProps<'MemberTime'>): ReactElement {
   const canManage = usePermission('time.manage');
   const member = useRecord('member', route.params.memberId);
   if (!canManage || !member) {
-    return <UnavailableScreen title={t('time.timesheets.title')} reason={canManage ? 'missing' : 'forbidden'} />;
+    return (
+      <UnavailableScreen
+        title={t('time.timesheets.title')}
+        reason={canManage ? 'missing' : 'forbidden'}
+      />
+    );
   }
-  return <WeekScreen title={member.name} memberId={member.id} initialDate={route.params.weekStart} isReview />;
+  return (
+    <WeekScreen
+      title={member.name}
+      memberId={member.id}
+      initialDate={route.params.weekStart}
+      isReview
+    />
+  );
 }

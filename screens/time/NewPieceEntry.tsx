@@ -31,7 +31,10 @@ export function NewPieceEntry({ route }: ScreenProps<'NewPieceEntry'>): ReactEle
   const canManage = usePermission('time.manage');
   const canReadRates = usePermission('prices.read');
   const job = useRecord('job', jobId);
-  const kinds = sortByText(useRecords('pieceKind').filter(kind => !kind.archived), kind => kind.name);
+  const kinds = sortByText(
+    useRecords('pieceKind').filter(kind => !kind.archived),
+    kind => kind.name,
+  );
   const rejectedInput = useRejectedInput<'logPieceWork'>(rejectedId);
   const form = useForm({
     defaultValues: {
@@ -61,11 +64,20 @@ export function NewPieceEntry({ route }: ScreenProps<'NewPieceEntry'>): ReactEle
       <SelectField
         name="kindId"
         label={t('time.piece.kind')}
-        options={kinds.map(kind => ({ value: kind.id, label: kind.name, detail: describeRate(kind) }))}
+        options={kinds.map(kind => ({
+          value: kind.id,
+          label: kind.name,
+          detail: describeRate(kind),
+        }))}
         hint={describeRate(selectedKind)}
       />
       <FieldRow>
-        <TextField name="qty" label={t('time.piece.quantity')} kind="decimal" unit={selectedKind?.unit} />
+        <TextField
+          name="qty"
+          label={t('time.piece.quantity')}
+          kind="decimal"
+          unit={selectedKind?.unit}
+        />
         <DateTimeField name="date" label={t('time.date')} mode="date" />
       </FieldRow>
     </FormScreen>

@@ -36,11 +36,21 @@ export function PieceEntryDetail({ route }: ScreenProps<'PieceEntryDetail'>): Re
   }
   return (
     <ScreenLayout title={kind.name} subtitle={joinDetails(member?.name, formatWorkDay(entry.date))}>
-      <FigureCard label={t('time.piece.quantity')} figure={formatQuantity(entry.qty, kind)} status={getPieceEntryStatus(entry)}>
+      <FigureCard
+        label={t('time.piece.quantity')}
+        figure={formatQuantity(entry.qty, kind)}
+        status={getPieceEntryStatus(entry)}
+      >
         {canReadRates && (
           <>
-            <DetailText label={t('time.pieceBonus')} value={formatCents(calculateBonusCents(entry))} />
-            <DetailText label={t('time.piece.rateLabel')} value={formatRate(entry.rateCents, kind)} />
+            <DetailText
+              label={t('time.pieceBonus')}
+              value={formatCents(calculateBonusCents(entry))}
+            />
+            <DetailText
+              label={t('time.piece.rateLabel')}
+              value={formatRate(entry.rateCents, kind)}
+            />
           </>
         )}
         <DetailText label={t('time.piece.job')} value={joinDetails(job?.title, customer?.name)} />
@@ -58,14 +68,22 @@ export function PieceEntryDetail({ route }: ScreenProps<'PieceEntryDetail'>): Re
           <ActionButton
             title={t('time.approve')}
             icon="checkmark"
-            onPress={() => submit({ type: 'approveTime', input: buildApproval({ shifts: [], pieceEntries: [entry] }) })}
+            onPress={() =>
+              submit({
+                type: 'approveTime',
+                input: buildApproval({ shifts: [], pieceEntries: [entry] }),
+              })
+            }
           />
         )}
       </ButtonRow>
       <EditHistory
         edits={edits}
         describeEdit={({ previousQty, qty }) =>
-          t('time.shift.changed', { before: formatQuantity(previousQty, kind), after: formatQuantity(qty, kind) })
+          t('time.shift.changed', {
+            before: formatQuantity(previousQty, kind),
+            after: formatQuantity(qty, kind),
+          })
         }
       />
     </ScreenLayout>

@@ -27,13 +27,25 @@ export function PieceEntryEditor({ route }: ScreenProps<'PieceEntryEditor'>): Re
   });
 
   function handleSave({ qty, note }: { qty: string; note: string }): void {
-    const input = { id: pieceEntryId, editId: generateId(), qty: parseNumberInput(qty) ?? NaN, note: note.trim() };
+    const input = {
+      id: pieceEntryId,
+      editId: generateId(),
+      qty: parseNumberInput(qty) ?? NaN,
+      note: note.trim(),
+    };
     dispatch(submitMutations([{ type: 'editPieceEntry', input }], rejectedId));
   }
 
   return (
     <FormScreen title={t('time.piece.edit')} subtitle={kind?.name} form={form} onSave={handleSave}>
-      <TextField name="qty" label={t('time.piece.quantity')} kind="decimal" unit={kind?.unit} hint={t('time.piece.cancelHint')} selectTextOnFocus />
+      <TextField
+        name="qty"
+        label={t('time.piece.quantity')}
+        kind="decimal"
+        unit={kind?.unit}
+        hint={t('time.piece.cancelHint')}
+        selectTextOnFocus
+      />
       <TextField name="note" label={t('time.reason')} kind="multiline" />
     </FormScreen>
   );

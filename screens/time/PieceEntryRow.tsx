@@ -29,7 +29,11 @@ export function PieceEntryRow({ entry, shows }: PieceEntryRowProps): ReactElemen
   return (
     <ListRow
       title={kind?.name ?? quantity}
-      subtitle={joinDetails(canReadRates && quantity, formatDay(entry.date), shows === 'job' ? job?.title : member?.name)}
+      subtitle={joinDetails(
+        canReadRates && quantity,
+        formatDay(entry.date),
+        shows === 'job' ? job?.title : member?.name,
+      )}
       trailing={
         <FigureWithStatus
           figure={canReadRates ? formatCents(calculateBonusCents(entry)) : quantity}

@@ -24,7 +24,10 @@ export function PieceKindEditor({ route }: ScreenProps<'PieceKindEditor'>): Reac
     record: kind && { ...kind, rateCents: getRateCents(kind, today) },
     blankFields: { name: '', unit: t('common.units.feet'), rateCents: NaN, archived: false },
     rejectedId,
-    buildCreate: ({ name, unit, rateCents }, id) => ({ type: 'createPieceKind', input: { id, name, unit, rateCents } }),
+    buildCreate: ({ name, unit, rateCents }, id) => ({
+      type: 'createPieceKind',
+      input: { id, name, unit, rateCents },
+    }),
     buildUpdate: (changes, id) => ({ type: 'updatePieceKind', input: { ...changes, id } }),
   });
   const { initialFields } = editor;
@@ -40,17 +43,33 @@ export function PieceKindEditor({ route }: ScreenProps<'PieceKindEditor'>): Reac
     <FormScreen
       title={t(kind ? 'time.rates.editTitle' : 'time.rates.newTitle')}
       form={form}
-      onSave={values => editor.save({ ...trimValues(values), rateCents: parseCentsInput(values.rateCents) ?? NaN })}
+      onSave={values =>
+        editor.save({ ...trimValues(values), rateCents: parseCentsInput(values.rateCents) ?? NaN })
+      }
     >
-      <TextField name="name" label={t('time.rates.name')} placeholder={t('time.rates.namePlaceholder')} />
+      <TextField
+        name="name"
+        label={t('time.rates.name')}
+        placeholder={t('time.rates.namePlaceholder')}
+      />
       <FieldRow>
         <TextField name="rateCents" label={t('time.rates.rate')} kind="decimal" unit="$" />
-        <TextField name="unit" label={t('time.rates.unit')} hint={t('time.rates.unitHint')} autoCapitalize="none" selectTextOnFocus />
+        <TextField
+          name="unit"
+          label={t('time.rates.unit')}
+          hint={t('time.rates.unitHint')}
+          autoCapitalize="none"
+          selectTextOnFocus
+        />
       </FieldRow>
       {kind && (
         <>
           <Notice tone="neutral" text={t('time.rates.rateHint')} />
-          <SwitchField name="archived" label={t('time.rates.archived')} hint={t('time.rates.archivedHint')} />
+          <SwitchField
+            name="archived"
+            label={t('time.rates.archived')}
+            hint={t('time.rates.archivedHint')}
+          />
         </>
       )}
     </FormScreen>

@@ -23,7 +23,8 @@ export function PieceRates(): ReactElement {
   const today = useToday();
   const canEdit = usePermission('prices.edit');
   const kinds = sortByText(useRecords('pieceKind'), kind => kind.name);
-  const openEditor = (pieceKindId?: string): void => navigation.navigate('PieceKindEditor', { pieceKindId });
+  const openEditor = (pieceKindId?: string): void =>
+    navigation.navigate('PieceKindEditor', { pieceKindId });
   if (!canEdit) {
     return <UnavailableScreen title={t('time.rates.title')} reason="forbidden" />;
   }
@@ -34,7 +35,11 @@ export function PieceRates(): ReactElement {
       actions={<IconAction icon="add" label={t('time.rates.add')} onPress={openEditor} />}
     >
       {kinds.length === 0 ? (
-        <ListPlaceholder icon="pricetags-outline" title={t('time.rates.emptyTitle')} message={t('time.rates.emptyMessage')}>
+        <ListPlaceholder
+          icon="pricetags-outline"
+          title={t('time.rates.emptyTitle')}
+          message={t('time.rates.emptyMessage')}
+        >
           <ActionButton title={t('time.rates.add')} icon="add" onPress={openEditor} />
         </ListPlaceholder>
       ) : (

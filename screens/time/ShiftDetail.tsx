@@ -65,7 +65,12 @@ function ShiftActions({ shift }: { shift: Shift }): ReactElement {
         <ActionButton
           title={t('time.approve')}
           icon="checkmark"
-          onPress={() => submit({ type: 'approveTime', input: buildApproval({ shifts: [shift], pieceEntries: [] }) })}
+          onPress={() =>
+            submit({
+              type: 'approveTime',
+              input: buildApproval({ shifts: [shift], pieceEntries: [] }),
+            })
+          }
         />
       )}
     </ButtonRow>
@@ -91,11 +96,17 @@ export function ShiftDetail({ route }: ScreenProps<'ShiftDetail'>): ReactElement
       return t('time.shift.added', { times: after });
     }
     const previousTimes = { inAt: edit.previousInAt, outAt: edit.previousOutAt };
-    return t('time.shift.changed', { before: formatShiftTimes(previousTimes, timeZone, shift.inAt), after });
+    return t('time.shift.changed', {
+      before: formatShiftTimes(previousTimes, timeZone, shift.inAt),
+      after,
+    });
   };
 
   return (
-    <ScreenLayout title={formatWorkDay(toCalendarDate(shift.inAt, timeZone))} subtitle={member?.name}>
+    <ScreenLayout
+      title={formatWorkDay(toCalendarDate(shift.inAt, timeZone))}
+      subtitle={member?.name}
+    >
       <FigureCard
         label={t('time.shift.length')}
         figure={formatDuration(countShiftMinutes(shift, now))}
@@ -118,7 +129,9 @@ export function ShiftDetail({ route }: ScreenProps<'ShiftDetail'>): ReactElement
         <Notice
           key={flag}
           tone={shift.approved ? 'neutral' : 'warning'}
-          text={t(`time.flagDetails.${flag}`, { time: shift.otherOutAt && formatTime(shift.otherOutAt) })}
+          text={t(`time.flagDetails.${flag}`, {
+            time: shift.otherOutAt && formatTime(shift.otherOutAt),
+          })}
         />
       ))}
       {canManage && <ShiftActions shift={shift} />}

@@ -34,14 +34,25 @@ interface ShiftValues {
 
 const defaultTimes = { start: '07:00', end: '15:30' };
 
-function buildAddition(id: string, { memberId, note }: ShiftValues, { inAt, outAt }: ShiftTimes): Mutation {
+function buildAddition(
+  id: string,
+  { memberId, note }: ShiftValues,
+  { inAt, outAt }: ShiftTimes,
+): Mutation {
   if (memberId === '' || outAt === null) {
-    throw new DomainError('invalid_input', [{ field: memberId === '' ? 'memberId' : 'outAt', code: 'required' }]);
+    throw new DomainError('invalid_input', [
+      { field: memberId === '' ? 'memberId' : 'outAt', code: 'required' },
+    ]);
   }
   return { type: 'addShift', input: { id, memberId, inAt, outAt, note: note.trim() } };
 }
 
-function buildEdit(editId: string, original: Shift, note: string, { inAt, outAt }: ShiftTimes): Mutation {
+function buildEdit(
+  editId: string,
+  original: Shift,
+  note: string,
+  { inAt, outAt }: ShiftTimes,
+): Mutation {
   return {
     type: 'editShift',
     input: {
@@ -102,7 +113,12 @@ export function ShiftEditor({ route }: ScreenProps<'ShiftEditor'>): ReactElement
   }
 
   return (
-    <FormScreen title={t(original ? 'time.shift.edit' : 'time.shift.add')} subtitle={member?.name} form={form} onSave={handleSave}>
+    <FormScreen
+      title={t(original ? 'time.shift.edit' : 'time.shift.add')}
+      subtitle={member?.name}
+      form={form}
+      onSave={handleSave}
+    >
       {!original && <MemberField />}
       <DateTimeField name="date" label={t('time.date')} mode="date" />
       <FieldRow>
@@ -115,7 +131,12 @@ export function ShiftEditor({ route }: ScreenProps<'ShiftEditor'>): ReactElement
         />
       </FieldRow>
       <LengthNotice {...times} />
-      <TextField name="note" label={t('time.reason')} kind="multiline" hint={t('time.shift.reasonHint')} />
+      <TextField
+        name="note"
+        label={t('time.reason')}
+        kind="multiline"
+        hint={t('time.shift.reasonHint')}
+      />
       {original && <Notice tone="neutral" text={t('time.shift.cancelHint')} />}
     </FormScreen>
   );

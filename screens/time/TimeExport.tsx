@@ -31,7 +31,11 @@ function selectHasUnsentTime(state: RootState): boolean {
   return state.replica.outbox.some(entry => entry.status === 'queued' && entry.type in timeRules);
 }
 
-function ApprovalNotice({ from, to, includesUnapproved }: DateRange & { includesUnapproved: boolean }): ReactElement {
+function ApprovalNotice({
+  from,
+  to,
+  includesUnapproved,
+}: DateRange & { includesUnapproved: boolean }): ReactElement {
   const { t } = useTranslation();
   const workWeek = useWorkWeek();
   const shifts = useRecords('shift');
@@ -44,7 +48,12 @@ function ApprovalNotice({ from, to, includesUnapproved }: DateRange & { includes
     return <Notice tone="success" text={t('time.export.allApproved')} />;
   }
   const time = formatTimeCount(shiftCount, pieceEntryCount);
-  return <Notice tone="warning" text={t(includesUnapproved ? 'time.export.included' : 'time.export.leftOut', { time })} />;
+  return (
+    <Notice
+      tone="warning"
+      text={t(includesUnapproved ? 'time.export.included' : 'time.export.leftOut', { time })}
+    />
+  );
 }
 
 export function TimeExport({ route }: ScreenProps<'TimeExport'>): ReactElement {
@@ -64,21 +73,31 @@ export function TimeExport({ route }: ScreenProps<'TimeExport'>): ReactElement {
       form.setError('root', { message: t('time.export.unsent') });
       return;
     }
-    await share({ fileName: `time-${layout}-${range.from}-to-${range.to}.csv`, mimeType: 'text/csv' }, () =>
-      api.download('/time/export', { query: { ...range, layout, include: includesUnapproved ? 'all' : 'approved' } }),
+    await share(
+      { fileName: `time-${layout}-${range.from}-to-${range.to}.csv`, mimeType: 'text/csv' },
+      () =>
+        api.download('/time/export', {
+          query: { ...range, layout, include: includesUnapproved ? 'all' : 'approved' },
+        }),
     );
   });
 
   return (
     <Form form={form}>
-      <ScreenLayout title={t('time.export.title')} footer={<SubmitButton title={t('time.export.share')} onPress={handleShare} />}>
+      <ScreenLayout
+        title={t('time.export.title')}
+        footer={<SubmitButton title={t('time.export.share')} onPress={handleShare} />}
+      >
         <FieldRow>
           <DateTimeField name="from" label={t('time.export.from')} mode="date" />
           <DateTimeField name="to" label={t('time.export.to')} mode="date" />
         </FieldRow>
         <FieldFrame label={t('time.export.layout')} hint={t(`time.export.layoutHints.${layout}`)}>
           <SegmentedControl
-            options={exportLayouts.map(value => ({ value, label: t(`time.export.layouts.${value}`) }))}
+            options={exportLayouts.map(value => ({
+              value,
+              label: t(`time.export.layouts.${value}`),
+            }))}
             value={layout}
             onChange={setLayout}
           />

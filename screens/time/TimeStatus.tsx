@@ -26,7 +26,11 @@ interface FigureWithStatusProps {
 }
 
 /** The end of a row: hours or an amount above its badges. */
-export function FigureWithStatus({ figure, status, children }: FigureWithStatusProps): ReactElement {
+export function FigureWithStatus({
+  figure,
+  status,
+  children,
+}: FigureWithStatusProps): ReactElement {
   return (
     <View style={styles.column}>
       <AppText variant="amount">{figure}</AppText>

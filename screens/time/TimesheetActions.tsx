@@ -36,8 +36,16 @@ export function TimesheetActions({ weekStart }: { weekStart: CalendarDate }): Re
             icon: 'add-circle-outline',
             onPress: () => navigation.navigate('ShiftEditor', { date: weekStart }),
           },
-          { title: t('time.rates.title'), icon: 'pricetags-outline', onPress: () => navigation.navigate('PieceRates') },
-          { title: t('time.timesheets.weekStartDay'), icon: 'calendar-outline', onPress: weekdaySheet.open },
+          {
+            title: t('time.rates.title'),
+            icon: 'pricetags-outline',
+            onPress: () => navigation.navigate('PieceRates'),
+          },
+          {
+            title: t('time.timesheets.weekStartDay'),
+            icon: 'calendar-outline',
+            onPress: weekdaySheet.open,
+          },
         ]}
       />
       <OptionSheet

@@ -20,7 +20,12 @@ export function WeekBar({ weekStart, currentWeekStart, selectDate }: WeekSelecti
   };
   return (
     <View style={styles.bar}>
-      <IconAction icon="chevron-back" variant="plain" label={t('time.week.previous')} onPress={() => selectDate(addDays(weekStart, -7))} />
+      <IconAction
+        icon="chevron-back"
+        variant="plain"
+        label={t('time.week.previous')}
+        onPress={() => selectDate(addDays(weekStart, -7))}
+      />
       <ActionButton
         title={titlesByWeekStart[weekStart] ?? t('time.week.other', { date: formatDay(weekStart) })}
         icon="calendar-outline"
@@ -28,7 +33,12 @@ export function WeekBar({ weekStart, currentWeekStart, selectDate }: WeekSelecti
         isCompact
         onPress={dateSheet.open}
       />
-      <IconAction icon="chevron-forward" variant="plain" label={t('time.week.next')} onPress={() => selectDate(addDays(weekStart, 7))} />
+      <IconAction
+        icon="chevron-forward"
+        variant="plain"
+        label={t('time.week.next')}
+        onPress={() => selectDate(addDays(weekStart, 7))}
+      />
       <DateTimeSheet
         title={t('time.week.choose')}
         mode="date"

@@ -23,9 +23,19 @@ export function WeekCard({ selection, totals, children }: WeekCardProps): ReactE
     <Card>
       <WeekBar {...selection} />
       <MetricRow>
-        <MetricTile label={t('time.regular')} value={formatDuration(totals.regularMinutes)} unit={unit} />
-        <MetricTile label={t('time.overtime')} value={formatDuration(totals.overtimeMinutes)} unit={unit} />
-        {canReadRates && <MetricTile label={t('time.pieceBonus')} value={formatCents(totals.bonusCents)} />}
+        <MetricTile
+          label={t('time.regular')}
+          value={formatDuration(totals.regularMinutes)}
+          unit={unit}
+        />
+        <MetricTile
+          label={t('time.overtime')}
+          value={formatDuration(totals.overtimeMinutes)}
+          unit={unit}
+        />
+        {canReadRates && (
+          <MetricTile label={t('time.pieceBonus')} value={formatCents(totals.bonusCents)} />
+        )}
       </MetricRow>
       {children}
     </Card>

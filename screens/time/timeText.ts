@@ -25,13 +25,19 @@ export function formatRunningTime(inAt: string, now: string): string {
 export function formatClockTime(instant: string, dayInstant: string, timeZone: string): string {
   const date = toCalendarDate(instant, timeZone);
   const time = formatTimeOfDay(toWallTime(instant, timeZone));
-  return date === toCalendarDate(dayInstant, timeZone) ? time : `${dayjs(date).format('MMM D')}, ${time}`;
+  return date === toCalendarDate(dayInstant, timeZone)
+    ? time
+    : `${dayjs(date).format('MMM D')}, ${time}`;
 }
 
-export function formatShiftTimes({ inAt, outAt }: ShiftTimes, timeZone: string, dayInstant = inAt): string {
+export function formatShiftTimes(
+  { inAt, outAt }: ShiftTimes,
+  timeZone: string,
+  dayInstant = inAt,
+): string {
   return i18n.t('time.shift.until', {
     start: formatClockTime(inAt, dayInstant, timeZone),
-    end: outAt ? formatClockTime(outAt, inAt, timeZone) : i18n.t('time.shift.now'),
+    end: outAt ? formatClockTime(outAt, inAt, timeZone) : i18n.t('time.shift.noEnd'),
   });
 }
 

@@ -25,7 +25,10 @@ export function useClock(): Clock {
     const startMs = Date.now();
     const reading = await locator.readLocation();
     if (reading.outcome === 'located' && Date.now() - startMs < locationTimeoutMs) {
-      submit({ type: 'attachClockLocation', input: { id, direction, lat: reading.lat, lng: reading.lng } });
+      submit({
+        type: 'attachClockLocation',
+        input: { id, direction, lat: reading.lat, lng: reading.lng },
+      });
     }
   }
 

@@ -39,7 +39,18 @@ function buildShiftRows({ members, workWeek: { timeZone } }: Payroll): Row[] {
   const formatInstant = (instant: string): string =>
     `${toCalendarDate(instant, timeZone)} ${toWallTime(instant, timeZone)}`;
   return [
-    ['Name', 'Date', 'Clock in', 'Clock out', 'Regular hours', 'Overtime hours', 'Source', 'Approved', 'Flags', 'Note'],
+    [
+      'Name',
+      'Date',
+      'Clock in',
+      'Clock out',
+      'Regular hours',
+      'Overtime hours',
+      'Source',
+      'Approved',
+      'Flags',
+      'Note',
+    ],
     ...members.flatMap(({ member, exported }) =>
       exported.segments.map(({ shift, date, regularMinutes, overtimeMinutes }) => [
         member.name,
@@ -50,14 +61,19 @@ function buildShiftRows({ members, workWeek: { timeZone } }: Payroll): Row[] {
         formatHours(overtimeMinutes),
         shift.source,
         shift.approved ? 'Yes' : 'No',
-        listShiftFlags(shift, now).map(flag => flagLabels[flag]).join('; '),
+        listShiftFlags(shift, now)
+          .map(flag => flagLabels[flag])
+          .join('; '),
         shift.editNote ?? '',
       ]),
     ),
   ];
 }
 
-function listWeekStarts({ segments, pieceEntries }: PeriodTime, weekStartDay: number): CalendarDate[] {
+function listWeekStarts(
+  { segments, pieceEntries }: PeriodTime,
+  weekStartDay: number,
+): CalendarDate[] {
   return [
     ...segments.map(segment => segment.weekStart),
     ...pieceEntries.map(entry => getWeekStart(entry.date, weekStartDay)),
@@ -74,9 +90,20 @@ function selectWeek({ segments, pieceEntries }: PeriodTime, weekStart: CalendarD
 
 function buildSummaryRows({ members, workWeek: { weekStartDay } }: Payroll): Row[] {
   return [
-    ['Name', 'Week of', 'Regular hours', 'Overtime hours', 'Piece bonus', 'Unapproved hours left out', 'Unapproved bonus left out', 'Note'],
+    [
+      'Name',
+      'Week of',
+      'Regular hours',
+      'Overtime hours',
+      'Piece bonus',
+      'Unapproved hours left out',
+      'Unapproved bonus left out',
+      'Note',
+    ],
     ...members.flatMap(({ member, exported, omitted }) => {
-      const weekStarts = new Set([exported, omitted].flatMap(time => listWeekStarts(time, weekStartDay)));
+      const weekStarts = new Set(
+        [exported, omitted].flatMap(time => listWeekStarts(time, weekStartDay)),
+      );
       return [...weekStarts].sort().map(weekStart => {
         const week = selectWeek(exported, weekStart);
         const omittedTotals = calculatePayrollTotals(selectWeek(omitted, weekStart));
@@ -86,7 +113,9 @@ function buildSummaryRows({ members, workWeek: { weekStartDay } }: Payroll): Row
           ...formatTotals(week),
           formatHours(omittedTotals.regularMinutes + omittedTotals.overtimeMinutes),
           formatDollars(omittedTotals.bonusCents),
-          hasOvertimeWithBonus(week) ? 'The piece bonus raises the overtime rate (29 CFR 778.110)' : '',
+          hasOvertimeWithBonus(week)
+            ? 'The piece bonus raises the overtime rate (29 CFR 778.110)'
+            : '',
         ];
       });
     }),

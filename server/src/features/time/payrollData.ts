@@ -54,7 +54,10 @@ export async function loadPayroll(
   function selectMemberTime(member: Member, isExported: boolean): PeriodTime {
     const isSelected = (item: { memberId: string; approved: boolean }): boolean =>
       item.memberId === member.id && (item.approved || includesUnapproved) === isExported;
-    const time = { shifts: shifts.filter(isSelected), pieceEntries: pieceEntries.filter(isSelected) };
+    const time = {
+      shifts: shifts.filter(isSelected),
+      pieceEntries: pieceEntries.filter(isSelected),
+    };
     return selectPeriodTime(time, range, workWeek);
   }
 

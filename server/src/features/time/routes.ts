@@ -48,7 +48,10 @@ export const timeOperations: Operation[] = [
       validateDateRange(query);
       const scope = { database: services.database, companyId: actor.companyId };
       const payroll = await loadPayroll(scope, query, query.include === 'all');
-      return { contentType: 'text/csv', content: Buffer.from(renderPayrollCsv(payroll, query.layout)) };
+      return {
+        contentType: 'text/csv',
+        content: Buffer.from(renderPayrollCsv(payroll, query.layout)),
+      };
     },
   }),
 ];
