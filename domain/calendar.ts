@@ -86,15 +86,43 @@ function getTimeFormat(timeZone: string): Intl.DateTimeFormat {
   return timeFormat;
 }
 
-export function toWallTime(instant: string, timeZone: string): WallTime {
+/** `epochMs` is a whole minute. */
+function readUtcOffsetMs(epochMs: number, timeZone: string): number {
+  const instant = new Date(epochMs);
   // With `hour12: false`, some engines write the hour after midnight as 24.
-  return getTimeFormat(timeZone).format(new Date(instant)).replace(/^24/, '00').slice(0, 5);
+  const time = getTimeFormat(timeZone).format(instant).replace(/^24/, '00').slice(0, 5);
+  return Date.parse(`${toCalendarDate(instant.toISOString(), timeZone)}T${time}:00Z`) - epochMs;
 }
 
+/** By time zone and UTC day. `null` marks a day on which the clocks change. */
+const dayOffsetsMs = new Map<string, number | null>();
+
+/** Caches by day, because a payroll export would otherwise spend most of its time in `Intl`. */
 function getUtcOffsetMs(epochMs: number, timeZone: string): number {
-  const instant = new Date(epochMs).toISOString();
-  const wallClock = `${toCalendarDate(instant, timeZone)}T${toWallTime(instant, timeZone)}:00Z`;
-  return Date.parse(wallClock) - epochMs;
+  const dayStartMs = Math.floor(epochMs / dayMs) * dayMs;
+  const key = `${timeZone} ${dayStartMs}`;
+  if (!dayOffsetsMs.has(key)) {
+    const offsetMs = readUtcOffsetMs(dayStartMs, timeZone);
+    dayOffsetsMs.set(
+      key,
+      offsetMs === readUtcOffsetMs(dayStartMs + dayMs, timeZone) ? offsetMs : null,
+    );
+  }
+  return dayOffsetsMs.get(key) ?? readUtcOffsetMs(Math.floor(epochMs / 60_000) * 60_000, timeZone);
+}
+
+/** What the calendar and the clocks in `timeZone` show at `instant`. */
+export function toWallClock(
+  instant: string,
+  timeZone: string,
+): { date: CalendarDate; time: WallTime } {
+  const epochMs = Date.parse(instant);
+  const text = new Date(epochMs + getUtcOffsetMs(epochMs, timeZone)).toISOString();
+  return { date: text.slice(0, 10), time: text.slice(11, 16) };
+}
+
+export function toWallTime(instant: string, timeZone: string): WallTime {
+  return toWallClock(instant, timeZone).time;
 }
 
 /**

@@ -1,4 +1,4 @@
-import { addDays, getWeekStart, toCalendarDate, toInstant, type CalendarDate } from './calendar';
+import { addDays, getWeekStart, toInstant, toWallClock, type CalendarDate } from './calendar';
 
 export interface ShiftTimes {
   inAt: string;
@@ -47,7 +47,10 @@ export function splitShiftsByWeek<Item extends ShiftTimes>(
   shifts: readonly Item[],
   { timeZone, weekStartDay }: WorkWeek,
 ): ShiftSegment<Item>[] {
-  const weeksByStart = new Map<CalendarDate, { endMinute: number; minutes: number }>();
+  const weeksByStart = new Map<
+    CalendarDate,
+    { nextStart: CalendarDate; endMinute: number; minutes: number }
+  >();
   const segments: ShiftSegment<Item>[] = [];
   const sortedShifts = [...shifts].sort(
     (first, second) => Date.parse(first.inAt) - Date.parse(second.inAt),
@@ -58,10 +61,11 @@ export function splitShiftsByWeek<Item extends ShiftTimes>(
     }
     const outMinute = toEpochMinute(shift.outAt);
     let startMinute = toEpochMinute(shift.inAt);
-    let date = toCalendarDate(shift.inAt, timeZone);
+    let { date } = toWallClock(shift.inAt, timeZone);
     do {
       const weekStart = getWeekStart(date, weekStartDay);
       const week = weeksByStart.get(weekStart) ?? {
+        nextStart: addDays(weekStart, 7),
         endMinute: toEpochMinute(toInstant(addDays(weekStart, 7), '00:00', timeZone)),
         minutes: 0,
       };
@@ -79,7 +83,7 @@ export function splitShiftsByWeek<Item extends ShiftTimes>(
       });
       weeksByStart.set(weekStart, { ...week, minutes: week.minutes + minutes });
       startMinute = week.endMinute;
-      date = addDays(weekStart, 7);
+      date = week.nextStart;
     } while (startMinute < outMinute);
   }
   return segments;

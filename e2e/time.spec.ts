@@ -14,7 +14,10 @@ async function workShift(member, inAt, outAt) {
   await member.call('POST', `/shifts/${id}/clock-out`, { at: outAt });
 }
 
-test('acceptance 12: a serial and a clock-out made offline reach the server on reconnecting', async ({ phone, backend }) => {
+test('acceptance 12: a serial and a clock-out made offline reach the server on reconnecting', async ({
+  phone,
+  backend,
+}) => {
   const owner = await backend.createOwner();
   const technician = await backend.createMember(owner, 'tech');
   await createWellWithJob(owner);
@@ -40,7 +43,10 @@ test('acceptance 12: a serial and a clock-out made offline reach the server on r
   expect((await listShifts(owner))[0].outAt < reconnectedAt).toBe(true);
 });
 
-test('the office fixes a flagged shift, approves the week and exports it', async ({ phone, backend }) => {
+test('the office fixes a flagged shift, approves the week and exports it', async ({
+  phone,
+  backend,
+}) => {
   const owner = await backend.createOwner();
   const technician = await backend.createMember(owner, 'tech', 'Cody Marsh');
   await workShift(technician, '2026-03-02T13:00:00Z', '2026-03-02T21:00:00Z');
@@ -63,7 +69,9 @@ test('the office fixes a flagged shift, approves the week and exports it', async
   await phone.tap('Back');
   await phone.tap('Approve all');
   await phone.tap('Approve');
-  await expect.poll(() => listShifts(owner)).toMatchObject([{ approved: true }, { approved: true }]);
+  await expect
+    .poll(() => listShifts(owner))
+    .toMatchObject([{ approved: true }, { approved: true }]);
   await phone.tap('Export for payroll');
   await getChoice(phone, 'Gusto').click();
 
@@ -89,7 +97,11 @@ test('the office adds a missing night shift', async ({ phone, backend }) => {
     .toMatchObject([{ inAt: '2026-03-08T04:00:00.000Z', outAt: '2026-03-08T11:00:00.000Z' }]);
 });
 
-test('a technician logs piece work at the rate that the office set', async ({ phone, openPhone, backend }) => {
+test('a technician logs piece work at the rate that the office set', async ({
+  phone,
+  openPhone,
+  backend,
+}) => {
   const owner = await backend.createOwner();
   await createWellWithJob(owner);
   const officePhone = await openPhone();

@@ -17,7 +17,10 @@ const clockOut = (id, time) => rules.apply('clockOut', { id, at: getInstant(time
 function describeShifts() {
   const formatTime = instant => (instant ? toWallTime(instant, workWeek.timeZone) : 'open');
   return sortShifts(rules.list('shift')).map(shift =>
-    [`${formatTime(shift.inAt)}-${formatTime(shift.outAt)}`, ...listShiftFlags(shift, getInstant('18:00'))].join(' '),
+    [
+      `${formatTime(shift.inAt)}-${formatTime(shift.outAt)}`,
+      ...listShiftFlags(shift, getInstant('18:00')),
+    ].join(' '),
   );
 }
 
@@ -81,12 +84,20 @@ test('an earlier second clock-out is kept and does not shorten the shift', () =>
 
   clockOut('phone', '15:00');
 
-  expect(rules.get('shift', 'phone')).toMatchObject({ outAt: getInstant('17:00'), otherOutAt: getInstant('15:00') });
+  expect(rules.get('shift', 'phone')).toMatchObject({
+    outAt: getInstant('17:00'),
+    otherOutAt: getInstant('15:00'),
+  });
 });
 
 test('a late clock-out does not replace the end that the office set', () => {
   clockIn('phone', '07:00');
-  rules.apply('editShift', { id: 'phone', editId: 'edit', outAt: getInstant('15:00'), note: 'Left' });
+  rules.apply('editShift', {
+    id: 'phone',
+    editId: 'edit',
+    outAt: getInstant('15:00'),
+    note: 'Left',
+  });
 
   clockOut('phone', '17:00');
 
@@ -96,7 +107,13 @@ test('a late clock-out does not replace the end that the office set', () => {
 test('a cancelled shift does not take the clock-out of the open shift around it', () => {
   clockIn('phone', '07:00');
   const at = getInstant('09:00');
-  rules.apply('addShift', { id: 'cancelled', memberId: 'tech', inAt: at, outAt: at, note: 'Mistake' });
+  rules.apply('addShift', {
+    id: 'cancelled',
+    memberId: 'tech',
+    inAt: at,
+    outAt: at,
+    note: 'Mistake',
+  });
 
   clockOut('phone', '15:00');
 
@@ -114,7 +131,9 @@ test('a clock-out from a slow clock closes the shift and raises a flag', () => {
 test("a member cannot end another member's shift", () => {
   clockIn('phone', '07:00');
 
-  expect(rules.getRefusal('clockOut', { id: 'phone', at: getInstant('15:00') }).code).toBe('not_found');
+  expect(rules.getRefusal('clockOut', { id: 'phone', at: getInstant('15:00') }).code).toBe(
+    'not_found',
+  );
 });
 
 test('an event that a deactivated member hands in is flagged', () => {

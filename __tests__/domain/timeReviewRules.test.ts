@@ -1,13 +1,20 @@
 import { buildApproval } from '../../domain/time/week';
 import { createTimeRunner, getInstant, technician } from '../../test/time';
 
-const shift = { id: 'shift', memberId: 'tech', inAt: getInstant('07:00'), outAt: getInstant('15:00'), note: 'Dead phone' };
+const shift = {
+  id: 'shift',
+  memberId: 'tech',
+  inAt: getInstant('07:00'),
+  outAt: getInstant('15:00'),
+  note: 'Dead phone',
+};
 const edit = { id: 'shift', editId: 'edit', outAt: getInstant('16:00'), note: 'Worked late' };
 const entry = { id: 'entry', jobId: 'job', kindId: 'kind', date: '2027-01-05', qty: 200 };
 const entryEdit = { id: 'entry', editId: 'edit', qty: 220, note: 'Miscounted' };
 let rules;
 
-const buildFullApproval = () => buildApproval({ shifts: rules.list('shift'), pieceEntries: rules.list('pieceEntry') });
+const buildFullApproval = () =>
+  buildApproval({ shifts: rules.list('shift'), pieceEntries: rules.list('pieceEntry') });
 
 beforeEach(() => {
   rules = createTimeRunner();
@@ -23,7 +30,9 @@ describe('shifts', () => {
     [{ outAt: getInstant('06:00') }, { field: 'outAt', code: 'before_clock_in' }],
     [{ outAt: getInstant('06:00', '2027-02-01') }, { field: 'outAt', code: 'time_in_future' }],
   ])('an edit with %j is refused', (fields, expectedError) => {
-    expect(rules.getRefusal('editShift', { ...edit, ...fields }).fieldErrors).toEqual([expectedError]);
+    expect(rules.getRefusal('editShift', { ...edit, ...fields }).fieldErrors).toEqual([
+      expectedError,
+    ]);
   });
 
   test('an edit is kept with its author, its note and the previous times', () => {
@@ -96,18 +105,24 @@ describe('piece work', () => {
     [{ qty: 0 }, 'not_above'],
     [{ date: '2027-01-12' }, 'work_date_in_future'],
   ])('an entry with %j is refused', (fields, code) => {
-    expect(rules.getRefusal('logPieceWork', { ...entry, ...fields }).fieldErrors).toMatchObject([{ code }]);
+    expect(rules.getRefusal('logPieceWork', { ...entry, ...fields }).fieldErrors).toMatchObject([
+      { code },
+    ]);
   });
 
   test('a technician cannot log for another member', () => {
-    expect(rules.getRefusal('logPieceWork', { ...entry, memberId: 'member' }, technician).code).toBe('forbidden');
+    expect(
+      rules.getRefusal('logPieceWork', { ...entry, memberId: 'member' }, technician).code,
+    ).toBe('forbidden');
   });
 
   test('a technician cannot change an approved entry', () => {
     rules.apply('logPieceWork', entry, technician);
     rules.apply('approveTime', buildFullApproval());
 
-    expect(rules.getRefusal('editPieceEntry', entryEdit, technician).code).toBe('piece_entry_approved');
+    expect(rules.getRefusal('editPieceEntry', entryEdit, technician).code).toBe(
+      'piece_entry_approved',
+    );
   });
 
   test('a kind that is not in use cannot be logged', () => {

@@ -1,5 +1,9 @@
-import { addDays } from '../../domain/calendar';
-import { calculatePayrollTotals, countUnapprovedTime, selectPeriodTime } from '../../domain/time/payroll';
+import { addDays, toWallClock } from '../../domain/calendar';
+import {
+  calculatePayrollTotals,
+  countUnapprovedTime,
+  selectPeriodTime,
+} from '../../domain/time/payroll';
 import { buildShift, listShiftFlags } from '../../domain/time/shifts';
 import { sortFlaggedFirst } from '../../domain/time/status';
 import { resolveShiftTimes, toWallTimes } from '../../domain/time/wallTimes';
@@ -41,7 +45,10 @@ describe('weekly totals', () => {
   });
 
   test('the first day of the week decides which hours are overtime', () => {
-    const totals = calculateWeeklyTotals(buildNineHourDays('2026-12-28'), { ...workWeek, weekStartDay: 3 });
+    const totals = calculateWeeklyTotals(buildNineHourDays('2026-12-28'), {
+      ...workWeek,
+      weekStartDay: 3,
+    });
 
     expect(totals).toEqual([
       { weekStart: '2026-12-23', regularMinutes: 1080, overtimeMinutes: 0 },
@@ -59,21 +66,28 @@ describe('weekly totals', () => {
   });
 
   test('a shift that ends on the week boundary adds no second week', () => {
-    expect(calculateWeeklyTotals([buildWorkShift('2027-01-10', '21:00', '00:00')], workWeek)).toHaveLength(1);
+    expect(
+      calculateWeeklyTotals([buildWorkShift('2027-01-10', '21:00', '00:00')], workWeek),
+    ).toHaveLength(1);
   });
 
   test('weeks are returned oldest first', () => {
     const shifts = ['2027-01-12', '2027-01-05'].map(date => buildWorkShift(date, '07:00', '08:00'));
 
-    expect(calculateWeeklyTotals(shifts, workWeek).map(total => total.weekStart)).toEqual(['2027-01-04', '2027-01-11']);
+    expect(calculateWeeklyTotals(shifts, workWeek).map(total => total.weekStart)).toEqual([
+      '2027-01-04',
+      '2027-01-11',
+    ]);
   });
 
   test('an open shift is not counted', () => {
-    expect(calculateWeeklyTotals([buildWorkShift('2027-01-05', '07:00', null)], workWeek)).toEqual([]);
+    expect(calculateWeeklyTotals([buildWorkShift('2027-01-05', '07:00', null)], workWeek)).toEqual(
+      [],
+    );
   });
 });
 
-describe('editing around the repeated hour', () => {
+describe('clock changes', () => {
   test.each([
     ['CDT', '2026-11-01T06:05:00.000Z', 355],
     ['CST', '2026-11-01T07:05:00.000Z', 295],
@@ -85,6 +99,15 @@ describe('editing around the repeated hour', () => {
 
     expect(times.inAt).toBe(inAt);
     expect(calculateWeeklyTotals([times], workWeek)[0].regularMinutes).toBe(minutes);
+  });
+
+  test.each([
+    ['2026-11-01T06:59:30Z', 'America/Chicago', '2026-11-01', '01:59'],
+    ['2026-11-01T07:00:00Z', 'America/Chicago', '2026-11-01', '01:00'],
+    ['2027-01-05T06:05:00Z', 'America/Chicago', '2027-01-05', '00:05'],
+    ['2027-01-05T02:00:00Z', 'America/St_Johns', '2027-01-04', '22:30'],
+  ])('at %s the clocks in %s show %s %s', (instant, timeZone, date, time) => {
+    expect(toWallClock(instant, timeZone)).toEqual({ date, time });
   });
 
   test('a time that the spring change skips moves forward', () => {
@@ -127,7 +150,9 @@ describe('the week of a member', () => {
       buildWorkShift('2027-01-06', '07:00', null),
     ]);
 
-    expect(selectRoutineTime([week], getInstant('09:00', '2027-01-06')).shifts).toEqual([routineShift]);
+    expect(selectRoutineTime([week], getInstant('09:00', '2027-01-06')).shifts).toEqual([
+      routineShift,
+    ]);
   });
 });
 
@@ -145,7 +170,10 @@ describe('a pay period', () => {
   });
 
   test('counts its open and unapproved shifts as left out', () => {
-    const shifts = [...buildNineHourDays('2027-01-04'), buildWorkShift('2027-01-11', '07:00', null)];
+    const shifts = [
+      ...buildNineHourDays('2027-01-04'),
+      buildWorkShift('2027-01-11', '07:00', null),
+    ];
 
     expect(countUnapprovedTime({ shifts, pieceEntries: [] }, range, workWeek).shiftCount).toBe(2);
   });

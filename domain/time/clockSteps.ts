@@ -98,7 +98,8 @@ export function* recordClockOut(event: ClockEvent): RuleSteps<RecordChange[]> {
     throw new DomainError('not_found');
   }
   const laterShifts = shifts.slice(shifts.indexOf(namedShift) + 1);
-  const shift = laterShifts.filter(other => other.inAt < at && hasDuration(other)).pop() ?? namedShift;
+  const shift =
+    laterShifts.filter(other => other.inAt < at && hasDuration(other)).pop() ?? namedShift;
   if (at === shift.outAt || at === shift.otherOutAt) {
     return [];
   }

@@ -100,10 +100,16 @@ async function seedShifts(
 async function seedPieceWork(
   { services, actors }: SeedContext,
   scope: CompanyScope,
-  workDays: CalendarDate[], wells: DemoWell[],
+  workDays: CalendarDate[],
+  wells: DemoWell[],
 ): Promise<void> {
   const jobs = await selectRecords(scope, 'job')
-    .where('wellId', 'in', wells.map(well => well.wellId)).where('status', 'in', ['in_progress', 'done', 'invoiced'])
+    .where(
+      'wellId',
+      'in',
+      wells.map(well => well.wellId),
+    )
+    .where('status', 'in', ['in_progress', 'done', 'invoiced'])
     .execute();
   const kinds = pieceKinds.map(kind => ({ ...kind, id: randomUUID() }));
   const creations = kinds.map(({ id, name, unit, rateCents }): Mutation => ({

@@ -24,9 +24,17 @@ async function exportRows(query) {
 async function addApprovedWeek() {
   const shifts = [];
   for (const day of [2, 3, 4, 5, 6]) {
-    shifts.push(await addShift(owner, { inAt: `2026-03-0${day}T13:00:00Z`, outAt: `2026-03-0${day}T22:00:00Z` }));
+    shifts.push(
+      await addShift(owner, {
+        inAt: `2026-03-0${day}T13:00:00Z`,
+        outAt: `2026-03-0${day}T22:00:00Z`,
+      }),
+    );
   }
-  await owner.api.post('/time/approvals').send(buildApproval(shifts, [await logPieceWork(owner)])).expect(204);
+  await owner.api
+    .post('/time/approvals')
+    .send(buildApproval(shifts, [await logPieceWork(owner)]))
+    .expect(204);
 }
 
 test('the summary has decimal hours and the bonus, and flags overtime with a bonus', async () => {
@@ -94,7 +102,9 @@ test.each([
 ])('the note %j stays text', async (note, expectedText) => {
   await addShift(owner, { note });
 
-  expect(await exportRows({ layout: 'shifts', include: 'all' })).toMatchObject([{ Note: expectedText }]);
+  expect(await exportRows({ layout: 'shifts', include: 'all' })).toMatchObject([
+    { Note: expectedText },
+  ]);
 });
 
 test.each([

@@ -1,4 +1,4 @@
-import { getWeekStart, toCalendarDate, toWallTime, type CalendarDate } from '@domain/calendar';
+import { getWeekStart, toWallClock, type CalendarDate } from '@domain/calendar';
 import {
   calculatePayrollTotals,
   hasOvertimeWithBonus,
@@ -36,8 +36,10 @@ function formatTotals(time: PeriodTime): Row {
 /** A shift that crosses a week boundary has a row in each week. */
 function buildShiftRows({ members, workWeek: { timeZone } }: Payroll): Row[] {
   const now = new Date().toISOString();
-  const formatInstant = (instant: string): string =>
-    `${toCalendarDate(instant, timeZone)} ${toWallTime(instant, timeZone)}`;
+  const formatInstant = (instant: string): string => {
+    const { date, time } = toWallClock(instant, timeZone);
+    return `${date} ${time}`;
+  };
   return [
     [
       'Name',

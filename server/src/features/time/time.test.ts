@@ -5,7 +5,14 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { createMember, createOwner } from '../../../test/members';
 import { buildMutation, pullRecords, pushMutations } from '../../../test/sync';
 import { startTestServer } from '../../../test/testServer';
-import { addShift, buildApproval, buildPieceEntry, createPieceKind, logPieceWork, shiftTimes } from '../../../test/time';
+import {
+  addShift,
+  buildApproval,
+  buildPieceEntry,
+  createPieceKind,
+  logPieceWork,
+  shiftTimes,
+} from '../../../test/time';
 import { runCompanyWrite } from '../../records/companyWrite';
 
 const server = await startTestServer();
@@ -18,7 +25,11 @@ beforeEach(async () => {
 });
 
 test('two simultaneous clock-ins leave one open shift', async () => {
-  const clockIn = () => technician.api.post(`/shifts/${randomUUID()}/clock-in`).send({ at: shiftTimes.inAt }).expect(204);
+  const clockIn = () =>
+    technician.api
+      .post(`/shifts/${randomUUID()}/clock-in`)
+      .send({ at: shiftTimes.inAt })
+      .expect(204);
 
   await Promise.all([clockIn(), clockIn()]);
 
@@ -28,9 +39,19 @@ test('two simultaneous clock-ins leave one open shift', async () => {
 
 test('PostgreSQL refuses a second open shift', async () => {
   const buildOpenShift = () =>
-    putRecord('shift', buildShift({ id: randomUUID(), memberId: owner.memberId, inAt: shiftTimes.inAt, source: 'phone' }));
+    putRecord(
+      'shift',
+      buildShift({
+        id: randomUUID(),
+        memberId: owner.memberId,
+        inAt: shiftTimes.inAt,
+        source: 'phone',
+      }),
+    );
 
-  const saving = runCompanyWrite(server.database, owner.companyId, write => write.saveChanges([buildOpenShift(), buildOpenShift()]));
+  const saving = runCompanyWrite(server.database, owner.companyId, write =>
+    write.saveChanges([buildOpenShift(), buildOpenShift()]),
+  );
 
   await expect(saving).rejects.toMatchObject({ constraint: 'shifts_open_member' });
 });
@@ -59,20 +80,25 @@ describe('a technician', () => {
     const { id, rates } = await createPieceKind(owner);
 
     const response = await technician.api.patch(`/piece-kinds/${id}`).send({ rateCents: 900 });
-    const [result] = await pushMutations(technician, [buildMutation('updatePieceKind', { id, rateCents: 900 })]);
+    const [result] = await pushMutations(technician, [
+      buildMutation('updatePieceKind', { id, rateCents: 900 }),
+    ]);
 
     expect([response.status, result.status]).toEqual([403, 403]);
     expect(await pullRecords(owner, 'pieceKind')).toMatchObject([{ rates }]);
   });
 
-  test.each([{ rateCents: 900 }, { approved: true }])('cannot log an entry with %j', async fields => {
-    const input = { ...(await buildPieceEntry(owner)), ...fields };
+  test.each([{ rateCents: 900 }, { approved: true }])(
+    'cannot log an entry with %j',
+    async fields => {
+      const input = { ...(await buildPieceEntry(owner)), ...fields };
 
-    const response = await technician.api.post('/piece-entries').send(input);
-    const [result] = await pushMutations(technician, [buildMutation('logPieceWork', input)]);
+      const response = await technician.api.post('/piece-entries').send(input);
+      const [result] = await pushMutations(technician, [buildMutation('logPieceWork', input)]);
 
-    expect([response.status, result.status]).toEqual([400, 400]);
-  });
+      expect([response.status, result.status]).toEqual([400, 400]);
+    },
+  );
 });
 
 test.each(['tech', 'mechanic'])('the role %s receives only its own time', async role => {
@@ -82,10 +108,14 @@ test.each(['tech', 'mechanic'])('the role %s receives only its own time', async 
     await logPieceWork(owner, { memberId });
   }
 
-  const recordLists = await Promise.all(['shift', 'shiftEdit', 'pieceEntry'].map(type => pullRecords(member, type)));
+  const recordLists = await Promise.all(
+    ['shift', 'shiftEdit', 'pieceEntry'].map(type => pullRecords(member, type)),
+  );
   const { body } = await member.api.get('/shifts');
 
-  expect([...recordLists, body.items]).toMatchObject(Array(4).fill([{ memberId: member.memberId }]));
+  expect([...recordLists, body.items]).toMatchObject(
+    Array(4).fill([{ memberId: member.memberId }]),
+  );
 });
 
 test('a mechanic receives no piece rates', async () => {
