@@ -1,3 +1,4 @@
+import { readPdfPages } from '../server/test/pdfText';
 import { createCustomerWithWell } from './support/backend';
 import { createInvoice, openDocument, pumpLine } from './support/billing';
 import { expect, test } from './support/fixtures';
@@ -164,5 +165,8 @@ test('a $6,400 quote is approved by text, half paid, invoiced and paid in full',
   await expect(page.getByText('$6,400.00 of $6,400.00 paid')).toBeVisible();
   await expect(phone.getText(/\$6,400\.00 of \$6,400\.00 paid/)).toBeVisible();
   expect((await backend.readLatestMessage(receiptEmail)).text).toContain('Balance due: $0.00');
+  const pdfPath = await page.getByRole('link', { name: 'Download PDF' }).getAttribute('href');
+  const [pdfText] = readPdfPages(await (await page.request.get(pdfPath)).body());
+  expect(pdfText).toMatch(/Total\n\$6,400\.00.*3,200\.00.*3,200\.00.*Balance due\n\$0\.00/s);
   expect(await listPayments(owner)).toMatchObject([{ cents: 320_000 }, { cents: 320_000 }]);
 });

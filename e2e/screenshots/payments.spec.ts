@@ -51,8 +51,10 @@ test('the quote page', async ({ page, backend, capture }) => {
   await openQuote();
   await capture('payments-page-quote-1-open', page);
   await page.getByText('Decline this quote').click();
-  await page.getByRole('button', { name: 'Yes, decline it' }).scrollIntoViewIfNeeded();
+  const viewport = page.viewportSize();
+  await page.setViewportSize({ ...viewport, height: 1400 });
   await capture('payments-page-quote-2-answer', page);
+  await page.setViewportSize(viewport);
   await page.getByLabel('Your full name').fill('Dana Whitfield');
   await page.getByRole('button', { name: 'Accept quote' }).click();
   await capture('payments-page-quote-3-deposit', page);

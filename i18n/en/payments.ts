@@ -68,8 +68,7 @@ export const payments = {
   },
   refund: {
     title: 'Refund',
-    message:
-      'The money goes back to {{name}}, and cannot be called back. The amount is owed again.',
+    message: '{{name}} gets this money back, and the balance reopens. This cannot be undone.',
     submit: 'Refund {{amount}}',
     offline: 'A refund needs a connection.',
     done: 'Refund sent',

@@ -63,7 +63,7 @@ export function buildAccount(id: string, request: AccountRequest): SandboxAccoun
     payouts: [],
     events: [],
   };
-  setAccountState(account, { pendingReason: 'Add the bank account that your payouts go to.' });
+  setAccountState(account, { pendingReason: 'Add a bank account for your payouts.' });
   return account;
 }
 
