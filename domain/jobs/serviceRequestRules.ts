@@ -21,25 +21,33 @@ function* requireUnconvertedRequest(id: string): RuleSteps<ServiceRequest> {
   return request;
 }
 
+/** Builds and validates a request, whether staff or a homeowner wrote it. */
+export function* buildServiceRequest(
+  input: NewServiceRequestInput,
+  occurredAt: string,
+): RuleSteps<ServiceRequest> {
+  const request: ServiceRequest = {
+    wellId: null,
+    isNoWater: false,
+    ...input,
+    status: 'new',
+    jobId: null,
+    createdAt: occurredAt,
+  };
+  yield* requireRecord('customer', request.customerId);
+  const well = request.wellId === null ? null : yield* requireRecord('well', request.wellId);
+  assertValid({
+    message: checkText(request.message, { required: true, maxLength: maxLengths.notes }),
+    wellId: well && (yield* checkSiteOwner(well.siteId, request.customerId)),
+  });
+  yield* requireUnusedId('serviceRequest', request.id);
+  return request;
+}
+
 const createServiceRequest: Rule<NewServiceRequestInput> = {
   permission: 'requests.edit',
   *apply(input, { occurredAt }) {
-    const request: ServiceRequest = {
-      wellId: null,
-      isNoWater: false,
-      ...input,
-      status: 'new',
-      jobId: null,
-      createdAt: occurredAt,
-    };
-    yield* requireRecord('customer', request.customerId);
-    const well = request.wellId === null ? null : yield* requireRecord('well', request.wellId);
-    assertValid({
-      message: checkText(request.message, { required: true, maxLength: maxLengths.notes }),
-      wellId: well && (yield* checkSiteOwner(well.siteId, request.customerId)),
-    });
-    yield* requireUnusedId('serviceRequest', request.id);
-    return [putRecord('serviceRequest', request)];
+    return [putRecord('serviceRequest', yield* buildServiceRequest(input, occurredAt))];
   },
 };
 

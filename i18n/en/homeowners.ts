@@ -1,3 +1,73 @@
-export const homeowners = {};
+export const homeowners = {
+  connectOff: {
+    owner: 'Read-only, because the Connect add-on is off. Turn it on in your plan.',
+    member: 'Read-only, because the Connect add-on is off. An owner can turn it on.',
+    openPlan: 'Plan',
+  },
+  link: {
+    title: 'Homeowner app',
+    pitch:
+      'Let them follow their well’s care and request service from their phone. It’s free for them.',
+    invite: 'Invite to the app',
+    invited: 'Invited',
+    linked: 'Linked',
+    invitedOn: 'Invite sent · {{day}}',
+    linkedOn: 'First signed in · {{day}}',
+    resend: 'Send again',
+    unlink: 'Unlink',
+    unlinkTitle: 'Unlink {{name}}?',
+    unlinkMessage:
+      'They are signed out on every device and can’t sign in again. Their requests and history stay with you.',
+    unlinked: 'Unlinked from the homeowner app',
+  },
+  invite: {
+    title: 'Invite to the app',
+    methods: { email: 'Email', text: 'Text' },
+    labels: { email: 'Email', text: 'Mobile number' },
+    hint: 'Their sign-in codes go here too, so check that it’s theirs.',
+    replacesLink: 'This signs out {{recipient}}, who can no longer sign in.',
+    visibility:
+      'They see their wells, equipment, job titles and dates, and the quotes and invoices you sent. They never see your notes.',
+    send: 'Send invite',
+    sent: 'Invite sent to {{recipient}}',
+  },
+  photos: 'Photos',
+  care: {
+    title: 'Well care',
+    setUp: 'Set up',
+    edit: 'Edit',
+    empty: 'No regular checkups for this well.',
+    nextCheckup: 'Next checkup',
+    nextCheckupOn: 'Next checkup · {{day}}',
+    nextCheckupHint: 'Finishing a checkup’s job sets the one after it.',
+    intervalLabel: 'How often',
+    interval_one: 'Every month',
+    interval_other: 'Every {{count}} months',
+    statuses: { due: 'Due', overdue: 'Overdue', booked: 'Booked' },
+    createJob: 'Create job',
+    jobTitle: 'Well checkup',
+    stop: 'Stop checkups',
+    stopTitle: 'Stop checkups for this well?',
+    stopMessage: 'It leaves the checkup list and gets no reminders. Its jobs stay as they are.',
+  },
+  checkups: {
+    title: 'Checkups due',
+    badge: 'Checkup due',
+    count_zero: 'Nothing due in the next {{dayCount}} days',
+    count_one: '1 well, overdue or due within {{dayCount}} days',
+    count_other: '{{formattedCount}} wells, overdue or due within {{dayCount}} days',
+    dueOn: 'Due · {{day}}',
+    overdueSince: 'Overdue · {{day}}',
+    reminders: 'Remind customers',
+    remindersHint: 'Each checkup on this list gets one email or text.',
+    emptyTitle: 'No checkups due',
+    emptyMessage: 'Open a well and set up Well care. It shows here when its checkup is coming up.',
+  },
+};
 
-export const homeownerMutationTitles = {};
+export const homeownerMutationTitles = {
+  setWellCare: 'Well care change',
+  stopWellCare: 'Stopped checkups',
+  createCheckupJob: 'New checkup job',
+  setCheckupReminders: 'Checkup reminder setting',
+};

@@ -9,6 +9,7 @@ import { RecordSyncBadge } from '../../components/RecordSyncBadge';
 import type { DirectoryEntry } from '../../store/customers/directory';
 import { spacing } from '../../styles/tokens';
 import { AmountDueBadge } from '../billing/AmountDueBadge';
+import { CheckupDueBadge } from '../homeowners/CheckupDueBadge';
 
 interface CustomerRowProps {
   entry: DirectoryEntry;
@@ -29,6 +30,7 @@ export const CustomerRow = memo(function CustomerRow({
       trailing={
         <View style={styles.badges}>
           <AmountDueBadge customerId={customer.id} />
+          <CheckupDueBadge customerId={customer.id} />
           <RecordSyncBadge type="customer" id={customer.id} />
         </View>
       }

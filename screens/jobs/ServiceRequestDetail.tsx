@@ -17,6 +17,7 @@ import { layout } from '../../styles/layout';
 import { joinDetails } from '../../utils/format';
 import { ContactCard } from '../customers/ContactCard';
 import { useWellWithParents } from '../customers/useCustomerRecords';
+import { RequestPhotos } from '../homeowners/RequestPhotos';
 import { JobRow } from './JobRow';
 import { JobStatusBadge } from './JobStatusBadge';
 import { formatAge } from './jobText';
@@ -79,6 +80,7 @@ export function ServiceRequestDetail({ route }: ScreenProps<'ServiceRequestDetai
         </AppText>
         <DetailText label={t('customers.well')} value={joinDetails(well?.name, site?.address)} />
       </Card>
+      <RequestPhotos requestId={request.id} />
       {job && (
         <Section title={t('jobs.job')}>
           <RowGroup>

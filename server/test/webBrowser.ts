@@ -1,7 +1,7 @@
 import { password } from './accounts';
 
 /** A client that keeps cookies and fills in the CSRF token, as a browser's forms do. */
-export function createWebBrowser(server, initialCookies = {}) {
+export function createWebBrowser(server, initialCookies = {}, formPagePath = '/web/sign-in') {
   const cookies = { ...initialCookies };
 
   async function sendRequest(request) {
@@ -17,7 +17,7 @@ export function createWebBrowser(server, initialCookies = {}) {
   const openPage = path => sendRequest(server.createClient().get(path));
 
   async function readCsrfToken() {
-    return readFieldValue(await openPage('/web/sign-in'), 'csrfToken');
+    return readFieldValue(await openPage(formPagePath), 'csrfToken');
   }
 
   async function submitForm(path, fields = {}) {
@@ -31,13 +31,13 @@ export function createWebBrowser(server, initialCookies = {}) {
     return { challengeToken: readFieldValue(page, 'challengeToken'), phoneLastDigits: '' };
   }
 
-  return { openPage, readCsrfToken, submitForm, submitPassword };
+  return { sendRequest, openPage, readCsrfToken, submitForm, submitPassword };
 }
 
 export function createSignedInBrowser(server, member) {
   return createWebBrowser(server, { wellhead_session: member.token });
 }
 
-function readFieldValue(page, name) {
+export function readFieldValue(page, name) {
   return new RegExp(`name="${name}" value="([^"]*)"`).exec(page.text)[1];
 }

@@ -12,6 +12,7 @@ const maxAttemptsByKind = {
   message: 10,
   invite: 50,
   inviteCode: 10,
+  serviceRequest: 5,
   ipAddress: 300,
 };
 

@@ -1,18 +1,22 @@
 import { randomUUID } from 'node:crypto';
 import { DomainError } from '@domain/errors';
-import type { Actor } from '@domain/permissions';
 import type { FileContent } from '../../http/operation';
 import type { Services } from '../../services';
 import { normalizeImage } from './images';
 
+interface Uploader {
+  companyId: string;
+  /** `null` for a homeowner. */
+  memberId: string | null;
+}
+
 /** A file never changes: a second upload of the same `id` is a retry, and keeps the first. */
-export async function saveImage(
+export async function saveFile(
   { database, gateways }: Services,
-  { companyId, memberId }: Actor,
+  { companyId, memberId }: Uploader,
   id: string,
-  upload: Buffer,
+  { contentType, content }: FileContent,
 ): Promise<void> {
-  const { contentType, content } = await normalizeImage(upload);
   const storageKey = `${companyId}/${randomUUID()}`;
   await gateways.files.saveFile(storageKey, content);
   const insertedRow = await database
@@ -24,6 +28,15 @@ export async function saveImage(
   if (!insertedRow) {
     await gateways.files.deleteFile(storageKey);
   }
+}
+
+export async function saveImage(
+  services: Services,
+  uploader: Uploader,
+  id: string,
+  upload: Buffer,
+): Promise<void> {
+  await saveFile(services, uploader, id, await normalizeImage(upload));
 }
 
 export async function loadFile(

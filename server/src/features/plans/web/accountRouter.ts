@@ -3,14 +3,14 @@ import { addOns } from '@domain/plans/plan';
 import { Router, type Request, type RequestHandler, type Response } from 'express';
 import { z } from 'zod';
 import { idSchema, parseInput, textSchema } from '../../../http/schemas';
+import { cookieNames, getCookieOptions, readCookie } from '../../../pages/cookies';
+import { createCsrfProtection } from '../../../pages/csrf';
 import { reportRefusal } from '../../../pages/errorPage';
 import { sendPage } from '../../../pages/sendPage';
 import type { Services } from '../../../services';
 import { deleteSession } from '../../auth/sessions';
 import { assignPlanBrand, changeAddOn, changeSeats } from '../planChanges';
 import { loadHistoryPage, loadPlanPage } from './accountPages';
-import { cookieNames, getCookieOptions, readCookie } from './cookies';
-import { createCsrfProtection } from './csrf';
 import { createSignInRouter } from './signInRouter';
 import { authenticateOwner, type WebSession } from './webSessions';
 
@@ -70,9 +70,9 @@ export function createWebAccountRouter(services: Services): Router {
     response.redirect(303, '/web?saved=brands#brands');
   };
 
-  const signOut: OwnerHandler = async (_request, response, session) => {
+  const signOut: OwnerHandler = async (request, response, session) => {
     await deleteSession(database, session.id);
-    response.clearCookie(cookieNames.session, getCookieOptions(config));
+    response.clearCookie(cookieNames.session, getCookieOptions(config, request));
     response.redirect(303, '/web/sign-in');
   };
 

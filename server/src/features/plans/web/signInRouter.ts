@@ -2,13 +2,13 @@ import { DomainError } from '@domain/errors';
 import { Router } from 'express';
 import { z } from 'zod';
 import { parseInput, rawTextSchema } from '../../../http/schemas';
+import { cookieNames, getCookieOptions } from '../../../pages/cookies';
 import { reportRefusal } from '../../../pages/errorPage';
 import { sendPage } from '../../../pages/sendPage';
 import type { Services } from '../../../services';
 import { consumeAttempt } from '../../auth/attemptLimits';
 import { challengeTokenSchema, codeSchema, emailSchema } from '../../auth/schemas';
 import { startSignIn, verifySecondStep } from '../../auth/signIn';
-import { cookieNames, getCookieOptions } from './cookies';
 import { createOwnerSession } from './webSessions';
 
 const passwordFormSchema = z.object({ email: emailSchema, password: rawTextSchema });
@@ -42,7 +42,7 @@ export function createSignInRouter(services: Services): Router {
       try {
         const userId = await verifySecondStep(services, form.challengeToken, form.code);
         const token = await createOwnerSession(services.database, userId);
-        response.cookie(cookieNames.session, token, getCookieOptions(services.config));
+        response.cookie(cookieNames.session, token, getCookieOptions(services.config, request));
         response.redirect(303, '/web');
       } catch (error) {
         const errorText = reportRefusal(response, error);

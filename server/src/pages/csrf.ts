@@ -1,8 +1,8 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
 import { DomainError } from '@domain/errors';
 import type { RequestHandler } from 'express';
-import type { Config } from '../../../config';
-import { generateToken } from '../../auth/secrets';
+import type { Config } from '../config';
+import { generateToken } from '../features/auth/secrets';
 import { cookieNames, getCookieOptions, readCookie } from './cookies';
 
 function isSameToken(submittedToken: unknown, expectedToken: string): boolean {
@@ -24,7 +24,7 @@ export function createCsrfProtection(config: Config): RequestHandler {
     if (request.method === 'POST' && !isSameToken(request.body?.csrfToken, csrfToken)) {
       throw new DomainError('form_expired');
     }
-    response.cookie(cookieNames.csrf, nonce, getCookieOptions(config));
+    response.cookie(cookieNames.csrf, nonce, getCookieOptions(config, request));
     response.locals.csrfToken = csrfToken;
     next();
   };

@@ -1,0 +1,99 @@
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { DateTimeField } from '../../components/forms/DateTimeField';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { SelectField } from '../../components/forms/SelectField';
+import { OverflowMenu } from '../../components/MenuSheet';
+import { addMonths } from '../../domain/calendar';
+import type { WellCareFields } from '../../domain/homeowners/records';
+import { useRecordEditor } from '../../hooks/useRecordEditor';
+import { useSubmitMutations } from '../../hooks/useSubmitMutations';
+import { useToday } from '../../hooks/useToday';
+import { useToggle } from '../../hooks/useToggle';
+import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import { joinDetails } from '../../utils/format';
+import { useWellWithParents } from '../customers/useCustomerRecords';
+import { ConnectOffNotice } from './ConnectOffNotice';
+import { useWellCare } from './useWellCare';
+
+const intervalChoices = [1, 3, 6, 12, 18, 24, 36, 60];
+const defaultIntervalMonths = 12;
+
+export function WellCareEditor({ route }: ScreenProps<'WellCareEditor'>): ReactElement {
+  const { wellId, rejectedId } = route.params;
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const submit = useSubmitMutations();
+  const stopSheet = useToggle();
+  const today = useToday();
+  const { well, customer } = useWellWithParents(wellId);
+  const care = useWellCare(wellId);
+  const editor = useRecordEditor<WellCareFields>({
+    record: care,
+    blankFields: {
+      intervalMonths: defaultIntervalMonths,
+      dueDate: addMonths(today, defaultIntervalMonths),
+    },
+    rejectedId,
+    buildCreate: fields => ({ type: 'setWellCare', input: { ...fields, id: wellId } }),
+    buildUpdate: changes => ({ type: 'setWellCare', input: { ...changes, id: wellId } }),
+  });
+  const { intervalMonths, dueDate } = editor.initialFields;
+  const form = useForm({ defaultValues: { intervalMonths, dueDate } });
+
+  function handleStop(): void {
+    if (submit({ type: 'stopWellCare', input: { id: wellId } })) {
+      form.reset();
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <FormScreen
+      title={t('homeowners.care.title')}
+      subtitle={joinDetails(customer?.name, well?.name)}
+      actions={
+        <OverflowMenu
+          title={t('homeowners.care.title')}
+          items={[
+            care !== undefined && {
+              title: t('homeowners.care.stop'),
+              icon: 'close-circle-outline',
+              isDestructive: true,
+              onPress: stopSheet.open,
+            },
+          ]}
+        />
+      }
+      form={form}
+      onSave={editor.save}
+    >
+      <ConnectOffNotice />
+      <SelectField
+        name="intervalMonths"
+        label={t('homeowners.care.intervalLabel')}
+        options={[...new Set([...intervalChoices, intervalMonths])].map(count => ({
+          value: count,
+          label: t('homeowners.care.interval', { count }),
+        }))}
+      />
+      <DateTimeField
+        name="dueDate"
+        mode="date"
+        label={t('homeowners.care.nextCheckup')}
+        hint={t('homeowners.care.nextCheckupHint')}
+      />
+      <ConfirmSheet
+        title={t('homeowners.care.stopTitle')}
+        message={t('homeowners.care.stopMessage')}
+        confirmTitle={t('homeowners.care.stop')}
+        isDestructive
+        isOpen={stopSheet.isOpen}
+        onClose={stopSheet.close}
+        onConfirm={handleStop}
+      />
+    </FormScreen>
+  );
+}
