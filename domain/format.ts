@@ -20,7 +20,12 @@ export function formatCents(cents: number): string {
 
 /** Always with its year, such as `May 11, 2027`, for text that is read long after it is written. */
 export function formatFullDate(date: CalendarDate): string {
-  return new Date(date).toLocaleDateString('en-US', { dateStyle: 'medium', timeZone: 'UTC' });
+  return new Date(date).toLocaleDateString('en-US', {
+    month: 'short',
+    day: 'numeric',
+    year: 'numeric',
+    timeZone: 'UTC',
+  });
 }
 
 /** Joins the parts of a secondary line, and leaves out the missing ones. */

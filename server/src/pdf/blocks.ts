@@ -24,6 +24,11 @@ export function reserveHeight(pdf: Pdf, height: number): boolean {
   return needsPage;
 }
 
+/** Pasted text can hold tabs, for which the fonts have no glyph. */
+export function replaceTabs(text: string): string {
+  return text.replaceAll('\t', ' ');
+}
+
 export function drawRule(pdf: Pdf, y: number): void {
   pdf.moveTo(page.left, y).lineTo(page.right, y).lineWidth(0.75).stroke(colors.border);
 }
@@ -36,8 +41,16 @@ export function drawHeading(pdf: Pdf, text: string, keepHeight = 56): void {
 }
 
 export function drawParagraph(pdf: Pdf, text: string, style: TextStyle = 'body'): void {
-  applyTextStyle(pdf, style).text(text, page.left, pdf.y, { width: page.width });
+  applyTextStyle(pdf, style).text(replaceTabs(text), page.left, pdf.y, { width: page.width });
   pdf.y += spacing.medium;
+}
+
+/** Draws nothing for an empty `text`. */
+export function drawTextSection(pdf: Pdf, heading: string, text: string): void {
+  if (text !== '') {
+    drawHeading(pdf, heading, 14);
+    drawParagraph(pdf, text);
+  }
 }
 
 /** A tinted box, which links to `url` when there is one. */

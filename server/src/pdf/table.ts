@@ -1,4 +1,4 @@
-import { drawRule, reserveHeight } from './blocks';
+import { drawRule, replaceTabs, reserveHeight } from './blocks';
 import { applyTextStyle, page, spacing, type ColorName, type Pdf, type TextStyle } from './theme';
 
 export interface TableColumn {
@@ -35,7 +35,8 @@ function layOutRow(
   let columnLeft = page.left;
   return columns.map(({ width = sharedWidth, align }, index) => {
     const cell = cells[index] ?? '';
-    const { text, color } = typeof cell === 'string' ? { text: cell, color: undefined } : cell;
+    const text = replaceTabs(typeof cell === 'string' ? cell : cell.text);
+    const color = typeof cell === 'string' ? undefined : cell.color;
     const options = { width: width - cellPadding.x, align };
     const x = columnLeft;
     columnLeft += width;

@@ -60,6 +60,25 @@ test('accented names keep their letters', async () => {
   expect(lines).toEqual(expect.arrayContaining(['Trần & Muñoz Wells', 'Nguyễn Łukasz Zoë']));
 });
 
+test('characters that the fonts lack do not stop a PDF', async () => {
+  const owner = await createOwner(server);
+  const customer = await createCustomer(owner, { name: 'Wang 王 💧 مياه' });
+  const invoice = await createInvoice(owner, { customerId: customer.id });
+
+  const text = await downloadText(owner, `/invoices/${invoice.id}/pdf`);
+
+  expect(text).toContain('Wang');
+});
+
+test('a pasted tab prints as a space', async () => {
+  const owner = await createOwner(server);
+  const quote = await createQuote(owner, { terms: '1.\tNet 30' });
+
+  const text = await downloadText(owner, `/quotes/${quote.id}/pdf`);
+
+  expect(text).toContain('1. Net 30');
+});
+
 test('two lines of 1.5 × $95.55 total $286.66', async () => {
   const owner = await createOwner(server);
   const line = buildLine('Labor', { qty: 1.5, unitCents: 9_555 });

@@ -4,7 +4,13 @@ import { toCalendarDate } from '@domain/calendar';
 import type { Company } from '@domain/company/records';
 import { formatCents, formatFullDate, formatNumber, joinDetails } from '@domain/format';
 import { calculateLineCents } from '@domain/money';
-import { drawHeading, drawKeyValues, drawNotice, drawParagraph } from '../../pdf/blocks';
+import {
+  drawHeading,
+  drawKeyValues,
+  drawNotice,
+  drawParagraph,
+  drawTextSection,
+} from '../../pdf/blocks';
 import { loadLetterhead } from '../../pdf/letterhead';
 import { renderPdf } from '../../pdf/renderPdf';
 import { drawTable } from '../../pdf/table';
@@ -85,13 +91,6 @@ function drawPayments(pdf: Pdf, { document, payments }: DocumentRecords): void {
   if (surplusCents > 0) {
     const note = `The ${formatCents(surplusCents)} paid beyond the total was credited to your account.`;
     drawParagraph(pdf, note, 'secondary');
-  }
-}
-
-function drawTextSection(pdf: Pdf, heading: string, text: string): void {
-  if (text !== '') {
-    drawHeading(pdf, heading, 28);
-    drawParagraph(pdf, text);
   }
 }
 

@@ -3,7 +3,7 @@ import { getBalanceCents, getNetCents, isQuote } from '@domain/billing/status';
 import { toCalendarDate } from '@domain/calendar';
 import { formatCents, formatFullDate, joinDetails } from '@domain/format';
 import { requireRecord, type RuleSteps } from '@domain/rule';
-import { drawHeading, drawKeyValues, drawTotals } from '../../pdf/blocks';
+import { drawHeading, drawKeyValues, drawTextSection, drawTotals } from '../../pdf/blocks';
 import type { Letterhead } from '../../pdf/letterhead';
 import { renderPdf } from '../../pdf/renderPdf';
 import { drawTable } from '../../pdf/table';
@@ -66,5 +66,6 @@ export function renderReceiptPdf(
         value: formatCents(getBalanceCents(document)),
       },
     ]);
+    drawTextSection(pdf, 'Terms', document.terms);
   });
 }
