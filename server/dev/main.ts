@@ -20,7 +20,10 @@ async function main(): Promise<void> {
       `API        ${config.PUBLIC_URL}`,
       `Dev inbox  ${config.PUBLIC_URL}/dev/inbox (mail and text messages, with sign-in codes)`,
       `Demo logins, all with the password ${demoPassword}`,
-      ...Object.values(demoLogins).map(({ role, email }) => `  ${role.padEnd(9)}${email}`),
+      ...Object.values(demoLogins).map(
+        ({ role, email, kioskPin }) =>
+          `  ${role.padEnd(9)}${email.padEnd(25)}kiosk PIN ${kioskPin}`,
+      ),
     ].join('\n'),
   );
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { hasPermission, roles } from '@domain/permissions';
 import { describe, expect, test } from 'vitest';
 import { operations } from '../src/operations';
+import { startKiosk } from './kiosk';
 import { createMember, createOwner, createUser } from './members';
 import { buildMutation, pullPage, pushMutations } from './sync';
 import { startTestServer } from './testServer';
@@ -19,9 +20,14 @@ const membersByRole = {};
 for (const role of roles) {
   membersByRole[role] = await createMember(server, owner, role);
 }
+const kiosk = await startKiosk(server, await createOwner(server));
+const deactivatedMember = await createMember(server, owner, 'owner');
+await owner.api.post(`/members/${deactivatedMember.memberId}/deactivate`).expect(204);
 
 const protectedOperations = operations.filter(operation => operation.access !== 'public');
-const memberOperations = protectedOperations.filter(operation => operation.access !== 'signedIn');
+const memberOperations = protectedOperations.filter(
+  operation => !['signedIn', 'kiosk', 'deactivated'].includes(operation.access),
+);
 
 function sendRequest(api, operation, { params = {}, query = {}, body, file } = {}) {
   const path = operation.path.replace(/\{(\w+)\}/g, (_match, name) => params[name] ?? randomUUID());
@@ -39,7 +45,8 @@ async function prepareCompanies(operation) {
     .select('id')
     .where('companyId', '=', victim.companyId)
     .execute();
-  const victimIds = [...changes, ...files].map(record => record.id);
+  const { kiosks } = (await victim.api.get('/kiosks')).body;
+  const victimIds = [...changes, ...files, ...kiosks].map(record => record.id);
   const namesVictimRecord = victimIds.some(id => JSON.stringify(example).includes(id));
   return {
     victim,
@@ -55,6 +62,29 @@ test.each(protectedOperations)('$id answers 401 without a session', async operat
   const response = await sendRequest(server.createClient(), operation);
 
   expect(response.status).toBe(401);
+});
+
+describe.each([
+  { caller: 'a kiosk', access: 'kiosk', api: kiosk.api },
+  { caller: 'a deactivated member', access: 'deactivated', api: deactivatedMember.api },
+])('the token of $caller', ({ access, api }) => {
+  test.each(protectedOperations.filter(operation => operation.access !== access))(
+    'is answered 401 by $id',
+    async operation => {
+      const response = await sendRequest(api, operation);
+
+      expect(response.status).toBe(401);
+    },
+  );
+
+  test.each(protectedOperations.filter(operation => operation.access === access))(
+    "cannot be replaced by an owner's at $id",
+    async operation => {
+      const response = await sendRequest(owner.api, operation);
+
+      expect(response.status).toBeOneOf([401, 403]);
+    },
+  );
 });
 
 describe.each(memberOperations)('$id', operation => {

@@ -2,17 +2,23 @@ import type { Actor, Permission } from '@domain/permissions';
 import type { Request } from 'express';
 import type { z } from 'zod';
 import type { Session } from '../features/auth/sessions';
+import type { KioskSession } from '../features/kiosk/kiosks';
 import type { MutationHandler } from '../records/mutationOperation';
 import type { Services } from '../services';
 
-/** `signedIn` admits a user who has no company yet. A permission requires an active member. */
-export type Access = 'public' | 'signedIn' | Permission;
+/**
+ * `signedIn` admits a user who has no company yet, `kiosk` only a kiosk, and `deactivated` only a
+ * deactivated member. A permission requires an active member.
+ */
+export type Access = 'public' | 'signedIn' | 'kiosk' | 'deactivated' | Permission;
 
 type Caller<A extends Access> = A extends 'public'
   ? object
   : A extends 'signedIn'
     ? { session: Session }
-    : { session: Session; actor: Actor };
+    : A extends 'kiosk'
+      ? { kiosk: KioskSession }
+      : { session: Session; actor: Actor };
 
 export interface FileContent {
   contentType: string;

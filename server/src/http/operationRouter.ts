@@ -3,7 +3,15 @@ import { DomainError } from '@domain/errors';
 import { hasPermission, type Actor } from '@domain/permissions';
 import express, { Router, type Request, type RequestHandler, type Response } from 'express';
 import multer from 'multer';
-import { authenticateRequest, requireActor, type Session } from '../features/auth/sessions';
+import {
+  authenticateRequest,
+  authenticateToken,
+  readBearerToken,
+  requireActor,
+  requireDeactivatedActor,
+  type Session,
+} from '../features/auth/sessions';
+import { authenticateKiosk, type KioskSession } from '../features/kiosk/kiosks';
 import type { Services } from '../services';
 import { getSuccessStatus, type Access, type FileContent, type Operation } from './operation';
 import { parseInput } from './schemas';
@@ -14,9 +22,16 @@ async function authorizeRequest(
   access: Access,
   request: Request,
   services: Services,
-): Promise<{ session?: Session; actor?: Actor }> {
+): Promise<{ session?: Session; actor?: Actor; kiosk?: KioskSession }> {
   if (access === 'public') {
     return {};
+  }
+  if (access === 'kiosk') {
+    return { kiosk: await authenticateKiosk(services.database, readBearerToken(request)) };
+  }
+  if (access === 'deactivated') {
+    const session = await authenticateToken(services.database, readBearerToken(request));
+    return { session, actor: requireDeactivatedActor(session) };
   }
   const session = await authenticateRequest(services.database, request);
   if (access === 'signedIn') {

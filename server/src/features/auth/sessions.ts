@@ -91,12 +91,16 @@ export async function authenticateToken(database: Database, token: string): Prom
   };
 }
 
-export async function authenticateRequest(database: Database, request: Request): Promise<Session> {
+export function readBearerToken(request: Request): string {
   const token = /^Bearer (\S+)$/i.exec(request.get('Authorization') ?? '')?.[1];
   if (!token) {
     throw new DomainError('unauthenticated');
   }
-  const session = await authenticateToken(database, token);
+  return token;
+}
+
+export async function authenticateRequest(database: Database, request: Request): Promise<Session> {
+  const session = await authenticateToken(database, readBearerToken(request));
   if (session.isDeactivated) {
     throw new DomainError('member_deactivated');
   }
@@ -111,6 +115,13 @@ export function requireActor(session: Session): Actor {
     throw new DomainError('company_required');
   }
   return session.membership;
+}
+
+export function requireDeactivatedActor({ isDeactivated, membership }: Session): Actor {
+  if (!isDeactivated || !membership) {
+    throw new DomainError('forbidden');
+  }
+  return membership;
 }
 
 async function findInvitation(database: Database, email: string): Promise<Invitation | undefined> {

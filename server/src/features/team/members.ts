@@ -9,6 +9,7 @@ import { runCompanyWrite, runRuleSteps, type CompanyWrite } from '../../records/
 import { loadRecords, selectRecords, type CompanyScope } from '../../records/recordQueries';
 import type { User } from '../auth/users';
 import { linkUserToMember } from '../company/membership';
+import { deleteKioskPin } from '../kiosk/pins';
 import { assertWithinSeats } from './seats';
 
 /** Locks the user, so that they cannot join another company during the transaction. */
@@ -56,6 +57,7 @@ export function deactivateMember(
     const member = await runRuleSteps(write, requireRecord('member', memberId));
     await assertNotLastOwner(write, member);
     await write.saveChanges([putRecord('member', { ...member, active: false, crewId: null })]);
+    await deleteKioskPin(write, memberId);
   });
 }
 
