@@ -5,6 +5,7 @@ import { useSyncOnForeground } from '../hooks/useSyncOnForeground';
 import { useThemeMode } from '../hooks/useThemedStyles';
 import { needsCompanyScreens, signedOutScreens } from '../screens/auth/Stack';
 import { useInviteLinkListener } from '../screens/auth/useInviteLink';
+import { kioskModeScreens } from '../screens/kiosk/Stack';
 import { FirstDownload } from '../screens/sync/FirstDownload';
 import { useAppSelector } from '../store/hooks';
 import { selectAppStage, type AppStage } from '../store/session/selectors';
@@ -21,6 +22,7 @@ const Navigation = createStaticNavigation(
   createNativeStackNavigator({
     screenOptions: { headerShown: false },
     groups: {
+      Kiosk: { if: createStageCondition('kiosk'), screens: kioskModeScreens },
       SignedOut: { if: createStageCondition('signedOut'), screens: signedOutScreens },
       NeedsCompany: { if: createStageCondition('needsCompany'), screens: needsCompanyScreens },
       Downloading: { if: createStageCondition('downloading'), screens: { FirstDownload } },

@@ -1,15 +1,25 @@
 import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/toolkit';
 import type { AppPlatform } from '../platform/appPlatform';
 import { createApiClient } from '../services/apiClient';
+import { loadKiosk, sendRecoveredEvents, syncKiosk } from './kiosk/sync';
 import { loadReplica } from './loadReplica';
 import { rootReducer } from './rootReducer';
 import { expireSession } from './session/actions';
-import { readSession } from './session/sessionStorage';
+import { readSession, type SessionState } from './session/sessionStorage';
+import { runSync } from './sync/runSync';
 import { startSync } from './sync/startSync';
 import type { AppDispatch, RootState, StoreContext } from './types';
 import { watchUnlocks } from './unlocks/watchUnlocks';
+import { sendUploads } from './uploads/actions';
 
 export type AppStore = Store<RootState> & { dispatch: AppDispatch; close(): void };
+
+function getStorageName({ account, kioskCompanyId }: SessionState): string {
+  if (kioskCompanyId) {
+    return `kiosk-${kioskCompanyId}`;
+  }
+  return account?.membership ? `member-${account.membership.memberId}` : 'no-member';
+}
 
 /**
  * Opens a store for the stored session. A store has one token and one member's storage for its
@@ -21,14 +31,13 @@ export async function openStore(
 ): Promise<AppStore> {
   const deviceStorage = await platform.openStorage('device');
   const { token, state: session } = await readSession(deviceStorage, platform.keychain);
-  const memberId = session.account?.membership?.memberId;
   const lifetime = new AbortController();
 
   const context: StoreContext = {
     platform,
     token,
     deviceStorage,
-    storage: await platform.openStorage(memberId ? `member-${memberId}` : 'no-member'),
+    storage: await platform.openStorage(getStorageName(session)),
     signal: lifetime.signal,
     api: createApiClient({
       baseUrl: platform.apiUrl,
@@ -54,10 +63,13 @@ export async function openStore(
       }).prepend(createListenerMiddleware().middleware),
   });
 
-  if (memberId) {
+  if (session.kioskCompanyId) {
+    store.dispatch(loadKiosk());
+    store.dispatch(startSync([syncKiosk()]));
+  } else if (session.account?.membership) {
     store.dispatch(loadReplica());
     store.dispatch(watchUnlocks());
-    store.dispatch(startSync());
+    store.dispatch(startSync([runSync(), sendUploads(), sendRecoveredEvents()]));
   }
   return { ...store, close: () => lifetime.abort() } as AppStore;
 }

@@ -1,6 +1,7 @@
 import { combineReducers, createReducer } from '@reduxjs/toolkit';
 import { appLockSlice } from './appLock/slice';
 import { catalogSlice } from './catalog/slice';
+import { kioskSlice } from './kiosk/slice';
 import { preferencesSlice } from './preferences/slice';
 import { replicaReducer } from './records/replica';
 import type { SessionState } from './session/sessionStorage';
@@ -16,5 +17,6 @@ export const rootReducer = combineReducers({
   catalog: catalogSlice.reducer,
   uploads: uploadsSlice.reducer,
   appLock: appLockSlice.reducer,
+  kiosk: kioskSlice.reducer,
   preferences: preferencesSlice.reducer,
 });

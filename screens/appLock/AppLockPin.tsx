@@ -1,14 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { NewPinPad } from '../../components/NewPinPad';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import { savePin } from '../../store/appLock/actions';
 import { selectIsAppLockOn } from '../../store/appLock/slice';
 import { deleteLock } from '../../store/appLock/storedLock';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { showSuccessToast } from '../../utils/toasts';
 import { CurrentPinPad } from './CurrentPinPad';
-import { NewPinPad } from './NewPinPad';
 
 /** Sets, changes or removes the PIN. An existing PIN is asked for first. */
 export function AppLockPin({ route }: ScreenProps<'AppLockPin'>): ReactElement {
@@ -39,7 +40,7 @@ export function AppLockPin({ route }: ScreenProps<'AppLockPin'>): ReactElement {
         {needsCurrentPin ? (
           <CurrentPinPad title={t('appLock.enterCurrentPin')} onVerified={handleVerified} />
         ) : (
-          <NewPinPad onSaved={handleFinished} />
+          <NewPinPad onSave={pin => dispatch(savePin(pin)).then(handleFinished)} />
         )}
       </View>
     </ScreenLayout>

@@ -7,11 +7,15 @@ import { LoadingRows } from '../../components/LoadingRows';
 import { RetryNotice } from '../../components/RetryNotice';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { Section } from '../../components/Section';
+import { useFocusedRequest } from '../../hooks/useFocusedRequest';
 import { useAppNavigation } from '../../navigation/routes';
-import type { ApiSchemas } from '../../services/apiClient';
+import type { ApiClient, ApiSchemas } from '../../services/apiClient';
 import { useAppSelector } from '../../store/hooks';
 import { DeviceRow } from './DeviceRow';
-import { useAccountSecurity } from './useAccountSecurity';
+
+function loadSecurity(api: ApiClient): Promise<ApiSchemas['AccountSecurity']> {
+  return api.get('/account/security', {});
+}
 
 function SignInSection({ security }: { security: ApiSchemas['AccountSecurity'] }): ReactElement {
   const { method, availableMethods, phoneLastDigits, recoveryCodeCount } = security;
@@ -55,7 +59,7 @@ export function AccountSecurity(): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
   const email = useAppSelector(state => state.session.account?.email);
-  const { security, errorText, reload } = useAccountSecurity();
+  const { data: security, errorText, reload } = useFocusedRequest(loadSecurity);
   return (
     <ScreenLayout title={t('security.title')} subtitle={email}>
       {errorText && <RetryNotice text={errorText} onRetry={reload} />}

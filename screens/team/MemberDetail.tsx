@@ -10,6 +10,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useRecord } from '../../store/records/hooks';
 import { usePermission } from '../../store/session/hooks';
 import { startCall, startEmail } from '../../utils/externalLinks';
+import { MemberKioskSection } from '../kiosk/MemberKioskSection';
 import { MemberAccess } from './MemberAccess';
 import { MemberAssignments } from './MemberAssignments';
 
@@ -52,6 +53,7 @@ export function MemberDetail({ route }: ScreenProps<'MemberDetail'>): ReactEleme
         </RowGroup>
       )}
       <MemberAssignments member={member} />
+      {canEdit && active && <MemberKioskSection memberId={member.id} />}
       {canEdit && hasAccount && <MemberAccess member={member} />}
     </ScreenLayout>
   );

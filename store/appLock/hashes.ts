@@ -1,11 +1,10 @@
 import { pbkdf2 } from '@noble/hashes/pbkdf2.js';
 import { sha256 } from '@noble/hashes/sha2.js';
+import { pinHashIterationCount } from '../../domain/pin';
 
-/** About 250 ms on Hermes. The keychain and the attempt limit are what protect so short a secret. */
-const pinIterationCount = 5000;
-
+/** Encrypted storage and an attempt limit, more than this hash, protect so short a secret. */
 export function hashPin(pin: string, salt: string): string {
-  return btoa(String.fromCharCode(...pbkdf2(sha256, pin, salt, { c: pinIterationCount })));
+  return btoa(String.fromCharCode(...pbkdf2(sha256, pin, salt, { c: pinHashIterationCount })));
 }
 
 export function hashToken(token: string): string {

@@ -7,9 +7,12 @@ export type ThemePreference = ThemeMode | 'system';
 
 const themeKey = 'theme';
 
+/** A kiosk is always dark, because its screen is on all day. */
 export function readThemePreference(): AppThunk<ThemePreference> {
-  return (_dispatch, _getState, { deviceStorage }) =>
-    readJson<ThemePreference>(deviceStorage, themeKey) ?? 'system';
+  return (_dispatch, getState, { deviceStorage }) =>
+    getState().session.kioskCompanyId
+      ? 'dark'
+      : (readJson<ThemePreference>(deviceStorage, themeKey) ?? 'system');
 }
 
 export function saveThemePreference(preference: ThemePreference): AppThunk {

@@ -1,6 +1,7 @@
 import type { ErrorBody } from '../../domain/errors';
 import { getPermanentRefusal } from '../../services/apiError';
 import type { AppThunk } from '../types';
+import { sendFinalClockEvents } from './finalClockEvents';
 import { clearSession, writeSession, type Account, type Session } from './sessionStorage';
 
 export function startSession(session: Session): AppThunk<Promise<void>> {
@@ -50,30 +51,64 @@ export function refreshAccount(): AppThunk<Promise<void>> {
   };
 }
 
-/** The company has ended this member's access, so none of its records may stay on the phone. */
+/**
+ * The company has ended this member's access, so none of its records may stay on the phone. While
+ * their clock events cannot be sent, nothing is erased, and the next refused sync tries again.
+ */
 function endDeactivatedSession(reason: ErrorBody): AppThunk<Promise<void>> {
-  return eraseSession(reason);
+  return async (dispatch, _getState, { signal }) => {
+    const canErase = await dispatch(sendFinalClockEvents());
+    // Several refused requests can each get here, and only the first ends the session.
+    if (canErase && !signal.aborted) {
+      await dispatch(eraseSession(reason));
+    }
+  };
 }
 
 /** Returns to sign-in. Unless they were deactivated, the member's records and outbox stay. */
 export function expireSession(reason: ErrorBody | null): AppThunk<Promise<void>> {
-  return (dispatch, _getState, { deviceStorage, platform, restart }) =>
-    reason?.code === 'member_deactivated'
-      ? dispatch(endDeactivatedSession(reason))
-      : restart(() => clearSession(deviceStorage, platform.keychain, reason));
+  return async (dispatch, getState, { deviceStorage, platform, restart }) => {
+    if (reason?.code === 'member_deactivated') {
+      await dispatch(endDeactivatedSession(reason));
+    } else if (reason?.code === 'kiosk_revoked') {
+      await dispatch(eraseSession(reason));
+    } else if (!getState().session.kioskCompanyId) {
+      // Any other 401, such as a captive portal's, must not unlock a kiosk.
+      await restart(() => clearSession(deviceStorage, platform.keychain, reason));
+    }
+  };
 }
 
-/** Erases the member's records, outbox and photos from the phone, and returns to sign-in. */
+function eraseSessionData(reason: ErrorBody | null): AppThunk<Promise<void>> {
+  return async (_dispatch, getState, { deviceStorage, storage, platform }) => {
+    await clearSession(deviceStorage, platform.keychain, reason);
+    getState().uploads.items.forEach(upload => platform.localFiles.deleteFile(upload.fileId));
+    storage.clearAll();
+  };
+}
+
+/** Erases the session's records, outbox and photos from the phone, and returns to sign-in. */
 export function eraseSession(reason: ErrorBody | null): AppThunk<Promise<void>> {
-  return (_dispatch, getState, { deviceStorage, storage, platform, restart }) =>
+  return (dispatch, _getState, { restart }) => restart(() => dispatch(eraseSessionData(reason)));
+}
+
+/** Erases first, so that a crash cannot leave the member's records on a kiosk. */
+export function switchToKioskSession(
+  token: string,
+  kioskCompanyId: string,
+): AppThunk<Promise<void>> {
+  return (dispatch, _getState, { deviceStorage, platform, restart }) =>
     restart(async () => {
-      await clearSession(deviceStorage, platform.keychain, reason);
-      getState().uploads.items.forEach(upload => platform.localFiles.deleteFile(upload.fileId));
-      storage.clearAll();
+      await dispatch(eraseSessionData(null));
+      await writeSession(deviceStorage, platform.keychain, {
+        token,
+        account: null,
+        kioskCompanyId,
+      });
     });
 }
 
-const logoutTimeoutMs = 3000;
+export const logoutTimeoutMs = 3000;
 
 export function signOut(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { api }) => {

@@ -4,9 +4,12 @@ import type { Actor } from '../../domain/permissions';
 import { getRecord } from '../records/queries';
 import type { RootState } from '../types';
 
-export type AppStage = 'signedOut' | 'needsCompany' | 'downloading' | 'ready';
+export type AppStage = 'kiosk' | 'signedOut' | 'needsCompany' | 'downloading' | 'ready';
 
 export function selectAppStage({ session, replica }: RootState): AppStage {
+  if (session.kioskCompanyId) {
+    return 'kiosk';
+  }
   if (!session.account) {
     return 'signedOut';
   }

@@ -14,6 +14,8 @@ export interface Session {
 /** Fixed for the life of a store: a change of session opens a new store. */
 export interface SessionState {
   account: Account | null;
+  /** Present while the device is a kiosk, which has no account. */
+  kioskCompanyId?: string;
   /** Why the server ended the previous session, to be shown at sign-in. */
   endReason: ErrorBody | null;
 }
@@ -27,20 +29,21 @@ export async function readSession(
 ): Promise<{ token: string | null; state: SessionState }> {
   const stored = readJson<SessionState>(deviceStorage, sessionKey);
   // The iOS keychain outlives an uninstall, so a token without its account is ignored.
-  const token = stored?.account ? await keychain.getSecret(tokenSecretName) : null;
-  const account = token && stored ? stored.account : null;
-  return { token, state: { account, endReason: stored?.endReason ?? null } };
+  const hasSession = stored?.account || stored?.kioskCompanyId;
+  const token = hasSession ? await keychain.getSecret(tokenSecretName) : null;
+  const state = token && stored ? stored : { account: null, endReason: stored?.endReason ?? null };
+  return { token, state };
 }
 
 export async function writeSession(
   deviceStorage: KeyValueStorage,
   keychain: Keychain,
-  { token, account }: Session,
+  { token, account, kioskCompanyId }: { token: string } & Omit<SessionState, 'endReason'>,
 ): Promise<void> {
   // The old account goes first, so that a crash cannot pair it with the new token.
   deviceStorage.remove(sessionKey);
   await keychain.setSecret(tokenSecretName, token);
-  writeJson(deviceStorage, sessionKey, { account, endReason: null });
+  writeJson(deviceStorage, sessionKey, { account, kioskCompanyId, endReason: null });
 }
 
 export async function clearSession(

@@ -12,16 +12,12 @@ function classifyFailure(error: unknown): SyncFailure {
   return error instanceof ApiError ? 'server' : 'device';
 }
 
-/** Pushes and pulls until nothing is queued. Resolves `false` on a failure, which discards nothing. */
-export function runSync(): AppThunk<Promise<boolean>> {
-  return async (dispatch, getState, { platform }) => {
+/** Runs `sync` and reports its progress. Resolves `false` on a failure, which discards nothing. */
+export function trackSync(sync: AppThunk<Promise<void>>): AppThunk<Promise<boolean>> {
+  return async (dispatch, _getState, { platform }) => {
     dispatch(syncStarted());
     try {
-      do {
-        await dispatch(pushOutbox());
-        await dispatch(pullChanges());
-      } while (getState().replica.outbox.some(entry => entry.status === 'queued'));
-      await dispatch(refreshCatalog());
+      await dispatch(sync);
       dispatch(syncSucceeded(new Date().toISOString()));
       return true;
     } catch (error) {
@@ -33,4 +29,15 @@ export function runSync(): AppThunk<Promise<boolean>> {
       return false;
     }
   };
+}
+
+/** Pushes and pulls until nothing is queued. */
+export function runSync(): AppThunk<Promise<boolean>> {
+  return trackSync(async (dispatch, getState) => {
+    do {
+      await dispatch(pushOutbox());
+      await dispatch(pullChanges());
+    } while (getState().replica.outbox.some(entry => entry.status === 'queued'));
+    await dispatch(refreshCatalog());
+  });
 }

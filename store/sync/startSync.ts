@@ -1,25 +1,21 @@
 import { addListener } from '@reduxjs/toolkit';
 import type { AppThunk } from '../types';
-import { sendUploads } from '../uploads/actions';
-import { runSync } from './runSync';
 import { createSerialRunner } from './serialRunner';
 import { connectivityChanged, syncRequested } from './slice';
 
 const pollIntervalMs = 60_000;
 
-/** Keeps the store in sync until it is closed. */
-export function startSync(): AppThunk {
+/**
+ * Runs `tasks` at each sync request until the store is closed. Each has its own runner, so that a
+ * slow photo never holds back a mutation.
+ */
+export function startSync(tasks: AppThunk<Promise<boolean>>[]): AppThunk {
   return (dispatch, _getState, { platform, signal }) => {
-    // Files have their own runner, so that a slow photo never holds back a mutation.
-    const requestSync = createSerialRunner(() => dispatch(runSync()), signal);
-    const requestUploads = createSerialRunner(() => dispatch(sendUploads()), signal);
+    const runners = tasks.map(task => createSerialRunner(() => dispatch(task), signal));
     dispatch(
       addListener({
         actionCreator: syncRequested,
-        effect() {
-          requestSync();
-          requestUploads();
-        },
+        effect: () => runners.forEach(requestRun => requestRun()),
       }),
     );
 

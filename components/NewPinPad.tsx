@@ -1,21 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PinPad } from '../../components/PinPad';
-import { maxPinLength, minPinLength } from '../../domain/pin';
-import { useRequest } from '../../hooks/useRequest';
-import { savePin } from '../../store/appLock/actions';
-import { useAppDispatch } from '../../store/hooks';
+import { maxPinLength, minPinLength } from '../domain/pin';
+import { useRequest } from '../hooks/useRequest';
+import { PinPad } from './PinPad';
 
-/** Asks for a new PIN twice, and saves it. */
-export function NewPinPad({ onSaved }: { onSaved?(): void }): ReactElement {
+/** Asks for a new PIN twice, and passes it to `onSave`, whose failure it shows. */
+export function NewPinPad({ onSave }: { onSave(pin: string): Promise<void> }): ReactElement {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const [firstPin, setFirstPin] = useState<string | null>(null);
   const [hasMismatch, setHasMismatch] = useState(false);
-  const request = useRequest(async (pin: string) => {
-    await dispatch(savePin(pin));
-    onSaved?.();
-  });
+  const request = useRequest(onSave);
 
   function handleSubmit(pin: string): void {
     if (firstPin === null) {

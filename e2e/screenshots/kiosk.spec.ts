@@ -1,0 +1,47 @@
+import { enterPin } from '../support/appLock';
+import { test } from '../support/fixtures';
+import {
+  createKioskCompany,
+  launchKiosk,
+  openKioskSetup,
+  ownerPin,
+  techPin,
+} from '../support/kiosk';
+
+test('kiosk', async ({ phone, openPhone, backend, capture }) => {
+  const { owner } = await createKioskCompany(backend);
+  await backend.createMember(owner, 'mechanic', 'Bartholomew Featherstonehaugh-Villanueva III');
+  await launchKiosk(phone, backend, owner);
+  await capture('kiosk-names');
+  await phone.tapText('June Alvarez');
+  await capture('kiosk-no-pin');
+  await phone.tap('Back to names');
+  await phone.setOffline(true);
+  await phone.tapText('Cody Marsh');
+  await phone.tap('1');
+  await phone.tap('3');
+  await capture('kiosk-pin');
+  await enterPin(phone, techPin.slice(2));
+  await capture('kiosk-offer');
+  await phone.tap('Clock in');
+  await capture('kiosk-recorded');
+  await phone.getButton('Leave kiosk mode').waitFor();
+  await capture('kiosk-offline');
+  await phone.tap('Leave kiosk mode');
+  await enterPin(phone, ownerPin);
+  await capture('kiosk-exit-unsent');
+
+  const ownerPhone = await openPhone();
+  await ownerPhone.launch(owner);
+  await openKioskSetup(ownerPhone);
+  await capture('kiosk-setup', ownerPhone.page);
+});
+
+test('kiosk setup with no owner PIN', async ({ phone, backend, capture }) => {
+  await phone.launch(await backend.createOwner());
+  await openKioskSetup(phone);
+  await phone.tap('Start kiosk');
+  await capture('kiosk-setup-no-pin');
+  await phone.tapText('Set PIN');
+  await capture('kiosk-set-pin');
+});

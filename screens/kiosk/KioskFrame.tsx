@@ -1,0 +1,81 @@
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { AppText } from '../../components/AppText';
+import { toCalendarDate } from '../../domain/calendar';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
+import { useAppSelector } from '../../store/hooks';
+import { layout } from '../../styles/layout';
+import { sizes, spacing } from '../../styles/tokens';
+import type { Palette } from '../../theme';
+import { formatLongDate } from '../../utils/format';
+import { formatClock } from './formatClock';
+
+const tickIntervalMs = 1000;
+const minRegularWindowHeight = 760;
+
+function WallClock({ timeZone }: { timeZone: string }): ReactElement {
+  const styles = useThemedStyles(createStyles);
+  const isCompact = useWindowDimensions().height < minRegularWindowHeight;
+  const [now, setNow] = useState(() => new Date().toISOString());
+  useEffect(() => {
+    const timer = setInterval(() => setNow(new Date().toISOString()), tickIntervalMs);
+    return () => clearInterval(timer);
+  }, []);
+  const [digits, dayPeriod] = formatClock(now, timeZone).time.split(' ');
+  return (
+    <View accessible style={styles.clock}>
+      <AppText variant="headline" maxFontSizeMultiplier={1.3} style={!isCompact && styles.time}>
+        {digits}
+        <AppText variant="metric" color="muted">{` ${dayPeriod}`}</AppText>
+      </AppText>
+      <AppText color="muted">{formatLongDate(toCalendarDate(now, timeZone))}</AppText>
+    </View>
+  );
+}
+
+interface KioskFrameProps {
+  /** The button opposite the company's name. */
+  action: ReactNode;
+  children: ReactNode;
+}
+
+export function KioskFrame({ action, children }: KioskFrameProps): ReactElement {
+  const styles = useThemedStyles(createStyles);
+  const roster = useAppSelector(state => state.kiosk.roster);
+  return (
+    <SafeAreaView style={styles.screen}>
+      <View style={[layout.spreadRow, styles.top]}>
+        <AppText variant="secondary" numberOfLines={1} style={layout.fill}>
+          {roster?.companyName}
+        </AppText>
+        {action}
+      </View>
+      <ScrollView
+        automaticallyAdjustKeyboardInsets
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        {roster && <WallClock timeZone={roster.timeZone} />}
+        {children}
+      </ScrollView>
+    </SafeAreaView>
+  );
+}
+
+const createStyles = (palette: Palette) =>
+  StyleSheet.create({
+    screen: { flex: 1, backgroundColor: palette.background },
+    top: { minHeight: sizes.mainButton, paddingLeft: spacing.page, paddingRight: spacing.small },
+    content: {
+      flexGrow: 1,
+      width: '100%',
+      maxWidth: sizes.portraitContentWidth,
+      alignSelf: 'center',
+      gap: spacing.medium,
+      paddingHorizontal: spacing.page,
+      paddingBottom: spacing.page,
+    },
+    clock: { alignItems: 'center', paddingBottom: spacing.small },
+    time: { fontSize: 60, lineHeight: 76, marginTop: spacing.page },
+  });
