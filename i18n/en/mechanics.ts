@@ -1,3 +1,27 @@
 export const mechanics = {};
 
-export const mechanicMutationTitles = {};
+export const mechanicMutationTitles = {
+  createTruck: 'New truck',
+  updateTruck: 'Truck change',
+  reportTruckProblem: 'Truck problem',
+  resolveTruckProblem: 'Truck problem fixed',
+  createServiceInterval: 'New service interval',
+  updateServiceInterval: 'Service interval change',
+  deleteServiceInterval: 'Service interval deleted',
+  logMaintenance: 'Service logged',
+  updateMaintenanceEntry: 'Maintenance log change',
+  deleteMaintenanceEntry: 'Maintenance entry deleted',
+  addTruckTool: 'New tool',
+  updateTruckTool: 'Tool change',
+  deleteTruckTool: 'Tool removed',
+  recordToolCheck: 'Tool check',
+  saveLoadList: 'Load list',
+  deleteLoadList: 'Load list deleted',
+  addLoadItem: 'New load list item',
+  updateLoadItem: 'Load list item change',
+  deleteLoadItem: 'Load list item removed',
+  setItemLoaded: 'Load list tick',
+  requestParts: 'Parts request',
+  updateShopOrder: 'Shop order change',
+  setShopOrderStatus: 'Shop order status',
+};
