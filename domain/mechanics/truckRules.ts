@@ -40,11 +40,20 @@ const createTruck: Rule<{ id: string } & TruckFields> = {
   },
 };
 
-/** A reading may decrease here, which corrects a typo or records a replaced meter. */
-const updateTruck: Rule<Patch<TruckFields & { archived: boolean }>> = {
+/** A reading may decrease here, which corrects a typo. */
+const updateTruck: Rule<Patch<TruckFields>> = {
   permission: 'mechanics.edit',
   *apply(patch) {
     const truck = { ...(yield* requireRecord('truck', patch.id)), ...patch };
+    yield* validateTruck(truck);
+    return [putRecord('truck', truck)];
+  },
+};
+
+const setTruckArchived: Rule<Pick<Truck, 'id' | 'archived'>> = {
+  permission: 'mechanics.edit',
+  *apply({ id, archived }) {
+    const truck = { ...(yield* requireRecord('truck', id)), archived };
     yield* validateTruck(truck);
     return [putRecord('truck', truck)];
   },
@@ -70,4 +79,10 @@ const resolveTruckProblem: Rule<{ id: string }> = {
   },
 };
 
-export const truckRules = { createTruck, updateTruck, reportTruckProblem, resolveTruckProblem };
+export const truckRules = {
+  createTruck,
+  updateTruck,
+  setTruckArchived,
+  reportTruckProblem,
+  resolveTruckProblem,
+};

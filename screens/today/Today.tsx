@@ -3,11 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { IconAction } from '../../components/IconAction';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { TwoPane } from '../../components/TwoPane';
+import type { CalendarDate } from '../../domain/calendar';
 import { useToday } from '../../hooks/useToday';
 import { useAppNavigation } from '../../navigation/routes';
 import { useRecord, useRecords } from '../../store/records/hooks';
-import { usePermission } from '../../store/session/hooks';
+import { useActor, useCompany, usePermission } from '../../store/session/hooks';
 import { formatLongDate, joinDetails } from '../../utils/format';
+import { AddOnNotice } from '../mechanics/AddOnNotice';
+import { ShopOverview } from '../mechanics/ShopOverview';
 import { SetupChecklist } from '../setup/SetupChecklist';
 import { useGuidedSetup } from '../setup/useGuidedSetup';
 import { ClockCard } from '../time/ClockCard';
@@ -42,16 +45,44 @@ function TodayActions(): ReactElement {
   );
 }
 
-export function Today(): ReactElement {
+function JobOverview({ today }: { today: CalendarDate }): ReactElement {
   const { t } = useTranslation();
-  const today = useToday();
   const isOffice = usePermission('board.edit');
   const canReadRequests = usePermission('requests.edit');
   const { crewId, plan, unfinishedJobs, unscheduledJobs } = useTodayJobs(today);
-  const crew = useRecord('crew', crewId);
   const hasCrews = useRecords('crew').some(candidate => !candidate.archived);
   const isMissingCrew = hasCrews && crewId === null;
   const Day = isOffice && isMissingCrew ? DispatchDay : CrewDay;
+  return (
+    <TwoPane
+      first={
+        plan.jobs.length === 0 ? <EmptyDay isMissingCrew={isMissingCrew} /> : <Day plan={plan} />
+      }
+      second={
+        <>
+          {canReadRequests && <ServiceRequestsSection />}
+          <JobListSection title={t('today.unfinished')} jobs={unfinishedJobs} />
+          {isOffice ? (
+            <>
+              <JobListSection title={t('today.unscheduled')} jobs={unscheduledJobs} />
+              <UninvoicedJobsSection />
+            </>
+          ) : (
+            <JobListSection title={t('today.finished')} jobs={plan.finishedJobs} />
+          )}
+          <SetupChecklist />
+        </>
+      }
+    />
+  );
+}
+
+export function Today(): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { memberId, role } = useActor();
+  const crew = useRecord('crew', useRecord('member', memberId)?.crewId);
+  const isShopDay = useCompany().plan.mechanics && role === 'mechanic';
   useGuidedSetup();
 
   return (
@@ -63,26 +94,8 @@ export function Today(): ReactElement {
       body="refresh"
     >
       <ClockCard />
-      <TwoPane
-        first={
-          plan.jobs.length === 0 ? <EmptyDay isMissingCrew={isMissingCrew} /> : <Day plan={plan} />
-        }
-        second={
-          <>
-            {canReadRequests && <ServiceRequestsSection />}
-            <JobListSection title={t('today.unfinished')} jobs={unfinishedJobs} />
-            {isOffice ? (
-              <>
-                <JobListSection title={t('today.unscheduled')} jobs={unscheduledJobs} />
-                <UninvoicedJobsSection />
-              </>
-            ) : (
-              <JobListSection title={t('today.finished')} jobs={plan.finishedJobs} />
-            )}
-            <SetupChecklist />
-          </>
-        }
-      />
+      {isShopDay ? <ShopOverview /> : role === 'mechanic' && <AddOnNotice />}
+      {(!isShopDay || crew) && <JobOverview today={today} />}
     </ScreenLayout>
   );
 }

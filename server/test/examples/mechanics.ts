@@ -39,6 +39,7 @@ const examples = {
   getTruck: addressRecord(createTruck),
   createTruck: async () => ({ body: buildTruck() }),
   updateTruck: addressRecord(createTruck, { odometerMiles: 85_000 }),
+  setTruckArchived: addressRecord(createTruck, { archived: true }),
   reportTruckProblem: prepareTruckChild(problemFields),
   resolveTruckProblem: addressRecord(createProblem),
   addTruckTool: prepareTruckChild(toolFields),

@@ -27,7 +27,15 @@ export const truckOperations: Operation[] = [
     summary: 'Change the given fields of a truck',
     method: 'patch',
     path: '/trucks/{id}',
-    input: truckFieldsSchema.extend({ archived: z.boolean() }).partial().extend({ id: idSchema }),
+    input: truckFieldsSchema.partial().extend({ id: idSchema }),
+    returns: 'truck',
+  }),
+  defineMutation({
+    type: 'setTruckArchived',
+    summary: 'Retire a truck, or return it to service',
+    method: 'put',
+    path: '/trucks/{id}/archived',
+    input: idParamsSchema.extend({ archived: z.boolean() }),
     returns: 'truck',
   }),
   defineMutation({

@@ -1,0 +1,66 @@
+import { test } from '../support/fixtures';
+import { getCheckbox, openShop } from '../support/mechanics';
+
+test('a mechanic’s trucks', async ({ phone, backend, capture }) => {
+  await phone.launch(await backend.openDemoSession('walt'));
+  await capture('mechanics-01-today');
+  await phone.tap(/Unit 12 · Ford/);
+  await capture('mechanics-02-truck');
+  await phone.getText('DOT inspection, passed').scrollIntoViewIfNeeded();
+  await capture('mechanics-03-truck-log');
+  await phone.tap('Log service');
+  await capture('mechanics-04-log-service');
+  await phone.tap('Back');
+  await phone.tap('Add interval');
+  await phone.tap('Save');
+  await capture('mechanics-05-interval');
+  await phone.tap('Back');
+  await phone.tap('Check tools');
+  await getCheckbox(phone, 'Crimper').click();
+  await capture('mechanics-06-tool-check');
+});
+
+test('load lists', async ({ phone, backend, capture }) => {
+  await phone.launch(await backend.openDemoSession('walt'));
+  await phone.setOffline(true);
+  await phone.tap('Other days');
+  await capture('mechanics-07-loads');
+  await phone.tap(/Annual checkup.*1 of 4/);
+  await getCheckbox(phone, /Discharge hose/).click();
+  await capture('mechanics-08-load-list');
+  await phone.tap(/Annual checkup/);
+  await phone.getText('Discharge hose').scrollIntoViewIfNeeded();
+  await capture('mechanics-09-job');
+  await phone.tap('Back');
+  await phone.tap('Back');
+  await phone.page.getByRole('radio', { name: 'Today' }).click();
+  await phone.tap(/No water, pull pump/);
+  await capture('mechanics-10-new-load-list');
+});
+
+test('shop orders', async ({ phone, backend, capture }) => {
+  await phone.launch(await backend.openDemoSession('walt'));
+  await phone.tap('All orders');
+  await capture('mechanics-11-orders');
+  await phone.tap(/Oil filter/);
+  await capture('mechanics-12-order');
+  await phone.tap('Back');
+  await phone.tap('Request parts');
+  await phone.fill({ 'Item 1': 'Stainless steel check valve, 1¼″, with a drain-back port' });
+  await phone.tap('Add item');
+  await phone.tap('Send request');
+  await capture('mechanics-13-request');
+});
+
+test('a technician’s truck', async ({ phone, backend, capture }) => {
+  await phone.launch(await backend.openDemoSession('luis'));
+  await openShop(phone);
+  await phone.tap(/Unit 14/);
+  await capture('mechanics-14-technician');
+});
+
+test('a company without the add-on', async ({ phone, backend, capture }) => {
+  await phone.launch(await backend.createOwner());
+  await openShop(phone);
+  await capture('mechanics-15-no-add-on');
+});

@@ -1,0 +1,26 @@
+import dayjs from 'dayjs';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FilterChips } from '../../components/FilterChips';
+import { addDays } from '../../domain/calendar';
+import { useToday } from '../../hooks/useToday';
+import { DayLoads } from './DayLoads';
+
+const dayCount = 7;
+
+export function LoadPanel(): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const [dayOffset, setDayOffset] = useState(1);
+  const relativeLabels = [t('common.today'), t('mechanics.loads.tomorrow')];
+  const options = Array.from({ length: dayCount }, (_item, value) => ({
+    value,
+    label: relativeLabels[value] ?? dayjs(addDays(today, value)).format('ddd D'),
+  }));
+  return (
+    <>
+      <FilterChips options={options} value={dayOffset} onChange={setDayOffset} />
+      <DayLoads date={addDays(today, dayOffset)} />
+    </>
+  );
+}
