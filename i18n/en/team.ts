@@ -9,7 +9,7 @@ export const team = {
     owner: 'Everything, including the team, the plan and the payment account.',
     office: 'Customers, the Board, quotes, invoices and payments.',
     tech: 'Jobs, wells, sizing, quotes and invoices. No payment records.',
-    mechanic: 'Reads customers, jobs and the Board. No prices.',
+    mechanic: 'Runs trucks and the shop with the Mechanics add-on. Reads jobs, without prices.',
   },
   seats: {
     title: 'Seats used',

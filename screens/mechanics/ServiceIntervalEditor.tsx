@@ -91,8 +91,8 @@ export function ServiceIntervalEditor({
         title={t('mechanics.intervals.repeatTitle')}
         note={t('mechanics.intervals.repeatNote')}
       >
+        <TextField name="everyMiles" label={t('mechanics.intervals.miles')} kind="integer" />
         <FieldRow>
-          <TextField name="everyMiles" label={t('mechanics.intervals.miles')} kind="integer" />
           <TextField name="everyHours" label={t('mechanics.intervals.hours')} kind="decimal" />
           <TextField name="everyMonths" label={t('mechanics.intervals.months')} kind="integer" />
         </FieldRow>
