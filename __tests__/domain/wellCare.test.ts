@@ -1,4 +1,4 @@
-import { getNextCheckup } from '../../domain/homeowners/checkups';
+import { findDueCheckup, getNextCheckup } from '../../domain/homeowners/checkups';
 import { createRuleRunner } from '../../test/rules';
 
 const timeZone = 'America/Chicago';
@@ -81,6 +81,19 @@ test("cancelling next year's job keeps next year's date", () => {
   rules.apply('cancelJob', { id: 'next' });
 
   expect(getCheckup(rules).dueDate).toBe('2028-01-11');
+});
+
+test.each([
+  ['2027-12-11', undefined],
+  ['2027-12-12', { dueDate: '2028-01-11', status: 'due' }],
+])('on %s the due checkup of a well checked on January 11 is %j', (today, expectedCheckup) => {
+  const rules = createBookedRunner();
+  rules.apply('completeJob', { id: 'job' });
+  const day = { today, timeZone };
+
+  const checkup = findDueCheckup(rules.get('wellCare', 'well'), rules.get('job', 'job'), day);
+
+  expect(checkup).toEqual(expectedCheckup);
 });
 
 test('a chosen date replaces the one from the finished job', () => {

@@ -6,6 +6,13 @@ import type { WellCare } from './records';
 /** A checkup counts as due this many days ahead, which leaves time to book it. */
 export const checkupLeadDays = 30;
 
+const shortestMonthDays = 28;
+
+export interface CompanyDay {
+  today: CalendarDate;
+  timeZone: string;
+}
+
 export interface Checkup {
   dueDate: CalendarDate;
   status: 'upcoming' | 'due' | 'overdue' | 'booked';
@@ -28,7 +35,7 @@ export function getCheckupDate(
 export function getNextCheckup(
   care: WellCare,
   job: Job | undefined,
-  { today, timeZone }: { today: CalendarDate; timeZone: string },
+  { today, timeZone }: CompanyDay,
 ): Checkup {
   const dueDate = getCheckupDate(care, job, timeZone);
   if (job && isJobOpen(job)) {
@@ -43,4 +50,27 @@ export function getNextCheckup(
 
 export function needsBooking({ status }: Checkup): boolean {
   return status === 'due' || status === 'overdue';
+}
+
+/** A bound with no time zone conversion, which is too slow to run for every well of a company. */
+function isRecentlyChecked(care: WellCare, job: Job | undefined, today: CalendarDate): boolean {
+  if (!job?.completedAt || !isJobFinished(job)) {
+    return false;
+  }
+  // The company's date can be one day behind the UTC date.
+  const maxElapsedDays = countDaysBetween(job.completedAt.slice(0, 10), today) + 1;
+  return maxElapsedDays + checkupLeadDays < care.intervalMonths * shortestMonthDays;
+}
+
+/** The next checkup, if it needs booking. */
+export function findDueCheckup(
+  care: WellCare,
+  job: Job | undefined,
+  day: CompanyDay,
+): Checkup | undefined {
+  if (isRecentlyChecked(care, job, day.today)) {
+    return undefined;
+  }
+  const checkup = getNextCheckup(care, job, day);
+  return needsBooking(checkup) ? checkup : undefined;
 }

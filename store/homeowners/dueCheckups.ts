@@ -1,8 +1,9 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import type { CalendarDate } from '../../domain/calendar';
 import type { Customer, Site, Well } from '../../domain/customers/records';
-import { getNextCheckup, needsBooking, type Checkup } from '../../domain/homeowners/checkups';
+import { findDueCheckup, type Checkup, type CompanyDay } from '../../domain/homeowners/checkups';
 import type { WellCare } from '../../domain/homeowners/records';
+import type { Job } from '../../domain/jobs/records';
 import { compareText } from '../../utils/sorting';
 import { getRecord, listRecords, listRecordsBy } from '../records/queries';
 import { getTable, type RecordTables } from '../records/tables';
@@ -15,15 +16,28 @@ export interface DueCheckup extends Checkup {
   customer: Customer;
 }
 
+const selectCompanyDay = createSelector(
+  [
+    (_state: RootState, today: CalendarDate) => today,
+    (state: RootState) => selectCompany(state).timeZone,
+  ],
+  (today, timeZone): CompanyDay => ({ today, timeZone }),
+);
+
+// Any job's change rebuilds the list, so each well's date arithmetic is kept between builds.
+const findMemoizedCheckup = weakMapMemoize(
+  (day: CompanyDay, care: WellCare, job: Job | undefined) => findDueCheckup(care, job, day),
+);
+
 function listDueCheckups(
   tables: RecordTables,
   careRecords: readonly WellCare[],
-  day: { today: CalendarDate; timeZone: string },
+  day: CompanyDay,
 ): DueCheckup[] {
   return careRecords.flatMap(care => {
     const job = care.jobId === null ? undefined : getRecord(tables, 'job', care.jobId);
-    const checkup = getNextCheckup(care, job, day);
-    if (!needsBooking(checkup)) {
+    const checkup = findMemoizedCheckup(day, care, job);
+    if (!checkup) {
       return [];
     }
     const well = getRecord(tables, 'well', care.id);
@@ -43,13 +57,12 @@ export const selectDueCheckups = createSelector(
     state => getTable(state.replica.tables, 'well'),
     state => getTable(state.replica.tables, 'site'),
     state => getTable(state.replica.tables, 'customer'),
-    state => selectCompany(state).timeZone,
-    (_state: RootState, today: CalendarDate) => today,
+    selectCompanyDay,
   ],
-  (wellCare, job, well, site, customer, timeZone, today) => {
+  (wellCare, job, well, site, customer, day) => {
     const tables = { wellCare, job, well, site, customer };
-    return listDueCheckups(tables, listRecords(tables, 'wellCare'), { today, timeZone }).sort(
-      (first, second) => compareText(first.dueDate, second.dueDate),
+    return listDueCheckups(tables, listRecords(tables, 'wellCare'), day).sort((first, second) =>
+      compareText(first.dueDate, second.dueDate),
     );
   },
 );
@@ -61,6 +74,5 @@ export function selectHasDueCheckup(
 ): boolean {
   const { tables } = state.replica;
   const careRecords = listRecordsBy(tables, 'wellCare', 'customerId', customerId);
-  const { timeZone } = selectCompany(state);
-  return listDueCheckups(tables, careRecords, { today, timeZone }).length > 0;
+  return listDueCheckups(tables, careRecords, selectCompanyDay(state, today)).length > 0;
 }

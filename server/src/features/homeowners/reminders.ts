@@ -1,8 +1,9 @@
 import { toCalendarDate, toWallTime, type CalendarDate } from '@domain/calendar';
 import type { Company } from '@domain/company/records';
 import { formatFullDate } from '@domain/format';
-import { getNextCheckup, needsBooking } from '@domain/homeowners/checkups';
+import { findDueCheckup } from '@domain/homeowners/checkups';
 import type { WellCare } from '@domain/homeowners/records';
+import type { Job } from '@domain/jobs/records';
 import { requireRecord } from '@domain/rule';
 import { runRuleSteps } from '../../records/companyWrite';
 import {
@@ -30,7 +31,7 @@ async function listUnremindedCheckups(
   const careRecords = await selectRecords(scope, 'wellCare').execute();
   const jobIds = careRecords.flatMap(care => care.jobId ?? []);
   const jobs = await loadRecordsByIds(scope, 'job', jobIds);
-  const jobsById = new Map<string | null, (typeof jobs)[number]>(jobs.map(job => [job.id, job]));
+  const jobsById = new Map<string | null, Job>(jobs.map(job => [job.id, job]));
   const reminders = await scope.database
     .selectFrom('checkupReminders')
     .select(['wellId', 'dueDate'])
@@ -38,10 +39,10 @@ async function listUnremindedCheckups(
     .execute();
   const remindedKeys = new Set(reminders.map(({ wellId, dueDate }) => `${wellId}:${dueDate}`));
   const day = { today: toCalendarDate(now, timeZone), timeZone };
-  return careRecords
-    .map(care => ({ care, ...getNextCheckup(care, jobsById.get(care.jobId), day) }))
-    .filter(needsBooking)
-    .filter(({ care, dueDate }) => !remindedKeys.has(`${care.id}:${dueDate}`));
+  return careRecords.flatMap(care => {
+    const dueDate = findDueCheckup(care, jobsById.get(care.jobId), day)?.dueDate;
+    return dueDate && !remindedKeys.has(`${care.id}:${dueDate}`) ? [{ care, dueDate }] : [];
+  });
 }
 
 async function sendReminder(
