@@ -59,7 +59,7 @@ export const homeowners = {
     dueOn: 'Due · {{day}}',
     overdueSince: 'Overdue · {{day}}',
     reminders: 'Remind customers',
-    remindersHint: 'Each checkup on this list gets one email or text.',
+    remindersHint: 'One email or text for each checkup here.',
     emptyTitle: 'No checkups due',
     emptyMessage: 'Open a well and set up Well care. It shows here when its checkup is coming up.',
   },

@@ -4,7 +4,6 @@ import { ActionButton, ButtonRow } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
 import { Card, RowGroup } from '../../components/Card';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { StatusBadge } from '../../components/StatusBadge';
@@ -27,7 +26,6 @@ function LinkRow({ link }: { link: HomeownerLink }): ReactElement {
     <ListRow
       title={formatRecipient(link)}
       subtitle={t(`homeowners.link.${state}On`, { day })}
-      leading={<IconTile icon={link.method === 'email' ? 'mail-outline' : 'chatbubble-outline'} />}
       trailing={
         <StatusBadge
           tone={link.linkedAt ? 'success' : 'warning'}

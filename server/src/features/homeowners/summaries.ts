@@ -150,7 +150,10 @@ export function summarizeVisits(jobs: Job[], records: CustomerRecords): Row[] {
 }
 
 /** The one of `jobs` that is in progress, or else the first that is scheduled from today on. */
-export function summarizeNextVisit(jobs: Job[], records: CustomerRecords): Row | undefined {
+export function summarizeNextVisit(
+  jobs: Job[],
+  records: CustomerRecords,
+): (Row & { heading: string }) | undefined {
   const getStart = (job: Job): string => `${job.date}T${job.arrivalStart ?? '24:00'}`;
   const job =
     jobs.find(({ status }) => status === 'in_progress') ??
@@ -162,11 +165,12 @@ export function summarizeNextVisit(jobs: Job[], records: CustomerRecords): Row |
   }
   const subject = joinDetails(job.title, getWellName(job.wellId, records));
   if (job.status === 'in_progress' || job.date === null) {
-    return { title: 'In progress', details: [subject] };
+    return { heading: 'Current visit', title: 'In progress', details: [subject] };
   }
   const arrivalTimes = [job.arrivalStart, job.arrivalEnd].filter(time => time !== null);
   const arrivalText = arrivalTimes.map(formatWallTime).join(' to ');
   return {
+    heading: 'Next visit',
     title: job.date === records.today ? 'Today' : formatFullDate(job.date),
     details: [arrivalText && `Arriving ${arrivalText}`, subject],
   };
