@@ -1,3 +1,27 @@
-export type DocumentPicker = object;
+import { File } from 'expo-file-system';
 
-export const nativeDocumentPicker: DocumentPicker = {};
+export interface PickedDocument {
+  name: string;
+  sizeBytes: number;
+  /** The value to append to a `FormData`. */
+  uploadPart: Blob;
+}
+
+export interface DocumentPicker {
+  /** Resolves `null` when the user cancels. */
+  pickDocument(): Promise<PickedDocument | null>;
+}
+
+export const nativeDocumentPicker: DocumentPicker = {
+  async pickDocument() {
+    // No filter by type, because Android's providers give CSV files many different MIME types.
+    const { result } = await File.pickFileAsync({ mimeTypes: '*/*' });
+    if (!result) {
+      return null;
+    }
+    const { uri, name, size } = result;
+    // React Native's FormData streams a file from a descriptor of this shape.
+    const descriptor = { uri, name: 'upload', type: 'application/octet-stream' };
+    return { name, sizeBytes: size, uploadPart: descriptor as unknown as Blob };
+  },
+};

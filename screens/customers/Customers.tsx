@@ -9,6 +9,7 @@ import { selectActiveDirectory, selectArchivedDirectory } from '../../store/cust
 import { useAppSelector } from '../../store/hooks';
 import { usePermission } from '../../store/session/hooks';
 import { formatNumber, joinDetails } from '../../utils/format';
+import { ImportButton } from '../imports/ImportButton';
 import { CustomerList } from './CustomerList';
 
 export function Customers(): ReactElement {
@@ -63,6 +64,7 @@ export function Customers(): ReactElement {
           {canEdit && (
             <ActionButton title={t('customers.list.add')} icon="add" onPress={handleAdd} />
           )}
+          <ImportButton kind="customers" />
           {archivedLink}
         </ListPlaceholder>
       ) : (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton, ButtonRow } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
 import { Hairline } from '../../components/Card';
+import { IconAction } from '../../components/IconAction';
 import { ListPlaceholder } from '../../components/ListPlaceholder';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { SearchField } from '../../components/SearchField';
@@ -12,6 +13,7 @@ import type { PriceItem } from '../../domain/company/records';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { useRecords } from '../../store/records/hooks';
 import { usePermission } from '../../store/session/hooks';
+import { ImportButton } from '../imports/ImportButton';
 import { PriceItemRow } from './PriceItemRow';
 import { usePriceItems } from './usePriceItems';
 
@@ -21,6 +23,7 @@ export function PriceBook({ route }: ScreenProps<'PriceBook'>): ReactElement {
   const navigation = useAppNavigation();
   const canRead = usePermission('prices.read');
   const canEdit = usePermission('prices.edit');
+  const canImport = usePermission('imports.run');
   const itemCount = useRecords('priceItem').length;
   const [query, setQuery] = useState('');
   const items = usePriceItems(query);
@@ -56,6 +59,7 @@ export function PriceBook({ route }: ScreenProps<'PriceBook'>): ReactElement {
           ? t('setup.step', { step: 2 })
           : t('setup.priceBook.itemCount', { count: itemCount })
       }
+      actions={canImport && itemCount > 0 && <IconAction icon="document-text-outline" label={t('imports.title')} onPress={() => navigation.navigate('Import', { kind: 'items' })} />}
       body={itemCount > 0 ? 'fixed' : 'scroll'}
       footer={canEdit && footer}
     >
@@ -64,7 +68,9 @@ export function PriceBook({ route }: ScreenProps<'PriceBook'>): ReactElement {
           icon="pricetags-outline"
           title={t('setup.priceBook.emptyTitle')}
           message={t('setup.priceBook.emptyMessage')}
-        />
+        >
+<ImportButton kind="items" />
+</ListPlaceholder>
       ) : (
         <>
           <SearchField

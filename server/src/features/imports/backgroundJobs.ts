@@ -1,3 +1,36 @@
+import type { Actor } from '@domain/permissions';
+import { sql } from 'kysely';
+import type { Database } from '../../db/database';
 import type { BackgroundJob } from '../../jobs/job';
+import { runImport } from './runImport';
 
-export const importBackgroundJobs: BackgroundJob<unknown>[] = [];
+// It is not retried: a failed import is shown, and importing the file again adds only the rest.
+export const runImportJob: BackgroundJob<{ actor: Actor; importId: string }> = {
+  name: 'runImport',
+  maxAttempts: 1,
+  run: ({ actor, importId }, { database }) => runImport(database, actor, importId),
+};
+
+/** Deletes abandoned drafts, and fails the runs whose process stopped. */
+export async function expireImports(database: Database): Promise<void> {
+  await database
+    .deleteFrom('imports')
+    .where('status', '=', 'draft')
+    .where('updatedAt', '<', sql<string>`now() - interval '1 day'`)
+    .execute();
+  await database
+    .updateTable('imports')
+    .set({ status: 'failed', content: null })
+    .where('status', '=', 'running')
+    .where('updatedAt', '<', sql<string>`now() - interval '5 minutes'`)
+    .execute();
+}
+
+const expireImportsJob: BackgroundJob<unknown> = {
+  name: 'expireImports',
+  maxAttempts: 1,
+  schedule: '*/5 * * * *',
+  run: (_payload, { database }) => expireImports(database),
+};
+
+export const importBackgroundJobs: BackgroundJob<unknown>[] = [runImportJob, expireImportsJob];

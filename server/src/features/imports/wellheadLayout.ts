@@ -1,7 +1,6 @@
 import type { Customer, Site, Well } from '@domain/customers/records';
 
-/** The header of the customers file of a full export. The importer reads this layout verbatim. */
-export const wellheadHeader = [
+const titles = [
   'Wellhead customer ID',
   'Customer name',
   'Phone',
@@ -25,7 +24,12 @@ export const wellheadHeader = [
   'Year drilled',
   'Well notes',
   'Well archived',
-];
+] as const;
+
+export type WellheadTitle = (typeof titles)[number];
+
+/** The header of the customers file of a full export. The importer reads this layout verbatim. */
+export const wellheadHeader: WellheadTitle[] = [...titles];
 
 // The leading apostrophes are matched too, so that text such as `'=1` survives the round trip.
 const formulaPattern = /^'*[=+\-@\t\r＝＋－＠]/;

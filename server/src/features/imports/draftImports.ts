@@ -1,0 +1,51 @@
+import { randomUUID } from 'node:crypto';
+import { DomainError } from '@domain/errors';
+import type { ImportField } from '@domain/imports/fields';
+import type { Actor } from '@domain/permissions';
+import type { Database } from '../../db/database';
+import { loadImport, loadImportSource } from './importQueries';
+import { planCompanyImport } from './planCompanyImport';
+import type { ImportSource } from './planning/planImport';
+import type { ImportSummary } from './schemas';
+
+/** Stores the file with its preview. Adds no record. */
+export async function createImport(
+  database: Database,
+  actor: Actor,
+  { fileName, ...source }: ImportSource & { fileName: string },
+): Promise<ImportSummary> {
+  const { companyId } = actor;
+  const { report, rowResults } = await planCompanyImport(database, actor, source);
+  const id = randomUUID();
+  await database
+    .insertInto('imports')
+    .values({
+      companyId, id, fileName, kind: source.kind, content: source.content, status: 'draft',
+      report: JSON.stringify(report), rowResults: JSON.stringify(rowResults),
+    })
+    .execute();
+  return loadImport({ database, companyId }, id);
+}
+
+/** Gives the columns of a draft the meanings in `fields`, and previews it again. */
+export async function mapImportColumns(
+  database: Database,
+  actor: Actor,
+  { id, fields }: { id: string; fields: (ImportField | null)[] },
+): Promise<ImportSummary> {
+  const scope = { database, companyId: actor.companyId };
+  const source = await loadImportSource(scope, id);
+  if (fields.length !== source.fields?.length) {
+    throw new DomainError('invalid_input', [{ field: 'fields', code: 'invalid' }]);
+  }
+  const { report, rowResults } = await planCompanyImport(database, actor, { ...source, fields });
+  await database
+    .updateTable('imports')
+    .set({ report: JSON.stringify(report), rowResults: JSON.stringify(rowResults) })
+    .where('companyId', '=', scope.companyId)
+    .where('id', '=', id)
+    .where('status', '=', 'draft')
+    .returning('id')
+    .executeTakeFirstOrThrow(() => new DomainError('import_already_started'));
+  return loadImport(scope, id);
+}

@@ -1,0 +1,39 @@
+import type { ImportKind } from '@domain/imports/fields';
+import type { Actor } from '@domain/permissions';
+import { putRecord, type RecordChange, type RecordType } from '@domain/records';
+import type { Database } from '../../db/database';
+import { selectRecords, type CompanyScope } from '../../records/recordQueries';
+import { planImport, type ImportPlan, type ImportSource } from './planning/planImport';
+
+const pageSize = 2000;
+
+const existingTypesByKind: Record<ImportKind, RecordType[]> = {
+  customers: ['company', 'billingSettings', 'customer', 'site', 'well', 'equipment', 'invoice'],
+  items: ['priceItem'],
+};
+
+/** Reads in pages, because mapping one large result would block the event loop. */
+async function loadExistingRecords(scope: CompanyScope, type: RecordType): Promise<RecordChange[]> {
+  const changes: RecordChange[] = [];
+  let query = selectRecords(scope, type).orderBy('id').limit(pageSize);
+  if (type === 'invoice') {
+    query = query.where('kind', '=', 'openingBalance');
+  }
+  let page;
+  do {
+    const lastId = changes.at(-1)?.id;
+    page = await (lastId ? query.where('id', '>', lastId) : query).execute();
+    changes.push(...page.map(record => putRecord(type, record)));
+  } while (page.length === pageSize);
+  return changes;
+}
+
+/** Plans `source` against the current records of the company of `actor`. */
+export async function planCompanyImport(database: Database, actor: Actor, source: ImportSource): Promise<ImportPlan> {
+  const scope = { database, companyId: actor.companyId };
+  let existingRecords: RecordChange[] = [];
+  for (const type of existingTypesByKind[source.kind]) {
+    existingRecords = existingRecords.concat(await loadExistingRecords(scope, type));
+  }
+  return planImport(source, existingRecords, { ...actor, occurredAt: new Date().toISOString() });
+}

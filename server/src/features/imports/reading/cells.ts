@@ -1,0 +1,81 @@
+import type { ImportField } from '@domain/imports/fields';
+import { unescapeFormula } from '../wellheadLayout';
+import type { Column } from './columns';
+import { quoteValue, RowError } from './rowError';
+import type { SheetRow } from './sheet';
+
+export interface Cell {
+  title: string;
+  text: string;
+}
+
+/** The filled cells of one row, by the meaning of their columns. */
+export interface RowCells {
+  list(field: ImportField, siteNumber?: number): Cell[];
+  /** Throws a `RowError` when two columns hold different values for `field`. */
+  find(field: ImportField, siteNumber?: number): Cell | undefined;
+  getText(field: ImportField, siteNumber?: number): string;
+}
+
+const placeholderPattern = /^(n\/a|#n\/a|none|null|unknown|unk|tbd|[-–—?]+)$/i;
+
+/** Removes padding, invisible characters, and the `="007"` or `'007` that keeps a cell as text. */
+export function cleanCell(rawText: string): string {
+  if (rawText === '') {
+    return '';
+  }
+  const text = rawText
+    .replace(/\r\n?/g, '\n')
+    .replace(/[\u00a0\u202f]/g, ' ')
+    .replace(/[\0\u200b\u200e\u200f\u00ad\ufeff]/g, '')
+    .trim()
+    .replace(/^="(.*)"$/s, '$1')
+    .replace(/^'(?=\d+$)/, '');
+  return unescapeFormula(text).normalize().toWellFormed();
+}
+
+export function buildCellError({ title, text }: Cell, problem: string): RowError {
+  return new RowError(`${title || 'The value'} ${quoteValue(text)} ${problem}`);
+}
+
+export function readRowCells(row: SheetRow, columns: Column[]): RowCells {
+  const cells = columns.flatMap(({ field, title, siteNumber }, index) => {
+    const text = field ? cleanCell(row.cells[index] ?? '') : '';
+    return text === '' || placeholderPattern.test(text) ? [] : [{ field, title, siteNumber, text }];
+  });
+
+  function list(field: ImportField, siteNumber?: number): Cell[] {
+    return cells.filter(cell => cell.field === field && (siteNumber ?? cell.siteNumber) === cell.siteNumber);
+  }
+
+  function find(field: ImportField, siteNumber?: number): Cell | undefined {
+    const [first, ...others] = list(field, siteNumber);
+    const rival = others.find(cell => cell.text !== first?.text);
+    if (first && rival) {
+      throw buildCellError(rival, `conflicts with ${first.title}. Import only one of the two columns.`);
+    }
+    return first;
+  }
+
+  return { list, find, getText: (field, siteNumber) => find(field, siteNumber)?.text ?? '' };
+}
+
+export function readBoolean(cell: Cell | undefined): boolean | null {
+  if (!cell) {
+    return null;
+  }
+  if (/^(y|yes|t|true|1|x|tax|taxable)$/i.test(cell.text)) {
+    return true;
+  }
+  if (/^(n|no|f|false|0|non|non-?taxable|exempt)$/i.test(cell.text)) {
+    return false;
+  }
+  throw buildCellError(cell, 'is not a yes or a no. Write Yes or No.');
+}
+
+export function readSerial(cell: Cell | undefined): string {
+  if (cell && /^\d([.,]\d+)?e\+\d+$/i.test(cell.text)) {
+    throw buildCellError(cell, 'was shortened by a spreadsheet. Format the column as text and enter it again.');
+  }
+  return cell?.text ?? '';
+}

@@ -1,0 +1,42 @@
+import { importedTypes, importFields, importKinds, rowFilters } from '@domain/imports/fields';
+import { z } from 'zod';
+import { idSchema, instantSchema } from '../../http/schemas';
+
+export const columnFieldSchema = z.enum(importFields).nullable();
+
+const reportSchema = z.object({
+  headerRowNumber: z.int(),
+  columns: z.array(z.object({ title: z.string(), example: z.string(), field: columnFieldSchema })),
+  isWellheadExport: z.boolean().meta({ description: 'Its columns have a fixed meaning' }),
+  hasNameColumn: z.boolean(),
+  notices: z.array(z.string()),
+  rowCounts: z.record(z.enum(rowFilters), z.int()),
+  recordCounts: z.record(z.enum(importedTypes), z.int()),
+  openingBalanceCents: z.int(),
+});
+
+export const importSchema = z
+  .object({
+    id: idSchema,
+    kind: z.enum(importKinds),
+    fileName: z.string(),
+    status: z.enum(['draft', 'running', 'done', 'failed', 'undone']),
+    progress: z.number().meta({ description: 'From 0 to 1' }),
+    createdAt: instantSchema,
+    report: reportSchema,
+  })
+  .meta({ id: 'Import' });
+
+export const rowResultSchema = z
+  .object({
+    rowNumber: z.int(),
+    label: z.string(),
+    outcome: z.enum(['added', 'matched', 'skipped']),
+    addedTypes: z.array(z.enum(importedTypes)),
+    messages: z.array(z.string()),
+  })
+  .meta({ id: 'ImportRow' });
+
+export type ImportReport = z.infer<typeof reportSchema>;
+export type ImportSummary = z.infer<typeof importSchema>;
+export type RowResult = z.infer<typeof rowResultSchema>;
