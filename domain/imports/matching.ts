@@ -5,8 +5,22 @@ import { normalizeSerial } from '../equipment/serial';
 
 const abbreviationsByWord = new Map(
   Object.entries({
-    avenue: 'ave', boulevard: 'blvd', circle: 'cir', court: 'ct', drive: 'dr', highway: 'hwy', lane: 'ln', place: 'pl',
-    road: 'rd', route: 'rt', street: 'st', trail: 'trl', north: 'n', south: 's', east: 'e', west: 'w',
+    avenue: 'ave',
+    boulevard: 'blvd',
+    circle: 'cir',
+    court: 'ct',
+    drive: 'dr',
+    highway: 'hwy',
+    lane: 'ln',
+    place: 'pl',
+    road: 'rd',
+    route: 'rt',
+    street: 'st',
+    trail: 'trl',
+    north: 'n',
+    south: 's',
+    east: 'e',
+    west: 'w',
   }),
 );
 
@@ -28,11 +42,17 @@ export function isSameAddress(first: string, second: string): boolean {
     .slice(0, secondWords.length)
     .every((word, index) => word === secondWords[index]);
   const getStreet = (address: string): string => address.split(',')[0] ?? '';
-  return isPrefix && (isEqualAddress(getStreet(first), getStreet(second)) || isEqualAddress(first, second));
+  return (
+    isPrefix &&
+    (isEqualAddress(getStreet(first), getStreet(second)) || isEqualAddress(first, second))
+  );
 }
 
 export function findMatchingSite(sites: readonly Site[], address: string): Site | undefined {
-  return sites.find(site => site.address === address) ?? sites.find(site => isSameAddress(site.address, address));
+  return (
+    sites.find(site => site.address === address) ??
+    sites.find(site => isSameAddress(site.address, address))
+  );
 }
 
 /** The keys that identify a customer: the name with the phone number, and with the email address. */

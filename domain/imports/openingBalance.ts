@@ -1,4 +1,9 @@
-import { buildBlankDocument, findToday, priceDocument, type StepContext } from '../billing/documents';
+import {
+  buildBlankDocument,
+  findToday,
+  priceDocument,
+  type StepContext,
+} from '../billing/documents';
 import type { Invoice } from '../billing/records';
 import { findBillingSettings } from '../billing/settingsRules';
 import { addDays } from '../calendar';

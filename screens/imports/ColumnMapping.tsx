@@ -21,8 +21,10 @@ export function ColumnMapping({ summary, isSaving, onChange }: ColumnMappingProp
   const sheet = useToggle();
   const [editedIndex, setEditedIndex] = useState(0);
 
-  const formatField = (field: ImportField | null): string => (field ? t(`imports.fields.${field}`) : t('imports.columns.ignored'));
-  const formatTitle = (index: number): string => columns[index]?.title || t('imports.columns.untitled', { columnNumber: index + 1 });
+  const formatField = (field: ImportField | null): string =>
+    field ? t(`imports.fields.${field}`) : t('imports.columns.ignored');
+  const formatTitle = (index: number): string =>
+    columns[index]?.title || t('imports.columns.untitled', { columnNumber: index + 1 });
 
   function handleColumnPress(index: number): void {
     // A second change would be built on the mapping from before the first.
@@ -34,25 +36,34 @@ export function ColumnMapping({ summary, isSaving, onChange }: ColumnMappingProp
 
   return (
     <>
-      <AppText variant="secondary">{t('imports.columns.hint', { rowNumber: headerRowNumber })}</AppText>
+      <AppText variant="secondary">
+        {t('imports.columns.hint', { rowNumber: headerRowNumber })}
+      </AppText>
       <RowList>
         {columns.map(({ field, example }, index) => (
           <ListRow
             key={index}
             title={formatTitle(index)}
             subtitle={example || t('imports.columns.empty')}
-            trailing={<StatusBadge label={formatField(field)} tone={field ? 'primary' : 'neutral'} />}
+            trailing={
+              <StatusBadge label={formatField(field)} tone={field ? 'primary' : 'neutral'} />
+            }
             onPress={() => handleColumnPress(index)}
           />
         ))}
       </RowList>
       <OptionSheet
         title={formatTitle(editedIndex)}
-        options={[null, ...fieldsByKind[summary.kind]].map(value => ({ value, label: formatField(value) }))}
+        options={[null, ...fieldsByKind[summary.kind]].map(value => ({
+          value,
+          label: formatField(value),
+        }))}
         selectedValue={columns[editedIndex]?.field}
         isOpen={sheet.isOpen}
         onClose={sheet.close}
-        onSelect={field => onChange(columns.map((column, index) => (index === editedIndex ? field : column.field)))}
+        onSelect={field =>
+          onChange(columns.map((column, index) => (index === editedIndex ? field : column.field)))
+        }
       />
     </>
   );

@@ -28,7 +28,9 @@ function Introduction({ kind }: { kind: ImportKind }): ReactElement {
   return (
     <Card>
       <IconTile icon={kind === 'customers' ? 'people-outline' : 'pricetags-outline'} />
-      <AppText role="heading" variant="metric">{t(`imports.intro.${kind}.title`)}</AppText>
+      <AppText role="heading" variant="metric">
+        {t(`imports.intro.${kind}.title`)}
+      </AppText>
       <AppText color="muted">{t(`imports.intro.${kind}.message`)}</AppText>
       {(['formats', 'previewPromise', 'silencePromise'] as const).map(fact => (
         <View key={fact} style={layout.row}>
@@ -76,16 +78,33 @@ export function Import({ route }: ScreenProps<'Import'>): ReactElement {
   }
   const footer = (
     <View style={layout.stack}>
-      {isOffline ? <Notice tone="neutral" text={t('common.needsConnection')} /> : <ErrorNotice text={upload.errorText} />}
-      {upload.isPending && uploadProgress !== null && (
-        <ImportProgress label={t(uploadProgress < 1 ? 'imports.uploading' : 'imports.reading')} progress={uploadProgress} />
+      {isOffline ? (
+        <Notice tone="neutral" text={t('common.needsConnection')} />
+      ) : (
+        <ErrorNotice text={upload.errorText} />
       )}
-      <ActionButton title={t('imports.chooseFile')} icon="document-text-outline" isLoading={upload.isPending} isDisabled={isOffline} onPress={upload.run} />
+      {upload.isPending && uploadProgress !== null && (
+        <ImportProgress
+          label={t(uploadProgress < 1 ? 'imports.uploading' : 'imports.reading')}
+          progress={uploadProgress}
+        />
+      )}
+      <ActionButton
+        title={t('imports.chooseFile')}
+        icon="document-text-outline"
+        isLoading={upload.isPending}
+        isDisabled={isOffline}
+        onPress={upload.run}
+      />
     </View>
   );
   return (
     <ScreenLayout title={t('imports.title')} footer={footer}>
-      <SegmentedControl options={importKinds.map(value => ({ value, label: t(`imports.kinds.${value}`) }))} value={kind} onChange={setKind} />
+      <SegmentedControl
+        options={importKinds.map(value => ({ value, label: t(`imports.kinds.${value}`) }))}
+        value={kind}
+        onChange={setKind}
+      />
       <Introduction kind={kind} />
       {!isOffline && <ImportHistory />}
     </ScreenLayout>

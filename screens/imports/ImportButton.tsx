@@ -11,6 +11,11 @@ export function ImportButton({ kind }: { kind: ImportKind }): ReactElement | nul
   const navigation = useAppNavigation();
   const canImport = usePermission('imports.run');
   return canImport ? (
-    <ActionButton title={t('imports.title')} icon="document-text-outline" variant="secondary" onPress={() => navigation.navigate('Import', { kind })} />
+    <ActionButton
+      title={t('imports.title')}
+      icon="document-text-outline"
+      variant="secondary"
+      onPress={() => navigation.navigate('Import', { kind })}
+    />
   ) : null;
 }

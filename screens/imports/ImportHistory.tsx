@@ -15,7 +15,11 @@ import { joinDetails } from '../../utils/format';
 import type { ImportSummary } from './importApi';
 
 const tonesByStatus: Record<ImportSummary['status'], Tone> = {
-  draft: 'neutral', running: 'primary', done: 'success', failed: 'error', undone: 'neutral',
+  draft: 'neutral',
+  running: 'primary',
+  done: 'success',
+  failed: 'error',
+  undone: 'neutral',
 };
 
 /** Renders nothing until the company has started an import. */
@@ -47,7 +51,9 @@ export function ImportHistory(): ReactElement | null {
               key={id}
               title={fileName}
               subtitle={joinDetails(t(`imports.kinds.${kind}`), formatDayOfInstant(createdAt))}
-              trailing={<StatusBadge label={t(`imports.statuses.${status}`)} tone={tonesByStatus[status]} />}
+              trailing={
+                <StatusBadge label={t(`imports.statuses.${status}`)} tone={tonesByStatus[status]} />
+              }
               onPress={() => navigation.navigate('ImportDetail', { importId: id })}
             />
           ))}

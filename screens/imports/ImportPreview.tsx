@@ -23,19 +23,40 @@ interface ImportPreviewProps {
   onChange(summary: ImportSummary): void;
 }
 
-function PreviewNotices({ summary: { report }, onReviewColumns }: { summary: ImportSummary; onReviewColumns(): void }): ReactElement {
+function PreviewNotices({
+  summary: { report },
+  onReviewColumns,
+}: {
+  summary: ImportSummary;
+  onReviewColumns(): void;
+}): ReactElement {
   const { t } = useTranslation();
   const { added, skipped } = report.rowCounts;
-  const unusedCount = report.isWellheadExport ? 0 : report.columns.filter(({ field, example }) => !field && example).length;
+  const unusedCount = report.isWellheadExport
+    ? 0
+    : report.columns.filter(({ field, example }) => !field && example).length;
   const reviewProps = { trailingText: t('imports.reviewColumns'), onPress: onReviewColumns };
   if (!report.hasNameColumn) {
     return <Notice tone="error" text={t('imports.noNameColumn')} {...reviewProps} />;
   }
   return (
     <>
-      {added === 0 && <Notice tone={skipped > 0 ? 'warning' : 'success'} text={t(skipped > 0 ? 'imports.nothingUsable' : 'imports.nothingNew')} />}
-      {unusedCount > 0 && <Notice tone="primary" text={t('imports.unusedColumns', { count: unusedCount })} {...reviewProps} />}
-      {report.notices.map(notice => <Notice key={notice} tone="neutral" text={notice} />)}
+      {added === 0 && (
+        <Notice
+          tone={skipped > 0 ? 'warning' : 'success'}
+          text={t(skipped > 0 ? 'imports.nothingUsable' : 'imports.nothingNew')}
+        />
+      )}
+      {unusedCount > 0 && (
+        <Notice
+          tone="primary"
+          text={t('imports.unusedColumns', { count: unusedCount })}
+          {...reviewProps}
+        />
+      )}
+      {report.notices.map(notice => (
+        <Notice key={notice} tone="neutral" text={notice} />
+      ))}
     </>
   );
 }
@@ -50,7 +71,9 @@ export function ImportPreview({ summary, onChange }: ImportPreviewProps): ReactE
   const addedCount = summary.report.rowCounts.added;
 
   function handleFieldsChange(fields: (ImportField | null)[]): void {
-    request.run(() => api.put('/imports/{id}/columns', { path, body: { fields }, timeout: importTimeoutMs }));
+    request.run(() =>
+      api.put('/imports/{id}/columns', { path, body: { fields }, timeout: importTimeoutMs }),
+    );
   }
 
   const footer = (
@@ -58,22 +81,38 @@ export function ImportPreview({ summary, onChange }: ImportPreviewProps): ReactE
       <ErrorNotice text={request.errorText} />
       {addedCount > 0 ? (
         <ActionButton
-          title={t('imports.start', { count: addedCount, formattedCount: formatNumber(addedCount) })}
+          title={t('imports.start', {
+            count: addedCount,
+            formattedCount: formatNumber(addedCount),
+          })}
           isLoading={request.isPending}
           onPress={() => request.run(() => api.post('/imports/{id}/start', { path }))}
         />
       ) : (
-        <ActionButton title={t('imports.chooseAnother')} variant="secondary" isLoading={request.isPending} onPress={navigation.goBack} />
+        <ActionButton
+          title={t('imports.chooseAnother')}
+          variant="secondary"
+          isLoading={request.isPending}
+          onPress={navigation.goBack}
+        />
       )}
     </View>
   );
   return (
     <ScreenLayout title={t('imports.titles.draft')} subtitle={summary.fileName} footer={footer}>
       {!summary.report.isWellheadExport && (
-        <SegmentedControl options={tabs.map(value => ({ value, label: t(`imports.tabs.${value}`) }))} value={tab} onChange={setTab} />
+        <SegmentedControl
+          options={tabs.map(value => ({ value, label: t(`imports.tabs.${value}`) }))}
+          value={tab}
+          onChange={setTab}
+        />
       )}
       {tab === 'columns' ? (
-        <ColumnMapping summary={summary} isSaving={request.isPending} onChange={handleFieldsChange} />
+        <ColumnMapping
+          summary={summary}
+          isSaving={request.isPending}
+          onChange={handleFieldsChange}
+        />
       ) : (
         <>
           {addedCount > 0 && <RecordCounts title={t('imports.toAdd')} summary={summary} />}

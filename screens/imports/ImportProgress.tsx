@@ -7,13 +7,29 @@ import { radii } from '../../styles/tokens';
 import type { Palette } from '../../theme';
 
 /** `progress` is from 0 to 1. */
-export function ImportProgress({ label, progress }: { label: string; progress: number }): ReactElement {
+export function ImportProgress({
+  label,
+  progress,
+}: {
+  label: string;
+  progress: number;
+}): ReactElement {
   const styles = useThemedStyles(createStyles);
   const percent = Math.floor(progress * 100);
   return (
-    <View accessible role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent} style={layout.tightStack}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={layout.tightStack}
+    >
       <View style={layout.spreadRow}>
-        <AppText variant="rowTitle" style={layout.shrink}>{label}</AppText>
+        <AppText variant="rowTitle" style={layout.shrink}>
+          {label}
+        </AppText>
         <AppText variant="metric">{`${percent}%`}</AppText>
       </View>
       <View style={styles.track}>

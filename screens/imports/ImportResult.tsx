@@ -24,16 +24,30 @@ function Outcome({ summary }: { summary: ImportSummary }): ReactElement {
   const { t } = useTranslation();
   const skippedCount = summary.report.rowCounts.skipped;
   if (summary.status === 'undone') {
-    return <ListPlaceholder icon="arrow-undo-outline" title={t('imports.undoneTitle')} message={t('imports.undone')} />;
+    return (
+      <ListPlaceholder
+        icon="arrow-undo-outline"
+        title={t('imports.undoneTitle')}
+        message={t('imports.undone')}
+      />
+    );
   }
   if (summary.status === 'failed') {
-    return <ListPlaceholder icon="alert-circle-outline" title={t('imports.failedTitle')} message={t('imports.failed')} />;
+    return (
+      <ListPlaceholder
+        icon="alert-circle-outline"
+        title={t('imports.failedTitle')}
+        message={t('imports.failed')}
+      />
+    );
   }
   return (
     <>
       <Notice tone="success" text={t('imports.done')} />
       <RecordCounts title={t('imports.added')} summary={summary} />
-      {skippedCount > 0 && <Notice tone="warning" text={t('imports.doneWithSkipped', { count: skippedCount })} />}
+      {skippedCount > 0 && (
+        <Notice tone="warning" text={t('imports.doneWithSkipped', { count: skippedCount })} />
+      )}
       <RowResults summary={summary} />
     </>
   );
@@ -45,7 +59,9 @@ export function ImportResult({ summary, onChange }: ImportResultProps): ReactEle
   const api = useApi();
   const undoSheet = useToggle();
   const undo = useRequest(async () =>
-    onChange(await api.post('/imports/{id}/undo', { path: { id: summary.id }, timeout: importTimeoutMs })),
+    onChange(
+      await api.post('/imports/{id}/undo', { path: { id: summary.id }, timeout: importTimeoutMs }),
+    ),
   );
 
   const footer = (
@@ -55,7 +71,12 @@ export function ImportResult({ summary, onChange }: ImportResultProps): ReactEle
         <ActionButton title={t('imports.chooseAnother')} onPress={navigation.goBack} />
       ) : (
         <ButtonRow>
-          <ActionButton title={t('imports.undo')} variant="secondary" isLoading={undo.isPending} onPress={undoSheet.open} />
+          <ActionButton
+            title={t('imports.undo')}
+            variant="secondary"
+            isLoading={undo.isPending}
+            onPress={undoSheet.open}
+          />
           {/* Leaves the Import screen too, for the screen that opened it. */}
           <ActionButton title={t('common.done')} onPress={() => navigation.pop(2)} />
         </ButtonRow>
@@ -63,7 +84,11 @@ export function ImportResult({ summary, onChange }: ImportResultProps): ReactEle
     </View>
   );
   return (
-    <ScreenLayout title={t(`imports.titles.${summary.status}`)} subtitle={summary.fileName} footer={footer}>
+    <ScreenLayout
+      title={t(`imports.titles.${summary.status}`)}
+      subtitle={summary.fileName}
+      footer={footer}
+    >
       <Outcome summary={summary} />
       <ConfirmSheet
         title={t('imports.undoTitle')}

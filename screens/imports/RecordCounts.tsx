@@ -7,12 +7,23 @@ import type { ImportedType } from '../../domain/imports/fields';
 import { formatCents, formatNumber } from '../../utils/format';
 import type { ImportSummary } from './importApi';
 
-export function RecordCounts({ title, summary }: { title: string; summary: ImportSummary }): ReactElement {
+export function RecordCounts({
+  title,
+  summary,
+}: {
+  title: string;
+  summary: ImportSummary;
+}): ReactElement {
   const { t } = useTranslation();
   const { recordCounts, openingBalanceCents } = summary.report;
-  const mainTypes: ImportedType[] = summary.kind === 'customers' ? ['customer', 'site', 'well'] : ['priceItem'];
+  const mainTypes: ImportedType[] =
+    summary.kind === 'customers' ? ['customer', 'site', 'well'] : ['priceItem'];
   const renderCount = (type: ImportedType): ReactElement => (
-    <MetricTile key={type} label={t(`imports.recordTypes.${type}`)} value={formatNumber(recordCounts[type])} />
+    <MetricTile
+      key={type}
+      label={t(`imports.recordTypes.${type}`)}
+      value={formatNumber(recordCounts[type])}
+    />
   );
   return (
     <Section title={title}>
@@ -21,7 +32,12 @@ export function RecordCounts({ title, summary }: { title: string; summary: Impor
         {recordCounts.equipment + recordCounts.invoice > 0 && (
           <MetricRow>
             {recordCounts.equipment > 0 && renderCount('equipment')}
-            {recordCounts.invoice > 0 && <MetricTile label={t('imports.recordTypes.invoice')} value={formatCents(openingBalanceCents)} />}
+            {recordCounts.invoice > 0 && (
+              <MetricTile
+                label={t('imports.recordTypes.invoice')}
+                value={formatCents(openingBalanceCents)}
+              />
+            )}
           </MetricRow>
         )}
       </Card>

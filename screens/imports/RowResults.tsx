@@ -25,17 +25,37 @@ function ResultRow({ row }: { row: ImportRow }): ReactElement {
   return (
     <ListRow
       title={label || numberText}
-      subtitle={joinDetails(label && numberText, ...typeNames, outcome === 'matched' && t('imports.rows.matched'))}
-      trailing={<StatusBadge label={t(`imports.rows.outcomes.${outcome}`)} tone={tonesByOutcome[outcome]} />}
+      subtitle={joinDetails(
+        label && numberText,
+        ...typeNames,
+        outcome === 'matched' && t('imports.rows.matched'),
+      )}
+      trailing={
+        <StatusBadge label={t(`imports.rows.outcomes.${outcome}`)} tone={tonesByOutcome[outcome]} />
+      }
     >
       {messages.map((message, index) => (
-        <AppText key={index} variant="secondary" color={outcome === 'skipped' ? 'error' : 'warning'}>{message}</AppText>
+        <AppText
+          key={index}
+          variant="secondary"
+          color={outcome === 'skipped' ? 'error' : 'warning'}
+        >
+          {message}
+        </AppText>
       ))}
     </ListRow>
   );
 }
 
-function FilteredRows({ id, filter, totalCount }: { id: string; filter: RowFilter; totalCount: number }): ReactElement {
+function FilteredRows({
+  id,
+  filter,
+  totalCount,
+}: {
+  id: string;
+  filter: RowFilter;
+  totalCount: number;
+}): ReactElement {
   const { t } = useTranslation();
   const api = useApi();
   const [rows, setRows] = useState<ImportRow[]>([]);
@@ -58,11 +78,19 @@ function FilteredRows({ id, filter, totalCount }: { id: string; filter: RowFilte
 
   return (
     <>
-      <RowList>{rows.map(row => <ResultRow key={row.rowNumber} row={row} />)}</RowList>
+      <RowList>
+        {rows.map(row => (
+          <ResultRow key={row.rowNumber} row={row} />
+        ))}
+      </RowList>
       {isLoading && <LoadingRows rowCount={Math.min(3, totalCount)} />}
       {errorText ? <RetryNotice text={errorText} onRetry={() => loadPage(rows.length)} /> : null}
       {!isLoading && !errorText && rows.length < totalCount && (
-        <ActionButton title={t('imports.rows.showMore')} variant="plain" onPress={() => loadPage(rows.length)} />
+        <ActionButton
+          title={t('imports.rows.showMore')}
+          variant="plain"
+          onPress={() => loadPage(rows.length)}
+        />
       )}
     </>
   );
@@ -79,7 +107,12 @@ export function RowResults({ summary: { id, report } }: { summary: ImportSummary
   return (
     <Section title={t('imports.rows.title')}>
       <FilterChips
-        options={filters.map(value => ({ value, label: t(`imports.rows.filters.${value}`, { formattedCount: formatNumber(report.rowCounts[value]) }) }))}
+        options={filters.map(value => ({
+          value,
+          label: t(`imports.rows.filters.${value}`, {
+            formattedCount: formatNumber(report.rowCounts[value]),
+          }),
+        }))}
         value={filter}
         onChange={setChosenFilter}
       />

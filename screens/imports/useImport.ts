@@ -23,7 +23,9 @@ export function useImport(id: string): ImportState {
 
   const reload = useCallback(() => {
     setErrorText(null);
-    api.get('/imports/{id}', { path: { id } }).then(setSummary, error => setErrorText(formatError(error)));
+    api
+      .get('/imports/{id}', { path: { id } })
+      .then(setSummary, error => setErrorText(formatError(error)));
   }, [api, id]);
 
   useEffect(reload, [reload]);

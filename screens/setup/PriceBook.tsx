@@ -59,7 +59,16 @@ export function PriceBook({ route }: ScreenProps<'PriceBook'>): ReactElement {
           ? t('setup.step', { step: 2 })
           : t('setup.priceBook.itemCount', { count: itemCount })
       }
-      actions={canImport && itemCount > 0 && <IconAction icon="document-text-outline" label={t('imports.title')} onPress={() => navigation.navigate('Import', { kind: 'items' })} />}
+      actions={
+        canImport &&
+        itemCount > 0 && (
+          <IconAction
+            icon="document-text-outline"
+            label={t('imports.title')}
+            onPress={() => navigation.navigate('Import', { kind: 'items' })}
+          />
+        )
+      }
       body={itemCount > 0 ? 'fixed' : 'scroll'}
       footer={canEdit && footer}
     >
@@ -69,8 +78,8 @@ export function PriceBook({ route }: ScreenProps<'PriceBook'>): ReactElement {
           title={t('setup.priceBook.emptyTitle')}
           message={t('setup.priceBook.emptyMessage')}
         >
-<ImportButton kind="items" />
-</ListPlaceholder>
+          <ImportButton kind="items" />
+        </ListPlaceholder>
       ) : (
         <>
           <SearchField

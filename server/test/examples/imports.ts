@@ -12,11 +12,15 @@ async function addressDraft(owner, request = {}) {
 }
 
 export default {
-  createImport: async () => ({ query: { kind: 'customers', fileName: 'customers.csv' }, file: Buffer.from(content) }),
+  createImport: async () => ({
+    query: { kind: 'customers', fileName: 'customers.csv' },
+    file: Buffer.from(content),
+  }),
   listImports: async () => ({}),
   getImport: owner => addressDraft(owner),
   listImportRows: owner => addressDraft(owner, { query: { filter: 'added', offset: 0 } }),
   mapImportColumns: owner => addressDraft(owner, { body: { fields: ['companyName'] } }),
   startImport: owner => addressDraft(owner),
-  undoImport: async (owner, server) => addressImport(owner, await importFile(server, owner, content)),
+  undoImport: async (owner, server) =>
+    addressImport(owner, await importFile(server, owner, content)),
 };

@@ -20,8 +20,14 @@ export async function createImport(
   await database
     .insertInto('imports')
     .values({
-      companyId, id, fileName, kind: source.kind, content: source.content, status: 'draft',
-      report: JSON.stringify(report), rowResults: JSON.stringify(rowResults),
+      companyId,
+      id,
+      fileName,
+      kind: source.kind,
+      content: source.content,
+      status: 'draft',
+      report: JSON.stringify(report),
+      rowResults: JSON.stringify(rowResults),
     })
     .execute();
   return loadImport({ database, companyId }, id);

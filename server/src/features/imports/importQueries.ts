@@ -5,11 +5,22 @@ import type { CompanyScope } from '../../records/recordQueries';
 import type { ImportSource } from './planning/planImport';
 import type { ImportSummary, RowResult } from './schemas';
 
-const summaryColumns = ['id', 'kind', 'fileName', 'status', 'progress', 'createdAt', 'report'] as const;
+const summaryColumns = [
+  'id',
+  'kind',
+  'fileName',
+  'status',
+  'progress',
+  'createdAt',
+  'report',
+] as const;
 const maxListedImportCount = 20;
 const rowPageSize = 50;
 
-export async function loadImport({ database, companyId }: CompanyScope, id: string): Promise<ImportSummary> {
+export async function loadImport(
+  { database, companyId }: CompanyScope,
+  id: string,
+): Promise<ImportSummary> {
   return database
     .selectFrom('imports')
     .select(summaryColumns)
@@ -19,7 +30,10 @@ export async function loadImport({ database, companyId }: CompanyScope, id: stri
     .executeTakeFirstOrThrow(() => new DomainError('not_found'));
 }
 
-export function listStartedImports({ database, companyId }: CompanyScope): Promise<ImportSummary[]> {
+export function listStartedImports({
+  database,
+  companyId,
+}: CompanyScope): Promise<ImportSummary[]> {
   return database
     .selectFrom('imports')
     .select(summaryColumns)

@@ -29,7 +29,11 @@ async function loadExistingRecords(scope: CompanyScope, type: RecordType): Promi
 }
 
 /** Plans `source` against the current records of the company of `actor`. */
-export async function planCompanyImport(database: Database, actor: Actor, source: ImportSource): Promise<ImportPlan> {
+export async function planCompanyImport(
+  database: Database,
+  actor: Actor,
+  source: ImportSource,
+): Promise<ImportPlan> {
   const scope = { database, companyId: actor.companyId };
   let existingRecords: RecordChange[] = [];
   for (const type of existingTypesByKind[source.kind]) {

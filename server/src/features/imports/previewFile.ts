@@ -8,13 +8,19 @@ const generatedFields = ['id', 'customerId', 'siteId', 'wellId', 'createdAt'];
 
 /** Drops the generated IDs and instants, so that the same file always prints the same. */
 function omitGeneratedFields(record: object | null): object {
-  return Object.fromEntries(Object.entries(record ?? {}).filter(([field]) => !generatedFields.includes(field)));
+  return Object.fromEntries(
+    Object.entries(record ?? {}).filter(([field]) => !generatedFields.includes(field)),
+  );
 }
 
 function nestCustomers(additions: RecordChange[]): object[] {
   const childrenByParentId = new Map<string, RecordChange[]>();
   for (const change of additions) {
-    const { customerId, siteId, wellId } = change.record as { customerId?: string; siteId?: string; wellId?: string };
+    const { customerId, siteId, wellId } = change.record as {
+      customerId?: string;
+      siteId?: string;
+      wellId?: string;
+    };
     const parentId = customerId ?? siteId ?? wellId;
     if (parentId) {
       childrenByParentId.set(parentId, [...(childrenByParentId.get(parentId) ?? []), change]);
@@ -29,10 +35,14 @@ function nestCustomers(additions: RecordChange[]): object[] {
     .filter(change => change.type === 'customer')
     .map(customer => ({
       ...omitGeneratedFields(customer.record),
-      openingBalanceCents: listChildren(customer).find(child => child.type === 'invoice')?.record?.total ?? 0,
+      openingBalanceCents:
+        listChildren(customer).find(child => child.type === 'invoice')?.record?.total ?? 0,
       sites: listChildren(customer)
         .filter(child => child.type === 'site')
-        .map(site => ({ ...omitGeneratedFields(site.record), wells: listChildren(site).map(nestWell) })),
+        .map(site => ({
+          ...omitGeneratedFields(site.record),
+          wells: listChildren(site).map(nestWell),
+        })),
     }));
 }
 
@@ -46,17 +56,29 @@ export interface FilePreview {
 
 /** What `content` would add to an empty company. Needs no database. */
 export async function previewFile(kind: ImportKind, content: Buffer): Promise<FilePreview> {
-  const context = { companyId: 'preview', memberId: 'preview', role: 'owner', occurredAt: new Date().toISOString() } as const;
+  const context = {
+    companyId: 'preview',
+    memberId: 'preview',
+    role: 'owner',
+    occurredAt: new Date().toISOString(),
+  } as const;
   // The rules of an import read only the company's time zone.
   const company = putRecord('company', { id: context.companyId, timeZone: 'UTC' } as Company);
   const { report, rowResults, additions } = await planImport({ kind, content }, [company], context);
   const listMessages = (results: RowResult[]): FilePreview['errors'] =>
-    results.filter(result => result.messages.length > 0).map(({ rowNumber, messages }) => ({ row: rowNumber, messages }));
+    results
+      .filter(result => result.messages.length > 0)
+      .map(({ rowNumber, messages }) => ({ row: rowNumber, messages }));
   return {
-    records: kind === 'customers' ? nestCustomers(additions) : additions.map(item => omitGeneratedFields(item.record)),
+    records:
+      kind === 'customers'
+        ? nestCustomers(additions)
+        : additions.map(item => omitGeneratedFields(item.record)),
     errors: listMessages(rowResults.filter(result => result.outcome === 'skipped')),
     warnings: listMessages(rowResults.filter(result => result.outcome !== 'skipped')),
     notices: report.notices,
-    ignoredColumns: report.columns.filter(({ field, example }) => !field && example && !report.isWellheadExport).map(column => column.title),
+    ignoredColumns: report.columns
+      .filter(({ field, example }) => !field && example && !report.isWellheadExport)
+      .map(column => column.title),
   };
 }

@@ -39,7 +39,8 @@ export const importOperations: Operation[] = [
     path: '/imports',
     access: 'imports.run',
     response: z.array(importSchema),
-    handle: ({ services: { database }, actor: { companyId } }) => listStartedImports({ database, companyId }),
+    handle: ({ services: { database }, actor: { companyId } }) =>
+      listStartedImports({ database, companyId }),
   }),
   defineOperation({
     id: 'getImport',
@@ -49,7 +50,8 @@ export const importOperations: Operation[] = [
     access: 'imports.run',
     params: idParamsSchema,
     response: importSchema,
-    handle: ({ services: { database }, actor: { companyId }, params }) => loadImport({ database, companyId }, params.id),
+    handle: ({ services: { database }, actor: { companyId }, params }) =>
+      loadImport({ database, companyId }, params.id),
   }),
   defineOperation({
     id: 'listImportRows',
@@ -63,7 +65,8 @@ export const importOperations: Operation[] = [
       offset: z.coerce.number().int().min(0).max(importLimits.rowCount),
     }),
     response: z.array(rowResultSchema),
-    handle: ({ services: { database }, actor: { companyId }, params, query }) => listRowResults({ database, companyId }, params.id, query),
+    handle: ({ services: { database }, actor: { companyId }, params, query }) =>
+      listRowResults({ database, companyId }, params.id, query),
   }),
   defineOperation({
     id: 'mapImportColumns',
@@ -74,7 +77,8 @@ export const importOperations: Operation[] = [
     params: idParamsSchema,
     body: z.strictObject({ fields: z.array(columnFieldSchema) }),
     response: importSchema,
-    handle: ({ services, actor, params, body }) => mapImportColumns(services.database, actor, { ...params, ...body }),
+    handle: ({ services, actor, params, body }) =>
+      mapImportColumns(services.database, actor, { ...params, ...body }),
   }),
   defineOperation({
     id: 'startImport',

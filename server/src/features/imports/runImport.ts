@@ -38,7 +38,11 @@ export async function claimImport(scope: CompanyScope, id: string): Promise<bool
 }
 
 /** Returns false when the import is no longer running, as after `expireImports`. */
-async function updateRunningImport({ database, companyId }: CompanyScope, id: string, values: Updateable<Imports>): Promise<boolean> {
+async function updateRunningImport(
+  { database, companyId }: CompanyScope,
+  id: string,
+  values: Updateable<Imports>,
+): Promise<boolean> {
   const { numUpdatedRows } = await database
     .updateTable('imports')
     .set({ ...values, updatedAt: new Date().toISOString() })
@@ -54,7 +58,11 @@ function groupByType(changes: RecordChange[]): RecordChange[] {
   return importedTypes.flatMap(type => changes.filter(change => change.type === type));
 }
 
-async function saveAdditions({ database, companyId }: CompanyScope, importId: string, additions: RecordChange[]): Promise<void> {
+async function saveAdditions(
+  { database, companyId }: CompanyScope,
+  importId: string,
+  additions: RecordChange[],
+): Promise<void> {
   for (let offset = 0; offset < additions.length; offset += batchSize) {
     const changes = groupByType(additions.slice(offset, offset + batchSize));
     await runCompanyWrite(database, companyId, async write => {
@@ -65,7 +73,12 @@ async function saveAdditions({ database, companyId }: CompanyScope, importId: st
       await write.saveChanges(changes);
       await write.database
         .insertInto('importBatches')
-        .values({ companyId, importId, batchIndex: offset / batchSize, changes: JSON.stringify(changes) })
+        .values({
+          companyId,
+          importId,
+          batchIndex: offset / batchSize,
+          changes: JSON.stringify(changes),
+        })
         .execute();
     });
   }
@@ -75,8 +88,15 @@ async function saveAdditions({ database, companyId }: CompanyScope, importId: st
 export async function runImport(database: Database, actor: Actor, id: string): Promise<void> {
   const scope = { database, companyId: actor.companyId };
   try {
-    const { report, rowResults, additions } = await planCompanyImport(database, actor, await loadImportSource(scope, id));
-    await updateRunningImport(scope, id, { report: JSON.stringify(report), rowResults: JSON.stringify(rowResults) });
+    const { report, rowResults, additions } = await planCompanyImport(
+      database,
+      actor,
+      await loadImportSource(scope, id),
+    );
+    await updateRunningImport(scope, id, {
+      report: JSON.stringify(report),
+      rowResults: JSON.stringify(rowResults),
+    });
     await saveAdditions(scope, id, additions);
     await updateRunningImport(scope, id, { status: 'done', progress: 1, content: null });
   } catch (error) {

@@ -4,14 +4,21 @@ import { idSchema, instantSchema } from '../../http/schemas';
 
 export const columnFieldSchema = z.enum(importFields).nullable();
 
+// `z.record` would make every key optional in the generated API types.
+function buildCountsSchema<Key extends string>(
+  keys: readonly Key[],
+): z.ZodObject<Record<Key, z.ZodInt>> {
+  return z.object(Object.fromEntries(keys.map(key => [key, z.int()])) as Record<Key, z.ZodInt>);
+}
+
 const reportSchema = z.object({
   headerRowNumber: z.int(),
   columns: z.array(z.object({ title: z.string(), example: z.string(), field: columnFieldSchema })),
   isWellheadExport: z.boolean().meta({ description: 'Its columns have a fixed meaning' }),
   hasNameColumn: z.boolean(),
   notices: z.array(z.string()),
-  rowCounts: z.record(z.enum(rowFilters), z.int()),
-  recordCounts: z.record(z.enum(importedTypes), z.int()),
+  rowCounts: buildCountsSchema(rowFilters),
+  recordCounts: buildCountsSchema(importedTypes),
   openingBalanceCents: z.int(),
 });
 

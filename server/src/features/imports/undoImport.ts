@@ -10,7 +10,9 @@ import { loadImport } from './importQueries';
 /** Deletes what is left of one batch, children first. Throws if a record differs from `changes`. */
 async function deleteBatch(write: CompanyWrite, changes: RecordChange[]): Promise<void> {
   for (const type of importedTypes.toReversed()) {
-    const importedRecords = new Map(changes.filter(change => change.type === type).map(({ id, record }) => [id, record]));
+    const importedRecords = new Map(
+      changes.filter(change => change.type === type).map(({ id, record }) => [id, record]),
+    );
     const records = await loadRecordsByIds(write, type, [...importedRecords.keys()]);
     if (records.some(record => !isDeepStrictEqual(record, importedRecords.get(record.id)))) {
       throw new DomainError('import_records_in_use');
@@ -29,8 +31,14 @@ export async function undoImport(write: CompanyWrite, id: string): Promise<void>
   if (status === 'draft' || status === 'running') {
     throw new DomainError('import_not_finished');
   }
-  const batches = database.selectFrom('importBatches').where('companyId', '=', companyId).where('importId', '=', id);
-  for (const { batchIndex } of await batches.select('batchIndex').orderBy('batchIndex', 'desc').execute()) {
+  const batches = database
+    .selectFrom('importBatches')
+    .where('companyId', '=', companyId)
+    .where('importId', '=', id);
+  for (const { batchIndex } of await batches
+    .select('batchIndex')
+    .orderBy('batchIndex', 'desc')
+    .execute()) {
     const { changes } = await batches
       .select('changes')
       .where('batchIndex', '=', batchIndex)
@@ -38,6 +46,15 @@ export async function undoImport(write: CompanyWrite, id: string): Promise<void>
       .executeTakeFirstOrThrow();
     await deleteBatch(write, changes);
   }
-  await database.deleteFrom('importBatches').where('companyId', '=', companyId).where('importId', '=', id).execute();
-  await database.updateTable('imports').set({ status: 'undone' }).where('companyId', '=', companyId).where('id', '=', id).execute();
+  await database
+    .deleteFrom('importBatches')
+    .where('companyId', '=', companyId)
+    .where('importId', '=', id)
+    .execute();
+  await database
+    .updateTable('imports')
+    .set({ status: 'undone' })
+    .where('companyId', '=', companyId)
+    .where('id', '=', id)
+    .execute();
 }

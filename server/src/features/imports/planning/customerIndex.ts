@@ -10,7 +10,9 @@ export function deriveCustomerId({ id, sourceId, fields }: CustomerDraft): strin
   if (id || !sourceId) {
     return id;
   }
-  const hex = createHash('sha256').update(`${sourceId}|${normalizeText(fields.name)}`).digest('hex');
+  const hex = createHash('sha256')
+    .update(`${sourceId}|${normalizeText(fields.name)}`)
+    .digest('hex');
   return hex.replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
 }
 
@@ -29,8 +31,14 @@ export class CustomerIndex {
   }
 
   addCustomer(customer: Customer, sourceId?: string): void {
-    const addresses = this.workspace.findRecords('site', 'customerId', customer.id).map(site => site.address);
-    const keys = [normalizeText(customer.name), ...listContactKeys(customer), ...listStreetKeys(customer.name, addresses)];
+    const addresses = this.workspace
+      .findRecords('site', 'customerId', customer.id)
+      .map(site => site.address);
+    const keys = [
+      normalizeText(customer.name),
+      ...listContactKeys(customer),
+      ...listStreetKeys(customer.name, addresses),
+    ];
     for (const key of keys) {
       const ids = this.idsByKey.get(key);
       if (!ids) {
@@ -54,11 +62,15 @@ export class CustomerIndex {
     }
     const addresses = sites.map(site => site.fields.address);
     const hasAddress = (customer: Customer): boolean =>
-      addresses.some(address => findMatchingSite(this.workspace.findRecords('site', 'customerId', customer.id), address));
+      addresses.some(address =>
+        findMatchingSite(this.workspace.findRecords('site', 'customerId', customer.id), address),
+      );
     return (
       this.listCandidates(listContactKeys(fields), draft)[0] ??
       this.listCandidates(listStreetKeys(fields.name, addresses), draft).find(hasAddress) ??
-      this.listCandidates([normalizeText(fields.name)], draft).find(customer => !hasComparableContact(customer, fields))
+      this.listCandidates([normalizeText(fields.name)], draft).find(
+        customer => !hasComparableContact(customer, fields),
+      )
     );
   }
 

@@ -14,7 +14,9 @@ interface RowScope {
 }
 
 function planEquipment({ workspace }: RowScope, wellId: string, draft: EquipmentDraft): void {
-  if (workspace.findRecords('equipment', 'wellId', wellId).some(item => isSameEquipment(item, draft))) {
+  if (
+    workspace.findRecords('equipment', 'wellId', wellId).some(item => isSameEquipment(item, draft))
+  ) {
     return;
   }
   const { installedAt, ...fields } = draft;
@@ -27,7 +29,9 @@ function planEquipment({ workspace }: RowScope, wellId: string, draft: Equipment
 
 function planWell({ workspace, messages }: RowScope, siteId: string, draft: WellDraft): string {
   const wells = workspace.findRecords('well', 'siteId', siteId);
-  const well = draft.id ? workspace.getRecord('well', draft.id) : findMatchingWell(wells, draft.fields);
+  const well = draft.id
+    ? workspace.getRecord('well', draft.id)
+    : findMatchingWell(wells, draft.fields);
   if (well) {
     const comparison = compareFields(draft.fields, well, workspace.isAdded('well', well.id));
     messages.push(...comparison.messages);
@@ -46,7 +50,10 @@ function planWell({ workspace, messages }: RowScope, siteId: string, draft: Well
 function planSite({ workspace, messages }: RowScope, customerId: string, draft: SiteDraft): string {
   const site = draft.id
     ? workspace.getRecord('site', draft.id)
-    : findMatchingSite(workspace.findRecords('site', 'customerId', customerId), draft.fields.address);
+    : findMatchingSite(
+        workspace.findRecords('site', 'customerId', customerId),
+        draft.fields.address,
+      );
   if (site) {
     const fields = { ...draft.fields, address: site.address };
     const comparison = compareFields(fields, site, workspace.isAdded('site', site.id));
@@ -64,28 +71,46 @@ function planSite({ workspace, messages }: RowScope, customerId: string, draft: 
 
 /** A customer has one opening balance, however many rows or files repeat it. */
 function planBalance({ workspace, messages }: RowScope, customerId: string, cents: number): void {
-  const invoice = workspace.findRecords('invoice', 'customerId', customerId).find(({ kind }) => kind === 'openingBalance');
+  const invoice = workspace
+    .findRecords('invoice', 'customerId', customerId)
+    .find(({ kind }) => kind === 'openingBalance');
   if (!invoice) {
     const steps = addOpeningBalance({ id: randomUUID(), customerId, cents }, workspace.context);
     workspace.runSteps(steps, { unitCents: cents });
   } else if (invoice.total !== cents) {
-    messages.push(`The opening balance stays ${formatCents(invoice.total)}. Not copied: ${formatCents(cents)}.`);
+    messages.push(
+      `The opening balance stays ${formatCents(invoice.total)}. Not copied: ${formatCents(cents)}.`,
+    );
   }
 }
 
-function planContact({ workspace, messages }: RowScope, index: CustomerIndex, draft: CustomerDraft): string {
+function planContact(
+  { workspace, messages }: RowScope,
+  index: CustomerIndex,
+  draft: CustomerDraft,
+): string {
   const customer = index.findCustomer(draft);
   if (customer) {
-    const comparison = compareFields(draft.fields, customer, workspace.isAdded('customer', customer.id));
+    const comparison = compareFields(
+      draft.fields,
+      customer,
+      workspace.isAdded('customer', customer.id),
+    );
     messages.push(...comparison.messages);
     if (customer.archived && !draft.archived) {
       messages.push('The matching customer is archived. Restore them to see them in the list.');
     }
-    workspace.applyMutation({ type: 'updateCustomer', input: { id: customer.id, ...comparison.patch } });
+    workspace.applyMutation({
+      type: 'updateCustomer',
+      input: { id: customer.id, ...comparison.patch },
+    });
     return customer.id;
   }
   const id = deriveCustomerId(draft) ?? randomUUID();
-  workspace.applyMutation({ type: 'createCustomer', input: { id, ...draft.fields } }, draft.createdAt);
+  workspace.applyMutation(
+    { type: 'createCustomer', input: { id, ...draft.fields } },
+    draft.createdAt,
+  );
   if (draft.archived) {
     workspace.applyMutation({ type: 'archiveCustomer', input: { id } });
   }
@@ -93,7 +118,11 @@ function planContact({ workspace, messages }: RowScope, index: CustomerIndex, dr
 }
 
 /** Adds to `workspace` whatever it lacks of `draft`, and returns the messages of the row. */
-export function planCustomer(workspace: Workspace, index: CustomerIndex, draft: CustomerDraft): string[] {
+export function planCustomer(
+  workspace: Workspace,
+  index: CustomerIndex,
+  draft: CustomerDraft,
+): string[] {
   const scope = { workspace, messages: [...draft.messages] };
   const customerId = planContact(scope, index, draft);
   for (const site of draft.sites) {

@@ -1,5 +1,10 @@
 import { setImmediate } from 'node:timers/promises';
-import { importedTypes, type ImportedType, type ImportField, type ImportKind } from '@domain/imports/fields';
+import {
+  importedTypes,
+  type ImportedType,
+  type ImportField,
+  type ImportKind,
+} from '@domain/imports/fields';
 import type { RecordChange } from '@domain/records';
 import type { RuleContext } from '@domain/rule';
 import { cleanCell } from '../reading/cells';
@@ -28,7 +33,14 @@ export interface ImportPlan {
 const maxSliceMs = 10;
 const maxLabelLength = 80;
 const exampleRowCount = 200;
-const nameFields: ImportField[] = ['name', 'companyName', 'firstName', 'lastName', 'itemName', 'description'];
+const nameFields: ImportField[] = [
+  'name',
+  'companyName',
+  'firstName',
+  'lastName',
+  'itemName',
+  'description',
+];
 
 /** Yields to the event loop every `maxSliceMs`, so that other requests are served meanwhile. */
 async function forEachInSlices<Item>(items: Item[], visit: (item: Item) => void): Promise<void> {
@@ -47,17 +59,34 @@ function shortenText(text: string): string {
 }
 
 function buildRowLabel({ cells }: SheetRow, { columns }: Table): string {
-  const getText = (field: ImportField): string => shortenText(cells[columns.findIndex(column => column.field === field)] ?? '');
-  return getText('name') || getText('itemName') || getText('companyName') || `${getText('firstName')} ${getText('lastName')}`.trim() || getText('description');
+  const getText = (field: ImportField): string =>
+    shortenText(cells[columns.findIndex(column => column.field === field)] ?? '');
+  return (
+    getText('name') ||
+    getText('itemName') ||
+    getText('companyName') ||
+    `${getText('firstName')} ${getText('lastName')}`.trim() ||
+    getText('description')
+  );
 }
 
-function planRow(row: SheetRow, table: Table, planner: RowPlanner, workspace: Workspace): RowResult {
+function planRow(
+  row: SheetRow,
+  table: Table,
+  planner: RowPlanner,
+  workspace: Workspace,
+): RowResult {
   const result = { rowNumber: row.number, label: buildRowLabel(row, table) };
   try {
     assertDataRow(row, table.columns);
     const messages = planner.planRow(row);
     const addedTypes = workspace.commitRow().map(change => change.type as ImportedType);
-    return { ...result, outcome: addedTypes.length > 0 ? 'added' : 'matched', addedTypes, messages };
+    return {
+      ...result,
+      outcome: addedTypes.length > 0 ? 'added' : 'matched',
+      addedTypes,
+      messages,
+    };
   } catch (error) {
     if (!(error instanceof RowError)) {
       throw error;
@@ -76,8 +105,14 @@ function describeColumns({ columns, rows }: Table): ImportReport['columns'] {
   }));
 }
 
-function buildReport(table: Table, notices: string[], rowResults: RowResult[], additions: RecordChange[]): ImportReport {
-  const countRows = (outcome: RowResult['outcome']): number => rowResults.filter(result => result.outcome === outcome).length;
+function buildReport(
+  table: Table,
+  notices: string[],
+  rowResults: RowResult[],
+  additions: RecordChange[],
+): ImportReport {
+  const countRows = (outcome: RowResult['outcome']): number =>
+    rowResults.filter(result => result.outcome === outcome).length;
   return {
     headerRowNumber: table.headerRowNumber,
     columns: describeColumns(table),
@@ -88,12 +123,17 @@ function buildReport(table: Table, notices: string[], rowResults: RowResult[], a
       added: countRows('added'),
       matched: countRows('matched'),
       skipped: countRows('skipped'),
-      flagged: rowResults.filter(({ outcome, messages }) => outcome !== 'skipped' && messages.length > 0).length,
+      flagged: rowResults.filter(
+        ({ outcome, messages }) => outcome !== 'skipped' && messages.length > 0,
+      ).length,
     },
     recordCounts: Object.fromEntries(
       importedTypes.map(type => [type, additions.filter(change => change.type === type).length]),
     ) as ImportReport['recordCounts'],
-    openingBalanceCents: additions.reduce((sum, { type, record }) => sum + (type === 'invoice' && record ? record.total : 0), 0),
+    openingBalanceCents: additions.reduce(
+      (sum, { type, record }) => sum + (type === 'invoice' && record ? record.total : 0),
+      0,
+    ),
   };
 }
 
@@ -105,14 +145,19 @@ export async function planImport(
 ): Promise<ImportPlan> {
   const table = await readTable(kind, content);
   if (fields) {
-    table.columns = table.columns.map((column, index) => ({ ...column, field: fields[index] ?? null }));
+    table.columns = table.columns.map((column, index) => ({
+      ...column,
+      field: fields[index] ?? null,
+    }));
   }
   const workspace = new Workspace(context);
   const planner = createRowPlanner(kind, workspace, table);
   await forEachInSlices(existingRecords, change => workspace.loadRecord(change));
   await forEachInSlices(existingRecords, change => planner.indexRecord(change));
   const rowResults: RowResult[] = [];
-  await forEachInSlices(table.rows, row => rowResults.push(planRow(row, table, planner, workspace)));
+  await forEachInSlices(table.rows, row =>
+    rowResults.push(planRow(row, table, planner, workspace)),
+  );
   const additions = workspace.listAdditions();
   const report = buildReport(table, [...table.notices, ...planner.notices], rowResults, additions);
   return { report, rowResults, additions };

@@ -26,7 +26,10 @@ export interface RowPlanner {
 function listNumericSerialNotices({ columns, numericColumnIndexes }: Table): string[] {
   return columns
     .filter((column, index) => column.field?.endsWith('Serial') && numericColumnIndexes.has(index))
-    .map(({ title }) => `The workbook stores “${title}” as numbers, which have no leading zeros. If it shows any, save it as CSV and import that.`);
+    .map(
+      ({ title }) =>
+        `The workbook stores “${title}” as numbers, which have no leading zeros. If it shows any, save it as CSV and import that.`,
+    );
 }
 
 function createCustomerPlanner(workspace: Workspace, table: Table): RowPlanner {
@@ -43,7 +46,9 @@ function createCustomerPlanner(workspace: Workspace, table: Table): RowPlanner {
       }
     },
     planRow(row) {
-      const draft = isExport ? readWellheadRow(row, columns) : readCustomer(readRowCells(row, columns), layout);
+      const draft = isExport
+        ? readWellheadRow(row, columns)
+        : readCustomer(readRowCells(row, columns), layout);
       return planCustomer(workspace, index, draft);
     },
   };

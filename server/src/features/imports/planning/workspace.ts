@@ -50,10 +50,15 @@ export class Workspace {
 
   getRecord<T extends RecordType>(type: T, id: string): RecordMap[T] | undefined {
     const key = `${type}:${id}`;
-    return (this.rowChanges.get(key) ?? this.changesById.get(key))?.record as RecordMap[T] | undefined;
+    return (this.rowChanges.get(key) ?? this.changesById.get(key))?.record as
+      RecordMap[T] | undefined;
   }
 
-  findRecords<T extends RecordType>(type: T, field: LookupField<T> | 'id', value: string): RecordMap[T][] {
+  findRecords<T extends RecordType>(
+    type: T,
+    field: LookupField<T> | 'id',
+    value: string,
+  ): RecordMap[T][] {
     if (field !== 'id' && field !== parentFields[type]) {
       throw new Error(`Workspace has no index on ${type}.${field}`);
     }

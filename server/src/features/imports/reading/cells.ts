@@ -27,7 +27,8 @@ export function cleanCell(rawText: string): string {
   const text = rawText
     .replace(/\r\n?/g, '\n')
     .replace(/[\u00a0\u202f]/g, ' ')
-    .replace(/[\0\u200b\u200e\u200f\u00ad\ufeff]/g, '')
+    .replace(/(?![\n\t])\p{Cc}|[\u200b\u200e\u200f\u00ad\ufeff]/gu, '')
+    .replace(/[０-９]/g, digit => digit.normalize('NFKC'))
     .trim()
     .replace(/^="(.*)"$/s, '$1')
     .replace(/^'(?=\d+$)/, '');
@@ -45,14 +46,19 @@ export function readRowCells(row: SheetRow, columns: Column[]): RowCells {
   });
 
   function list(field: ImportField, siteNumber?: number): Cell[] {
-    return cells.filter(cell => cell.field === field && (siteNumber ?? cell.siteNumber) === cell.siteNumber);
+    return cells.filter(
+      cell => cell.field === field && (siteNumber ?? cell.siteNumber) === cell.siteNumber,
+    );
   }
 
   function find(field: ImportField, siteNumber?: number): Cell | undefined {
     const [first, ...others] = list(field, siteNumber);
     const rival = others.find(cell => cell.text !== first?.text);
     if (first && rival) {
-      throw buildCellError(rival, `conflicts with ${first.title}. Import only one of the two columns.`);
+      throw buildCellError(
+        rival,
+        `conflicts with ${first.title}. Import only one of the two columns.`,
+      );
     }
     return first;
   }
@@ -73,9 +79,14 @@ export function readBoolean(cell: Cell | undefined): boolean | null {
   throw buildCellError(cell, 'is not a yes or a no. Write Yes or No.');
 }
 
-export function readSerial(cell: Cell | undefined): string {
+/** Reads a serial, a phone number or the like, which a spreadsheet may have treated as a quantity. */
+export function readIdentifier(cell: Cell | undefined): string {
   if (cell && /^\d([.,]\d+)?e\+\d+$/i.test(cell.text)) {
-    throw buildCellError(cell, 'was shortened by a spreadsheet. Format the column as text and enter it again.');
+    throw buildCellError(
+      cell,
+      'was shortened by a spreadsheet. Format the column as text and enter it again.',
+    );
   }
-  return cell?.text ?? '';
+  const text = cell?.text ?? '';
+  return /^(\d+|\d{1,3}(,\d{3})+)(\.0)?$/.test(text) ? text.replace(/,|\.0$/g, '') : text;
 }

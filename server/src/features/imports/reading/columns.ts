@@ -11,7 +11,13 @@ export interface Column {
 
 /** Several columns can hold these fields. Their values are all kept. */
 const repeatableFields = new Set<ImportField>([
-  'phone', 'email', 'notes', 'street', 'billingAddress', 'accessNotes', 'wellNotes',
+  'phone',
+  'email',
+  'notes',
+  'street',
+  'billingAddress',
+  'accessNotes',
+  'wellNotes',
 ]);
 
 const maxTitleLength = 80;

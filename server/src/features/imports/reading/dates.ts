@@ -6,7 +6,20 @@ import type { Table } from './readTable';
 /** How a column writes a date such as 8/3/2019. `mixed` columns have dates in both orders. */
 export type DateOrder = 'monthFirst' | 'dayFirst' | 'mixed';
 
-const monthNames = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
+const monthNames = [
+  'jan',
+  'feb',
+  'mar',
+  'apr',
+  'may',
+  'jun',
+  'jul',
+  'aug',
+  'sep',
+  'oct',
+  'nov',
+  'dec',
+];
 const timePattern = /[T ]\d{1,2}:\d{2}.*$/;
 const yearFirstPattern = /^(\d{4})(?:[-/.](\d{1,2})[-/.](\d{1,2})|(\d{2})(\d{2}))$/;
 const yearLastPattern = /^(\d{1,2})[-/.](\d{1,2})[-/.](\d{4}|\d{2})$/;
@@ -60,7 +73,10 @@ export function readDate(cell: Cell | undefined, order: DateOrder): CalendarDate
   if (monthFirst && dayFirst && monthFirst !== dayFirst) {
     // Dots are not the US spelling, so they give no reason to assume the US order.
     if (order === 'mixed' || (order === 'monthFirst' && text.includes('.'))) {
-      throw buildCellError(cell, `could be ${formatFullDate(monthFirst)} or ${formatFullDate(dayFirst)}. Write ${monthFirst} or ${dayFirst}.`);
+      throw buildCellError(
+        cell,
+        `could be ${formatFullDate(monthFirst)} or ${formatFullDate(dayFirst)}. Write ${monthFirst} or ${dayFirst}.`,
+      );
     }
     return order === 'dayFirst' ? dayFirst : monthFirst;
   }
@@ -84,7 +100,13 @@ export function detectDateOrder({ columns, rows }: Table): { order: DateOrder; n
     return { order: hasDayFirst ? 'mixed' : 'monthFirst' };
   }
   const order = hasDayFirst ? 'dayFirst' : 'monthFirst';
-  const example = dates.find(date => date.monthFirst !== date.dayFirst && date.monthFirst && date.dayFirst && !date.text.includes('.'));
+  const example = dates.find(
+    date =>
+      date.monthFirst !== date.dayFirst &&
+      date.monthFirst &&
+      date.dayFirst &&
+      !date.text.includes('.'),
+  );
   const reading = example?.[order];
   if (!reading) {
     return { order };

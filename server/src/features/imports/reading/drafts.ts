@@ -11,7 +11,8 @@ interface Draft<Fields> {
   archived: boolean;
 }
 
-export type EquipmentDraft = Pick<Equipment, 'type' | 'make' | 'model' | 'serial' | 'installedAt'> & Partial<EquipmentRatings>;
+export type EquipmentDraft = Pick<Equipment, 'type' | 'make' | 'model' | 'serial' | 'installedAt'> &
+  Partial<EquipmentRatings>;
 
 export interface WellDraft extends Draft<WellFields> {
   equipment: EquipmentDraft[];

@@ -27,14 +27,20 @@ function normalizeNumber(text: string): string {
     .replace(/^\((.+)\)$|^(.+)-$/, '-$1$2')
     .replace(/^\+/, '')
     .replace(/(?<=\d)[ '’](?=\d{3}(?![\d/]))/g, ',')
-    .replace(/^(-?\d{1,3}(?:[.,]\d{3})+|-?\d+),(\d{1,2})$/, (_match, whole: string, decimals) => `${whole.replace(/[.,]/g, '')}.${decimals}`);
+    .replace(
+      /^(-?\d{1,3}(?:[.,]\d{3})+|-?\d+),(\d{1,2})$/,
+      (_match, whole: string, decimals) => `${whole.replace(/[.,]/g, '')}.${decimals}`,
+    );
 }
 
 /** In feet or dollars, `1.020` can be a little over one or a little over a thousand. */
 function assertUnambiguous(cell: Cell, text: string): void {
   if (/^-?[1-9]\d{0,2}\.\d{3}$/.test(text)) {
     const whole = text.replace('.', '');
-    throw buildCellError(cell, `could mean ${whole} or about ${Math.round(Number(text))}. Write ${whole}, or use at most two decimals.`);
+    throw buildCellError(
+      cell,
+      `could mean ${whole} or about ${Math.round(Number(text))}. Write ${whole}, or use at most two decimals.`,
+    );
   }
 }
 
@@ -45,7 +51,10 @@ export function readQuantity(cell: Cell | undefined, unit: Unit): number | null 
   if (unit === 'feet' && /\b(m|meters?|metres?)\b/i.test(cell.title)) {
     throw buildCellError(cell, 'is in meters. Convert the column to feet.');
   }
-  const text = cell.text.length > maxNumberLength ? '' : normalizeNumber(cell.text.replace(unitPatterns[unit], ''));
+  const text =
+    cell.text.length > maxNumberLength
+      ? ''
+      : normalizeNumber(cell.text.replace(unitPatterns[unit], ''));
   if (unit === 'feet') {
     assertUnambiguous(cell, text);
   }
@@ -60,7 +69,8 @@ export function readCents(cell: Cell | undefined): number | null {
   if (!cell) {
     return null;
   }
-  const amount = cell.text.length > maxNumberLength ? '' : cell.text.replace(/ *(USD|(US)?\$) */i, '');
+  const amount =
+    cell.text.length > maxNumberLength ? '' : cell.text.replace(/ *(USD|(US)?\$) */i, '');
   // Accounting formats show zero as `$ -`.
   const text = amount === '-' ? '0' : normalizeNumber(amount);
   assertUnambiguous(cell, text);

@@ -2,7 +2,7 @@ import { normalizePhone } from '@domain/customers/searchText';
 import { formatCents } from '@domain/format';
 import { isSameAddress } from '@domain/imports/matching';
 import { checkEmail, checkPhone } from '@domain/validation';
-import { buildCellError, readBoolean, type Cell, type RowCells } from './cells';
+import { buildCellError, readBoolean, readIdentifier, type Cell, type RowCells } from './cells';
 import type { DateOrder } from './dates';
 import type { CustomerDraft, SiteDraft } from './drafts';
 import { readCents, readQuantity } from './numbers';
@@ -21,8 +21,18 @@ export interface CustomerLayout {
 }
 
 const contactFormats = {
-  phone: { label: 'phone number', separator: /[;,|\n]| \/ | or /, check: checkPhone, getKey: normalizePhone },
-  email: { label: 'email address', separator: /[;,|\n]/, check: checkEmail, getKey: (email: string) => email.toLowerCase() },
+  phone: {
+    label: 'phone number',
+    separator: /[;,|\n]| \/ | or /,
+    check: checkPhone,
+    getKey: normalizePhone,
+  },
+  email: {
+    label: 'email address',
+    separator: /[;,|\n]/,
+    check: checkEmail,
+    getKey: (email: string) => email.toLowerCase(),
+  },
 };
 
 function joinFilled(parts: string[], separator: string): string {
@@ -33,7 +43,7 @@ function readName(cells: RowCells, { noteLines }: Remarks): string {
   const personName = joinFilled([cells.getText('firstName'), cells.getText('lastName')], ' ');
   const companyName = cells.getText('companyName');
   const name = cells.getText('name') || companyName || personName;
-  if (!name) {
+  if (!/[\p{L}\d]/u.test(name)) {
     throw new RowError('This row has no customer name. Add one.');
   }
   if (companyName && !name.includes(companyName)) {
@@ -49,11 +59,15 @@ function readName(cells: RowCells, { noteLines }: Remarks): string {
 function readContact(cells: RowCells, field: 'phone' | 'email', remarks: Remarks): string {
   const { label, separator, check, getKey } = contactFormats[field];
   const validValuesByKey = new Map<string, string>();
-  for (const { title, text } of cells.list(field)) {
-    for (const value of text.split(separator).map(part => part.trim())) {
+  for (const cell of cells.list(field)) {
+    for (const value of readIdentifier(cell)
+      .split(separator)
+      .map(part => part.trim())) {
       if (check(value)) {
-        remarks.noteLines.push(`${title}: ${value}`);
-        remarks.messages.push(`${quoteValue(value)} is not a valid ${label}, so it goes in the notes.`);
+        remarks.noteLines.push(`${cell.title}: ${value}`);
+        remarks.messages.push(
+          `${quoteValue(value)} is not a valid ${label}, so it goes in the notes.`,
+        );
       } else if (value && !validValuesByKey.has(getKey(value))) {
         validValuesByKey.set(getKey(value), value);
       }
@@ -65,8 +79,9 @@ function readContact(cells: RowCells, field: 'phone' | 'email', remarks: Remarks
 }
 
 /** Restores the leading zeros that a spreadsheet drops from a ZIP code. */
-function formatZip(text: string): string {
-  const [, zip, extension] = /^(\d{3,5})(?:-?(\d{4}))?(?:\.0)?$/.exec(text) ?? [];
+function formatZip(cell: Cell | undefined): string {
+  const text = readIdentifier(cell);
+  const [, zip, extension] = /^(\d{3,5})(?:-?(\d{4}))?$/.exec(text) ?? [];
   return zip ? joinFilled([zip.padStart(5, '0'), extension ?? ''], '-') : text;
 }
 
@@ -76,7 +91,10 @@ function joinLines(addressCells: Cell[], separator: string): string {
 
 function readSite(cells: RowCells, siteNumber: number, remarks: Remarks): SiteDraft[] {
   const street = joinLines(cells.list('street', siteNumber), ' ');
-  const region = joinFilled([cells.getText('state', siteNumber), formatZip(cells.getText('zip', siteNumber))], ' ');
+  const region = joinFilled(
+    [cells.getText('state', siteNumber), formatZip(cells.find('zip', siteNumber))],
+    ' ',
+  );
   const town = joinFilled([cells.getText('city', siteNumber), region], ', ');
   const lat = readQuantity(cells.find('lat', siteNumber), 'degrees');
   const lng = readQuantity(cells.find('lng', siteNumber), 'degrees');
@@ -88,7 +106,9 @@ function readSite(cells: RowCells, siteNumber: number, remarks: Remarks): SiteDr
   const details = joinFilled([town, lat === null ? '' : `${lat}, ${lng ?? ''}`, accessNotes], '; ');
   if (details) {
     remarks.noteLines.push(`Location: ${details}`);
-    remarks.messages.push(`There is no street address, so ${quoteValue(details)} goes in the notes and no site is added.`);
+    remarks.messages.push(
+      `There is no street address, so ${quoteValue(details)} goes in the notes and no site is added.`,
+    );
   }
   return [];
 }
@@ -98,11 +118,18 @@ function readSites(cells: RowCells, layout: CustomerLayout, remarks: Remarks): S
   const sites = layout.siteNumbers.flatMap(siteNumber => readSite(cells, siteNumber, remarks));
   const billingCells = cells.list('billingAddress');
   const address = joinLines(
-    billingCells.map(cell => (/zip|postal/i.test(cell.title) ? { ...cell, text: formatZip(cell.text) } : cell)),
+    billingCells.map(cell =>
+      /zip|postal/i.test(cell.title) ? { ...cell, text: formatZip(cell) } : cell,
+    ),
     ', ',
   );
-  if (sites.length === 0 && billingCells.some(({ title }) => !/city|state|province|zip|postal/i.test(title))) {
-    return [{ fields: { address, lat: null, lng: null, accessNotes: '' }, archived: false, well: null }];
+  if (
+    sites.length === 0 &&
+    billingCells.some(({ title }) => !/city|state|province|zip|postal/i.test(title))
+  ) {
+    return [
+      { fields: { address, lat: null, lng: null, accessNotes: '' }, archived: false, well: null },
+    ];
   }
   if (address && !sites.some(site => isSameAddress(site.fields.address, address))) {
     remarks.noteLines.push(`Billing address: ${address}`);
@@ -115,7 +142,9 @@ function readBalanceCents(cells: RowCells, remarks: Remarks): number {
   const cents = readCents(cells.find('openingBalance')) ?? 0;
   if (cents < 0) {
     remarks.noteLines.push(`Credit before the import: ${formatCents(-cents)}`);
-    remarks.messages.push(`The balance is a credit of ${formatCents(-cents)}, so it goes in the notes. Take it off the next invoice.`);
+    remarks.messages.push(
+      `The balance is a credit of ${formatCents(-cents)}, so it goes in the notes. Take it off the next invoice.`,
+    );
   }
   return Math.max(0, cents);
 }

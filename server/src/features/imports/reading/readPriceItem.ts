@@ -15,7 +15,9 @@ function removeCategory(name: string): string {
 /** The keys of the item names that occur in two categories, and so must keep their category. */
 export function listSharedItemKeys({ columns, rows }: Table): Set<string> {
   const columnIndex = columns.findIndex(column => column.field === 'itemName');
-  const fullKeys = new Set(rows.map(row => getPriceItemKey(cleanCell(row.cells[columnIndex] ?? ''))));
+  const fullKeys = new Set(
+    rows.map(row => getPriceItemKey(cleanCell(row.cells[columnIndex] ?? ''))),
+  );
   const seenKeys = new Set<string>();
   const sharedKeys = new Set<string>();
   for (const key of [...fullKeys].map(removeCategory)) {

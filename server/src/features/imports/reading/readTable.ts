@@ -56,7 +56,9 @@ function listNotices({ sheet, row }: HeaderCandidate, sheets: Sheet[]): string[]
     notices.push(`The column titles are in row ${row.number}. The rows above it are left out.`);
   }
   if (sheets.length > 1) {
-    notices.push(`Only the sheet “${sheet.name}” is read. Save each other sheet as a file of its own to import it.`);
+    notices.push(
+      `Only the sheet “${sheet.name}” is read. Save each other sheet as a file of its own to import it.`,
+    );
   }
   return notices;
 }

@@ -1,5 +1,5 @@
 import type { ImportField } from '@domain/imports/fields';
-import { readSerial, type RowCells } from './cells';
+import { readIdentifier, type RowCells } from './cells';
 import { readDate, type DateOrder } from './dates';
 import type { EquipmentDraft, WellDraft } from './drafts';
 import { readQuantity, readYear } from './numbers';
@@ -12,7 +12,9 @@ function hasValue(values: object): boolean {
 export function readNotes(cells: RowCells, field: ImportField, siteNumber?: number): string[] {
   return cells
     .list(field, siteNumber)
-    .map(({ title, text }) => (/^$|note|comment|memo|remark/i.test(title) ? text : `${title}: ${text}`));
+    .map(({ title, text }) =>
+      /^$|note|comment|memo|remark/i.test(title) ? text : `${title}: ${text}`,
+    );
 }
 
 function readEquipment(cells: RowCells, dateOrder: DateOrder): EquipmentDraft[] {
@@ -32,7 +34,7 @@ function readEquipment(cells: RowCells, dateOrder: DateOrder): EquipmentDraft[] 
     const values = {
       make: cells.getText(`${type}Make`),
       model: cells.getText(`${type}Model`),
-      serial: readSerial(cells.find(`${type}Serial`)),
+      serial: readIdentifier(cells.find(`${type}Serial`)),
       installedAt: null,
       ...detailsByType[type],
     };

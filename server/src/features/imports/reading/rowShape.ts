@@ -13,14 +13,21 @@ export function assertDataRow({ cells }: SheetRow, columns: Column[]): void {
   if (columns.every((column, index) => column.title === cleanCell(cells[index] ?? ''))) {
     throw new RowError('This row repeats the column titles.');
   }
-  if (totalPattern.test(firstText) || (otherTexts.length === 0 && footnotePattern.test(firstText))) {
+  if (
+    totalPattern.test(firstText) ||
+    (otherTexts.length === 0 && footnotePattern.test(firstText))
+  ) {
     throw new RowError(`${quoteValue(firstText)} looks like a total or a footnote.`);
   }
   const extraText = cells.slice(columns.length).find(cell => cell.trim() !== '');
   if (extraText) {
-    throw new RowError(`${quoteValue(extraText)} is past the last column. Put quotation marks around a value that contains the separator.`);
+    throw new RowError(
+      `${quoteValue(extraText)} is past the last column. Put quotation marks around a value that contains the separator.`,
+    );
   }
   if (cells.length < columns.length && cells.some(cell => cell.includes('\n'))) {
-    throw new RowError('A quotation mark joins this row with the rows after it. Remove it or close it.');
+    throw new RowError(
+      'A quotation mark joins this row with the rows after it. Remove it or close it.',
+    );
   }
 }

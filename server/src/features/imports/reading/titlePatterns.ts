@@ -7,8 +7,14 @@ const customerPatterns: TitlePatterns = [
   [/^is |\b(fax|country|county|created|type|sent|received|subscribed)\b|^billing$/, null],
   [/\be ?mails?\b/, 'email'],
   [/\b(phones?|telephone|tel|mobile|cell)\b|^(home|work|contact) (number|no)$/, 'phone'],
-  [/^(billing|bill to|mailing)\b.*\b(address|street|city|state|province|zip|postal)\b|^bill to( \d)?$/, 'billingAddress'],
-  [/^(j |customer |client |account |cust )?id$|^(customer|client|account|acct|cust) (number|no)$/, 'sourceId'],
+  [
+    /^(billing|bill to|mailing)\b.*\b(address|street|city|state|province|zip|postal)\b|^bill to( \d)?$/,
+    'billingAddress',
+  ],
+  [
+    /^(j |customer |client |account |cust )?id$|^(customer|client|account|acct|cust) (number|no)$/,
+    'sourceId',
+  ],
   [/^(first|given)( ?name)?$/, 'firstName'],
   [/^(last( ?name)?|family name|surname)$/, 'lastName'],
   [/^(company|business|organization)( name)?$/, 'companyName'],
@@ -48,7 +54,10 @@ const customerPatterns: TitlePatterns = [
   [/\b(zip|zipcode|postal|postcode)\b/, 'zip'],
   [/\b(city|town)\b/, 'city'],
   [/\b(state|province)$|^st$/, 'state'],
-  [/\bstreet\b|\b(address|addr)( line)?( \d)?$|^(site|location|property)$|^ship to( \d)?$/, 'street'],
+  [
+    /\bstreet\b|\b(address|addr)( line)?( \d)?$|^(site|location|property)$|^ship to( \d)?$/,
+    'street',
+  ],
 ];
 
 const itemPatterns: TitlePatterns = [

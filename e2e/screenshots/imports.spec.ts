@@ -1,0 +1,46 @@
+import { test } from '../support/fixtures';
+import { buildCsvFile, chooseFile, openImport } from '../support/imports';
+
+const file = buildCsvFile('Hill Country wells and customers, all years (final copy).csv', [
+  'Customer,Phone,Address,Well Depth (ft),Pump Serial,Installed,Balance,Route',
+  'Ida Marsh,201-555-0133,8 Fern Ct,240,00471902,8/3/2019,"$1,250.00",North',
+  'Ida Marsh,201-555-0133,8 Fern Ct,240,,,,North',
+  'Lee Brandt,,903 Alder Ct,1.020,,,,South',
+  'Featherstonehaugh Ranch and Cattle Company of Blanco County,ask Joe,77 Mill Pond Ln,410,,,(40.00),South',
+  ',512-555-0118,3 Farm Rd 12,,,,,',
+]);
+
+test('importing a spreadsheet', async ({ phone, backend, capture }) => {
+  await openImport(phone, await backend.createOwner());
+  await phone.tap('Back');
+  await capture('imports-0-entry');
+  await phone.tap('Import a spreadsheet');
+  await chooseFile(phone, buildCsvFile('empty.csv', ['Name']));
+  await phone.getText(/nothing to import/).waitFor();
+  await capture('imports-1-refused');
+  await chooseFile(phone, file);
+  await phone.getText('Lee Brandt').waitFor();
+  await capture('imports-2-preview');
+  await phone.tapText('To check 1');
+  await phone.getText(/credit of/).scrollIntoViewIfNeeded();
+  await capture('imports-3-rows');
+  await phone.tapText('Columns');
+  await capture('imports-4-columns');
+  await phone.tap(/^Route/);
+  await capture('imports-5-fields');
+  await phone.tapText('Customer notes');
+  await phone.tap('Import 2 rows');
+  await phone.getText('Adding your records').waitFor();
+  await capture('imports-6-running');
+  await phone.getText('Lee Brandt').waitFor();
+  await capture('imports-7-done');
+  await phone.tap('Undo import');
+  await phone.tap('Remove the records');
+  await phone.getText('Import undone').waitFor();
+  await capture('imports-8-undone');
+  await phone.tap('Choose another file');
+  await phone.getText('Undone').scrollIntoViewIfNeeded();
+  await capture('imports-9-history');
+  await phone.setOffline(true);
+  await capture('imports-offline');
+});
