@@ -1,6 +1,13 @@
 import { DomainError, toErrorBody } from '@domain/errors';
 import { applyMutation, type Mutation } from '@domain/mutations';
-import type { AnyRecord, LookupField, RecordChange, RecordMap, RecordType } from '@domain/records';
+import {
+  putRecord,
+  type AnyRecord,
+  type LookupField,
+  type RecordChange,
+  type RecordMap,
+  type RecordType,
+} from '@domain/records';
 import type { RuleContext, RuleSteps } from '@domain/rule';
 import { RowError } from '../reading/rowError';
 import { describeValue } from './valueText';
@@ -17,40 +24,51 @@ function getFieldValue(record: object | null, field: string): unknown {
   return (record as Record<string, unknown> | null)?.[field];
 }
 
+type RecordReference = Pick<RecordChange, 'type' | 'id'>;
+
+interface RecordIndex {
+  recordsById: Map<string, AnyRecord>;
+  idsByParentId: Map<unknown, string[]>;
+  addedIds: Set<string>;
+}
+
 /**
  * A company's records in memory, on which an import runs the domain rules. The changes of the
  * current row stay apart until `commitRow`, so that a refused row leaves nothing behind.
  */
 export class Workspace {
   readonly context: RuleContext;
-  private readonly changesById = new Map<string, RecordChange>();
-  private readonly childIdsByParent = new Map<string, string[]>();
-  private readonly addedKeys = new Set<string>();
-  private readonly rowChanges = new Map<string, RecordChange>();
+  private readonly indexesByType = new Map<RecordType, RecordIndex>();
+  private readonly additions: RecordReference[] = [];
+  private rowChanges: RecordChange[] = [];
 
   constructor(context: RuleContext) {
     this.context = context;
   }
 
-  /** Makes `change` visible to lookups, as a record that exists before the import. */
-  loadRecord(change: RecordChange): void {
-    const key = `${change.type}:${change.id}`;
-    const parentField = parentFields[change.type];
-    if (parentField && !this.changesById.has(key)) {
-      const parentKey = `${change.type}:${getFieldValue(change.record, parentField)}`;
-      const childIds = this.childIdsByParent.get(parentKey);
-      if (childIds) {
-        childIds.push(change.id);
-      } else {
-        this.childIdsByParent.set(parentKey, [change.id]);
-      }
+  private getIndex(type: RecordType): RecordIndex {
+    let index = this.indexesByType.get(type);
+    if (!index) {
+      index = { recordsById: new Map(), idsByParentId: new Map(), addedIds: new Set() };
+      this.indexesByType.set(type, index);
     }
-    this.changesById.set(key, change);
+    return index;
+  }
+
+  /** Makes the record of `change` visible to lookups, without counting it as added. */
+  loadRecord({ type, id, record }: RecordChange): void {
+    const { recordsById, idsByParentId } = this.getIndex(type);
+    const parentField = parentFields[type];
+    if (parentField && !recordsById.has(id)) {
+      const parentId = getFieldValue(record, parentField);
+      idsByParentId.set(parentId, (idsByParentId.get(parentId) ?? []).concat(id));
+    }
+    recordsById.set(id, record as AnyRecord);
   }
 
   getRecord<T extends RecordType>(type: T, id: string): RecordMap[T] | undefined {
-    const key = `${type}:${id}`;
-    return (this.rowChanges.get(key) ?? this.changesById.get(key))?.record as
+    const rowChange = this.rowChanges.findLast(change => change.type === type && change.id === id);
+    return (rowChange?.record ?? this.getIndex(type).recordsById.get(id)) as
       RecordMap[T] | undefined;
   }
 
@@ -59,20 +77,28 @@ export class Workspace {
     field: LookupField<T> | 'id',
     value: string,
   ): RecordMap[T][] {
-    if (field !== 'id' && field !== parentFields[type]) {
+    if (field === 'id') {
+      const record = this.getRecord(type, value);
+      return record ? [record] : [];
+    }
+    if (field !== parentFields[type]) {
       throw new Error(`Workspace has no index on ${type}.${field}`);
     }
-    const ids = new Set(field === 'id' ? [value] : this.childIdsByParent.get(`${type}:${value}`));
-    for (const change of this.rowChanges.values()) {
-      if (change.type === type && getFieldValue(change.record, field) === value) {
-        ids.add(change.id);
+    const ids = [...(this.getIndex(type).idsByParentId.get(value) ?? [])];
+    for (const change of this.rowChanges) {
+      if (
+        change.type === type &&
+        getFieldValue(change.record, field) === value &&
+        !ids.includes(change.id)
+      ) {
+        ids.push(change.id);
       }
     }
-    return [...ids].flatMap(id => this.getRecord(type, id) ?? []) as RecordMap[T][];
+    return ids.map(id => this.getRecord(type, id) as RecordMap[T]);
   }
 
   isAdded(type: RecordType, id: string): boolean {
-    return this.addedKeys.has(`${type}:${id}`);
+    return this.getIndex(type).addedIds.has(id);
   }
 
   /** Turns a refusal of the rule into a `RowError` that names the value from `input`. */
@@ -83,7 +109,7 @@ export class Workspace {
         const { type, field, value } = step.value;
         step = steps.next(this.findRecords(type, field as 'id', value) as AnyRecord[]);
       }
-      step.value.forEach(change => this.rowChanges.set(`${change.type}:${change.id}`, change));
+      this.rowChanges.push(...step.value);
     } catch (error) {
       if (!(error instanceof DomainError)) {
         throw error;
@@ -95,30 +121,34 @@ export class Workspace {
     }
   }
 
-  applyMutation(mutation: Mutation, occurredAt = this.context.occurredAt): void {
-    this.runSteps(applyMutation(mutation, { ...this.context, occurredAt }), mutation.input);
+  applyMutation(mutation: Mutation, occurredAt?: string): void {
+    const context = occurredAt ? { ...this.context, occurredAt } : this.context;
+    this.runSteps(applyMutation(mutation, context), mutation.input);
   }
 
-  /** Keeps the changes of the current row, and returns those that add a record. */
-  commitRow(): RecordChange[] {
-    const additions: RecordChange[] = [];
-    for (const [key, change] of this.rowChanges) {
-      if (!this.changesById.has(key)) {
-        this.addedKeys.add(key);
-        additions.push(change);
+  /** Keeps the changes of the current row, and returns the records that it adds. */
+  commitRow(): RecordReference[] {
+    const previousCount = this.additions.length;
+    for (const change of this.rowChanges) {
+      const { recordsById, addedIds } = this.getIndex(change.type);
+      if (!recordsById.has(change.id)) {
+        addedIds.add(change.id);
+        this.additions.push({ type: change.type, id: change.id });
       }
       this.loadRecord(change);
     }
-    this.rowChanges.clear();
-    return additions;
+    this.discardRow();
+    return this.additions.slice(previousCount);
   }
 
   discardRow(): void {
-    this.rowChanges.clear();
+    this.rowChanges = [];
   }
 
   /** Every added record in its final state, each after the record that it belongs to. */
   listAdditions(): RecordChange[] {
-    return [...this.addedKeys].flatMap(key => this.changesById.get(key) ?? []);
+    return this.additions.map(({ type, id }) =>
+      putRecord(type, this.getRecord(type, id) as AnyRecord),
+    );
   }
 }

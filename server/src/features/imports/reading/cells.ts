@@ -17,12 +17,14 @@ export interface RowCells {
   getText(field: ImportField, siteNumber?: number): string;
 }
 
+/** Printable ASCII that starts with a letter or a digit. Most cells are, and need only trimming. */
+const plainTextPattern = /^(\w[ -~]*)?$/;
 const placeholderPattern = /^(n\/a|#n\/a|none|null|unknown|unk|tbd|[-–—?]+)$/i;
 
 /** Removes padding, invisible characters, and the `="007"` or `'007` that keeps a cell as text. */
 export function cleanCell(rawText: string): string {
-  if (rawText === '') {
-    return '';
+  if (plainTextPattern.test(rawText)) {
+    return rawText.trim();
   }
   const text = rawText
     .replace(/\r\n?/g, '\n')
@@ -40,20 +42,23 @@ export function buildCellError({ title, text }: Cell, problem: string): RowError
 }
 
 export function readRowCells(row: SheetRow, columns: Column[]): RowCells {
-  const cells = columns.flatMap(({ field, title, siteNumber }, index) => {
+  const cellsByField = new Map<ImportField, (Cell & { siteNumber: number })[]>();
+  columns.forEach(({ field, title, siteNumber }, index) => {
     const text = field ? cleanCell(row.cells[index] ?? '') : '';
-    return text === '' || placeholderPattern.test(text) ? [] : [{ field, title, siteNumber, text }];
+    if (field && text !== '' && !placeholderPattern.test(text)) {
+      cellsByField.set(field, (cellsByField.get(field) ?? []).concat({ title, text, siteNumber }));
+    }
   });
 
   function list(field: ImportField, siteNumber?: number): Cell[] {
-    return cells.filter(
-      cell => cell.field === field && (siteNumber ?? cell.siteNumber) === cell.siteNumber,
-    );
+    const cells = cellsByField.get(field) ?? [];
+    return siteNumber === undefined ? cells : cells.filter(cell => cell.siteNumber === siteNumber);
   }
 
   function find(field: ImportField, siteNumber?: number): Cell | undefined {
-    const [first, ...others] = list(field, siteNumber);
-    const rival = others.find(cell => cell.text !== first?.text);
+    const cells = list(field, siteNumber);
+    const first = cells[0];
+    const rival = cells.find(cell => cell.text !== first?.text);
     if (first && rival) {
       throw buildCellError(
         rival,

@@ -39,9 +39,12 @@ function expandYear(year: number): number {
 }
 
 function buildDate(year: number, month: number, day: number): CalendarDate | null {
-  const date = new Date(Date.UTC(expandYear(year), month - 1, day));
-  const isValid = date.getUTCMonth() === month - 1 && date.getUTCFullYear() >= 1900;
-  return isValid ? date.toISOString().slice(0, 10) : null;
+  const fullYear = expandYear(year);
+  const isValid =
+    fullYear >= 1900 && new Date(Date.UTC(fullYear, month - 1, day)).getUTCMonth() === month - 1;
+  return isValid
+    ? [fullYear, month, day].map(part => String(part).padStart(2, '0')).join('-')
+    : null;
 }
 
 /** Both readings of a date such as 8/3/2019. One that is no real date is `null`. */

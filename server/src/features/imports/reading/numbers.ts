@@ -18,6 +18,9 @@ const maxNumberLength = 40;
 
 /** Rewrites the spellings that have one meaning, such as `(50)`, `6⅝` or `1.340,50`, as typed in the US. */
 function normalizeNumber(text: string): string {
+  if (/^[\d.]+$/.test(text)) {
+    return text;
+  }
   return text
     .replace(/([¼-¾⅐-⅞])/, ' $1')
     .normalize('NFKC')
