@@ -7,6 +7,7 @@ import type { Database } from '../../db/database';
 import { runCompanyWrite, runRuleSteps, type CompanyWrite } from '../../records/companyWrite';
 import { selectRecords } from '../../records/recordQueries';
 import type { Services } from '../../services';
+import { deleteKioskPin } from '../kiosk/pins';
 import { deleteCompanyRows } from '../team/companyDeletion';
 import { confirmPassword } from './passwords';
 
@@ -47,6 +48,7 @@ async function removeMember(
   await write.saveChanges([
     putRecord('member', { ...member, active: false, crewId: null, email: '', phone: '' }),
   ]);
+  await deleteKioskPin(write, memberId);
   return [];
 }
 
