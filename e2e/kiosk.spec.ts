@@ -134,3 +134,19 @@ test('a revoked kiosk returns to sign-in, and an owner who signs in sends its ev
 
   await expect.poll(() => listShifts(backend, tech)).toMatchObject([{ source: 'kiosk' }]);
 });
+
+test("a deactivated member's phone sends its clock events, flagged, before it signs out", async ({
+  phone,
+  backend,
+}) => {
+  const { owner, tech } = await createKioskCompany(backend);
+  await phone.launch(tech);
+  await phone.setOffline(true);
+  await phone.tap('Clock in');
+  await owner.call('POST', `/members/${tech.memberId}/deactivate`);
+
+  await phone.setOffline(false);
+
+  await expect(phone.getText('Your access to this company has ended.')).toBeVisible();
+  expect(await listShifts(backend, tech)).toMatchObject([{ source: 'phone', flagged: true }]);
+});
