@@ -1,7 +1,7 @@
 import { countDaysBetween, type CalendarDate } from '../calendar';
 import type { Customer } from '../customers/records';
 import type { Delivery, Invoice } from './records';
-import { isOverdue } from './status';
+import { isOpeningBalance, isOverdue } from './status';
 
 export const reminderLimits = { maxCount: 3, intervalDays: 7, maxOverdueDays: 90 };
 
@@ -17,6 +17,7 @@ export function isReminderDue(
   today: CalendarDate,
 ): boolean {
   return (
+    !isOpeningBalance(invoice) &&
     isOverdue(invoice, today) &&
     reminderCount < reminderLimits.maxCount &&
     countDaysBetween(lastSentDate, today) >= reminderLimits.intervalDays &&

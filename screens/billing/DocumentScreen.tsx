@@ -9,6 +9,7 @@ import { ScreenLayout } from '../../components/ScreenLayout';
 import { Section } from '../../components/Section';
 import { TwoPane } from '../../components/TwoPane';
 import type { BillingDocument } from '../../domain/billing/records';
+import { isOpeningBalance } from '../../domain/billing/status';
 import { useToday } from '../../hooks/useToday';
 import { useAppSelector } from '../../store/hooks';
 import { useRecord } from '../../store/records/hooks';
@@ -98,7 +99,7 @@ export function DocumentScreen(props: DocumentScreenProps): ReactElement {
           <>
             <BalanceCard document={document} />
             <DeliveryNotices document={document} />
-            {document.number === null && isStalled && (
+            {document.number === null && !isOpeningBalance(document) && isStalled && (
               <Notice tone="neutral" text={t('billing.detail.numberPending')} />
             )}
             {document.pendingCents > 0 && (

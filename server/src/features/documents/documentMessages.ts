@@ -1,5 +1,5 @@
 import type { BillingDocument, Invoice, Quote } from '@domain/billing/records';
-import { getPayableCents, isQuote } from '@domain/billing/status';
+import { getPayableCents, isOpeningBalance, isQuote } from '@domain/billing/status';
 import { formatCents, formatFullDate } from '@domain/format';
 
 /** What a mail and a text message say of a document. */
@@ -27,7 +27,8 @@ function buildQuoteMessage(companyName: string, quote: Quote): DocumentMessage {
 }
 
 function buildInvoiceMessage(companyName: string, invoice: Invoice): DocumentMessage {
-  const opening = `${companyName} sent you invoice ${invoice.number}.`;
+  const subject = isOpeningBalance(invoice) ? 'your account balance' : `invoice ${invoice.number}`;
+  const opening = `${companyName} sent you ${subject}.`;
   const payableCents = getPayableCents(invoice);
   return payableCents > 0
     ? {

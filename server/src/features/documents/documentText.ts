@@ -1,5 +1,5 @@
 import type { BillingDocument, Payment } from '@domain/billing/records';
-import { isQuote } from '@domain/billing/status';
+import { isOpeningBalance, isQuote } from '@domain/billing/status';
 import type { Customer } from '@domain/customers/records';
 
 const methodNames: Record<Payment['method'], string> = {
@@ -16,6 +16,9 @@ export function formatPaymentMethod({ method, label, checkNumber }: Payment): st
 
 /** Such as "Invoice INV-0042". */
 export function formatDocumentName(document: BillingDocument): string {
+  if (isOpeningBalance(document)) {
+    return 'Opening balance';
+  }
   return `${isQuote(document) ? 'Quote' : 'Invoice'} ${document.number}`;
 }
 

@@ -18,7 +18,7 @@ import type { Pdf } from '../../pdf/theme';
 import type { Services } from '../../services';
 import { getStatusNotice, listAmountNotes } from './documentNotices';
 import { findDocumentRecords, readSnapshot, type DocumentRecords } from './documentRecords';
-import { formatContact, formatPaymentMethod } from './documentText';
+import { formatContact, formatPaymentMethod, formatDocumentName } from './documentText';
 import { drawDocumentTotals, sumCountedCents } from './documentTotals';
 
 function listDateLines(document: BillingDocument, company: Company): string[] {
@@ -109,23 +109,26 @@ export async function renderDocumentPdf(
   const amountNotes = listAmountNotes(document);
   const title = isQuote(document) ? 'Quote' : 'Invoice';
 
-  return renderPdf({ letterhead, title, subtitle: document.number ?? '' }, pdf => {
-    if (statusNotice) {
-      drawNotice(pdf, statusNotice.tone, statusNotice.text);
-    }
-    drawParticulars(pdf, records, letterhead.company);
-    if (isQuote(document) && document.title !== '') {
-      drawParagraph(pdf, document.title, 'name');
-    }
-    drawLines(pdf, document);
-    drawDocumentTotals(pdf, records);
-    if (amountNotes.length > 0) {
-      drawNotice(pdf, 'primary', amountNotes.join(' '));
-    }
-    if (hasPaymentDetails && payments.length > 0) {
-      drawPayments(pdf, records);
-    }
-    drawTextSection(pdf, 'Notes', document.notes);
-    drawTextSection(pdf, 'Terms', document.terms);
-  });
+  return renderPdf(
+    { letterhead, title, subtitle: document.number ?? formatDocumentName(document) },
+    pdf => {
+      if (statusNotice) {
+        drawNotice(pdf, statusNotice.tone, statusNotice.text);
+      }
+      drawParticulars(pdf, records, letterhead.company);
+      if (isQuote(document) && document.title !== '') {
+        drawParagraph(pdf, document.title, 'name');
+      }
+      drawLines(pdf, document);
+      drawDocumentTotals(pdf, records);
+      if (amountNotes.length > 0) {
+        drawNotice(pdf, 'primary', amountNotes.join(' '));
+      }
+      if (hasPaymentDetails && payments.length > 0) {
+        drawPayments(pdf, records);
+      }
+      drawTextSection(pdf, 'Notes', document.notes);
+      drawTextSection(pdf, 'Terms', document.terms);
+    },
+  );
 }

@@ -27,45 +27,48 @@ export function renderReceiptPdf(
     formatFullDate(toCalendarDate(instant, letterhead.company.timeZone));
   const documentName = formatDocumentName(document);
 
-  return renderPdf({ letterhead, title: 'Receipt', subtitle: `For ${document.number}` }, pdf => {
-    drawKeyValues(
-      pdf,
-      [
-        { label: 'Received from', value: formatContact(customer) },
-        { label: 'Service address', value: site?.address ?? '' },
-      ],
-      { columnCount: 2 },
-    );
-    drawTable(
-      pdf,
-      [
-        { title: 'Date', width: 100 },
-        { title: 'Payment' },
-        { title: 'Amount', width: 100, align: 'right' },
-      ],
-      [
+  return renderPdf(
+    { letterhead, title: 'Receipt', subtitle: `For ${document.number ?? documentName}` },
+    pdf => {
+      drawKeyValues(
+        pdf,
         [
-          formatFullDate(payment.date),
-          joinDetails(formatPaymentMethod(payment), payment.quoteId && 'deposit'),
-          formatCents(payment.cents),
+          { label: 'Received from', value: formatContact(customer) },
+          { label: 'Service address', value: site?.address ?? '' },
         ],
-        ...payment.refunds.map(({ occurredAt, cents }) => [
-          formatInstant(occurredAt),
-          'Refund',
-          formatCents(-cents),
-        ]),
-      ],
-    );
-    drawTotals(pdf, [], { label: 'Amount paid', value: formatCents(getNetCents(payment)) });
-    drawHeading(pdf, `${documentName} as of ${formatInstant(new Date().toISOString())}`);
-    drawKeyValues(pdf, [
-      { label: 'Total', value: formatCents(document.total) },
-      { label: 'Paid so far', value: formatCents(document.paidCents) },
-      {
-        label: isQuote(document) ? 'Deposit still due' : 'Balance due',
-        value: formatCents(getBalanceCents(document)),
-      },
-    ]);
-    drawTextSection(pdf, 'Terms', document.terms);
-  });
+        { columnCount: 2 },
+      );
+      drawTable(
+        pdf,
+        [
+          { title: 'Date', width: 100 },
+          { title: 'Payment' },
+          { title: 'Amount', width: 100, align: 'right' },
+        ],
+        [
+          [
+            formatFullDate(payment.date),
+            joinDetails(formatPaymentMethod(payment), payment.quoteId && 'deposit'),
+            formatCents(payment.cents),
+          ],
+          ...payment.refunds.map(({ occurredAt, cents }) => [
+            formatInstant(occurredAt),
+            'Refund',
+            formatCents(-cents),
+          ]),
+        ],
+      );
+      drawTotals(pdf, [], { label: 'Amount paid', value: formatCents(getNetCents(payment)) });
+      drawHeading(pdf, `${documentName} as of ${formatInstant(new Date().toISOString())}`);
+      drawKeyValues(pdf, [
+        { label: 'Total', value: formatCents(document.total) },
+        { label: 'Paid so far', value: formatCents(document.paidCents) },
+        {
+          label: isQuote(document) ? 'Deposit still due' : 'Balance due',
+          value: formatCents(getBalanceCents(document)),
+        },
+      ]);
+      drawTextSection(pdf, 'Terms', document.terms);
+    },
+  );
 }

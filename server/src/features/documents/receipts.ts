@@ -45,7 +45,7 @@ export const sendReceiptJob: BackgroundJob<ReceiptRequest> = {
       subject: `Your receipt from ${letterhead.company.name}`,
       paragraphs: listReceiptParagraphs(records),
       pdf: {
-        baseName: `Receipt-${records.document.number}`,
+        baseName: `Receipt-${records.document.number ?? 'opening-balance'}`,
         content: await renderReceiptPdf(letterhead, records),
       },
     });

@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { isReminderDue } from '@domain/billing/reminders';
+import { addDays } from '@domain/calendar';
 import { stringify } from 'csv-stringify/sync';
 import { describe, expect, test } from 'vitest';
 import { buildCustomerFile } from '../../../test/importBenchmark';
@@ -217,6 +219,15 @@ describe('an opening balance', () => {
     await payInFull(owner, invoice);
 
     expect(await pullRecords(owner, 'invoice')).toMatchObject([{ status: 'paid' }]);
+  });
+
+  test('gets no overdue reminder', async () => {
+    const { invoice } = await importBalance();
+    const history = { reminderCount: 0, lastSentDate: invoice.issueDate };
+
+    const isDue = isReminderDue(invoice, history, addDays(invoice.dueDate, 10));
+
+    expect(isDue).toBe(false);
   });
 
   test('cannot be edited', async () => {

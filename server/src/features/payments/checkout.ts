@@ -8,6 +8,7 @@ import { runRuleSteps } from '../../records/companyWrite';
 import { loadRecords } from '../../records/recordQueries';
 import type { Services } from '../../services';
 import { hashToken } from '../auth/secrets';
+import { formatDocumentName } from '../documents/documentText';
 import { callGateway } from './callGateway';
 import { getDocumentUrl, type DocumentLink } from './documentLinks';
 import { reconcileAccount } from './reconciliation';
@@ -54,7 +55,8 @@ export async function startCheckout(
   const { method, receiptEmail } = form;
   const cents = parseCentsInput(form.amount) ?? NaN;
   await runRuleSteps(scope, validateCheckout(document, { cents, receiptEmail }));
-  const description = `${reference.type === 'quote' ? 'Deposit for' : 'Invoice'} ${document.number}`;
+  const description =
+    reference.type === 'quote' ? `Deposit for ${document.number}` : formatDocumentName(document);
   return callGateway(services, gateway =>
     gateway.openCheckout(companyId, checkoutId, {
       reference,
