@@ -55,5 +55,10 @@ export async function createDatabaseIfMissing(
 }
 
 export async function dropDatabase(name: string): Promise<void> {
-  await runMaintenanceQuery(`drop database if exists ${pg.escapeIdentifier(name)} with (force)`);
+  // Not `with (force)`, which a role that is no superuser is refused while autovacuum is connected.
+  await runMaintenanceQuery(
+    'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = user',
+    [name],
+  );
+  await runMaintenanceQuery(`drop database if exists ${pg.escapeIdentifier(name)}`);
 }
