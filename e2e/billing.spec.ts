@@ -164,7 +164,7 @@ test('a reversed check reopens the balance', async ({ phone }) => {
   await phone.tap(/Check 1042/);
   await phone.tap(/Reverse payment/);
   await phone.fill({ Reason: 'Bounced' });
-  await phone.tap('Save');
+  await phone.tap('Reverse payment');
 
   await expect(phone.getText('$0.00 of $108.00 paid')).toBeVisible();
 });
@@ -177,7 +177,7 @@ test('an overpayment can be applied to the next invoice', async ({ phone }) => {
   await openDocument(phone, 'INV-0002');
 
   await phone.tap(/\$12.00 of credit/);
-  await phone.tap('Save');
+  await phone.tap('Apply credit');
 
   await expect(phone.getText('$12.00 of $108.00 paid')).toBeVisible();
 });

@@ -108,7 +108,8 @@ export const billing = {
     methods: { email: 'Email', text: 'Text' },
     recipients: { email: 'Email address', text: 'Mobile number' },
     submitTitles: { email: 'Send email', text: 'Send text' },
-    withoutPayments: 'You can still hand it over in person, and record cash or a check.',
+    withoutPayments:
+      'You can still share its PDF, hand it over in person, and record cash or a check.',
     waiting: 'To {{recipient}}: $t(sync.failures.unreachable)',
     failed: 'Could not deliver to {{recipient}}. {{reason}}',
     queued: 'Sending to {{recipient}}',

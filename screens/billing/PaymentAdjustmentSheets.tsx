@@ -39,7 +39,13 @@ export function ReversalSheet({ payment, ...sheet }: PaymentSheetProps): ReactEl
   }
 
   return (
-    <FormSheet {...sheet} title={t('billing.payments.reverse')} form={form} onSave={handleSave}>
+    <FormSheet
+      {...sheet}
+      title={t('billing.payments.reverse')}
+      submitTitle={t('billing.payments.reverse')}
+      form={form}
+      onSave={handleSave}
+    >
       <AppText color="muted">{t('billing.payments.reverseMessage')}</AppText>
       <TextField name="reason" label={t('billing.payments.reason')} />
     </FormSheet>
@@ -63,7 +69,13 @@ export function RefundSheet({ payment, ...sheet }: PaymentSheetProps): ReactElem
   }
 
   return (
-    <FormSheet {...sheet} title={t('billing.payments.refund')} form={form} onSave={handleSave}>
+    <FormSheet
+      {...sheet}
+      title={t('billing.payments.refund')}
+      submitTitle={t('billing.payments.refund')}
+      form={form}
+      onSave={handleSave}
+    >
       <AppText color="muted">{t('billing.payments.refundMessage')}</AppText>
       <AmountField />
       <TextField name="reason" label={t('billing.payments.reason')} />
@@ -90,7 +102,13 @@ export function CreditSheet({
   }
 
   return (
-    <FormSheet {...sheet} title={t('billing.payments.applyCredit')} form={form} onSave={handleSave}>
+    <FormSheet
+      {...sheet}
+      title={t('billing.payments.applyCredit')}
+      submitTitle={t('billing.payments.applyCredit')}
+      form={form}
+      onSave={handleSave}
+    >
       <AppText color="muted">
         {t('billing.payments.creditAvailable', { amount: formatCents(creditCents) })}
       </AppText>
