@@ -17,7 +17,6 @@ export const common = {
   delete: 'Delete',
   discard: 'Discard',
   done: 'Done',
-  edit: 'Edit',
   goBack: 'Go back',
   loading: 'Loading',
   moreActions: 'More actions',

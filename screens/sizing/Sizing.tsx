@@ -55,7 +55,7 @@ export function Sizing({ route }: ScreenProps<'Sizing'>): ReactElement {
         <Notice
           tone="primary"
           icon="gift-outline"
-          text={t('sizing.brands.included')}
+          text={t('sizing.includedBrand')}
           trailingText={t('common.choose')}
           onPress={brandSheet.open}
         />
