@@ -103,7 +103,10 @@ test('feedback with a photo that is written offline reaches the operator', async
 
   await phone.setOffline(false);
 
-  const mail = await backend.readLatestMessage('operator@wellhead.example');
-  expect(mail.text).toContain('The board needs a month view.');
-  expect(mail.text).toContain('Photos added: 1');
+  // Other tests also mail the operator, so this is not always the latest message.
+  await expect
+    .poll(async () =>
+      (await backend.listMessages('operator@wellhead.example')).map(mail => mail.text),
+    )
+    .toContainEqual(expect.stringMatching(/The board needs a month view\..*Photos added: 1/s));
 });

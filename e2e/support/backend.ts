@@ -49,6 +49,7 @@ export function createBackend(request) {
     openDemoSession: firstName =>
       openSession('/fixtures/sessions', { email: `${firstName}@ridgeline.example` }),
     queryDatabase: (sql, values = []) => send('POST', '/fixtures/query', { data: { sql, values } }),
+    listMessages,
     readLatestMessage,
     readCode: async (recipient, minCount = 1) =>
       /\b\d{6}\b/.exec((await readLatestMessage(recipient, minCount)).text)[0],
