@@ -19,6 +19,8 @@ async function main(): Promise<void> {
       `Preview    http://localhost:${process.env.RCT_METRO_PORT ?? 8081} (the first load takes about a minute)`,
       `API        ${config.PUBLIC_URL}`,
       `Dev inbox  ${config.PUBLIC_URL}/dev/inbox (mail and text messages, with sign-in codes)`,
+      `Account    ${config.PUBLIC_URL}/web (the owner's web account)`,
+      `Sandbox    ${config.PUBLIC_URL}/dev/payments (settles and returns test payments)`,
       `Demo logins, all with the password ${demoPassword}`,
       ...Object.values(demoLogins).map(
         ({ role, email, kioskPin }) =>

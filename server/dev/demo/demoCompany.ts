@@ -10,6 +10,7 @@ import { seedCustomers } from './customers';
 import { seedEquipment } from './equipment';
 import { seedHomeowners } from './homeowners';
 import { seedJobs } from './jobs';
+import { seedKioskPins } from './kiosk';
 import { demoLogins, demoPassword, type DemoLogin } from './logins';
 import { seedMechanics } from './mechanics';
 import { seedPayments } from './payments';
@@ -75,6 +76,7 @@ export async function seedDemoCompany(services: Services): Promise<void> {
   await seedBilling(context, wells);
   await seedPayments(context, wells);
   await seedTime(context, wells);
+  await seedKioskPins(context);
   await seedWellTests(context, wells);
   await seedHomeowners(context, wells);
   await seedMechanics(context, wells);
