@@ -15,7 +15,7 @@ export function useFormSubmit<Values extends FieldValues>(
   save: (values: Values) => Promise<unknown> | void,
   fieldGroups: FieldGroups = {},
 ): () => Promise<void> {
-  function showError(error: unknown, values: Values): void {
+  function showRefusal(error: unknown, values: Values): void {
     const group = error instanceof MutationRefusal ? fieldGroups[error.mutationType] : undefined;
     const fieldErrors = (getErrorBody(error)?.fieldErrors ?? [])
       .map(fieldError => ({
@@ -35,7 +35,7 @@ export function useFormSubmit<Values extends FieldValues>(
     try {
       await save(values);
     } catch (error) {
-      showError(error, values);
+      showRefusal(error, values);
     }
   });
   return () => submit();

@@ -1,18 +1,18 @@
 import { useState } from 'react';
-import type { ApiClient } from '../../services/apiClient';
-import { useApi, useAppDispatch } from '../../store/hooks';
-import { syncRequested } from '../../store/sync/slice';
-import { formatError } from '../../utils/errorText';
-import { showErrorToast, showSuccessToast } from '../../utils/toasts';
+import type { ApiClient } from '../services/apiClient';
+import { useApi, useAppDispatch } from '../store/hooks';
+import { syncRequested } from '../store/sync/slice';
+import { formatError } from '../utils/errorText';
+import { showErrorToast, showSuccessToast } from '../utils/toasts';
 
-interface TeamRequest {
+interface ServerAction {
   /** Reports the outcome in a toast, and syncs so that the screen shows it. */
   send(request: (api: ApiClient) => Promise<unknown>, successText: string): Promise<void>;
   isPending: boolean;
 }
 
-/** A change of access is never queued, because the owner must know that it has taken effect. */
-export function useTeamRequest(): TeamRequest {
+/** For a change that is never queued, such as of access, because it must take effect at once. */
+export function useServerAction(): ServerAction {
   const api = useApi();
   const dispatch = useAppDispatch();
   const [isPending, setIsPending] = useState(false);

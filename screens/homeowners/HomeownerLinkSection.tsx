@@ -13,7 +13,7 @@ import { useToggle } from '../../hooks/useToggle';
 import { useAppNavigation } from '../../navigation/routes';
 import { useRecord, useRecordsBy } from '../../store/records/hooks';
 import { useCompany, usePermission } from '../../store/session/hooks';
-import { useTeamRequest } from '../team/useTeamRequest';
+import { useServerAction } from '../../hooks/useServerAction';
 import { ConnectOffNotice } from './ConnectOffNotice';
 import { formatRecipient } from './formatRecipient';
 
@@ -45,7 +45,7 @@ export function HomeownerLinkSection({ customerId }: { customerId: string }): Re
   const customer = useRecord('customer', customerId);
   const [link] = useRecordsBy('homeownerLink', 'customerId', customerId);
   const unlinkSheet = useToggle();
-  const { send, isPending } = useTeamRequest();
+  const { send, isPending } = useServerAction();
 
   if (!canEdit || !customer || customer.archived) {
     return null;

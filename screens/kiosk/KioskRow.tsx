@@ -7,7 +7,7 @@ import { ListRow } from '../../components/ListRow';
 import { useToggle } from '../../hooks/useToggle';
 import type { ApiSchemas } from '../../services/apiClient';
 import { useCompany } from '../../store/session/hooks';
-import { useTeamRequest } from '../team/useTeamRequest';
+import { useServerAction } from '../../hooks/useServerAction';
 import { formatClock } from './formatClock';
 
 interface KioskRowProps {
@@ -20,7 +20,7 @@ export function KioskRow({ kiosk, onRevoked }: KioskRowProps): ReactElement {
   const { t } = useTranslation();
   const { timeZone } = useCompany();
   const confirmSheet = useToggle();
-  const { send } = useTeamRequest();
+  const { send } = useServerAction();
   return (
     <>
       <ListRow

@@ -10,7 +10,7 @@ import { useDateFormat } from '../../hooks/useDateFormat';
 import { useToggle } from '../../hooks/useToggle';
 import { usePermission } from '../../store/session/hooks';
 import { joinDetails } from '../../utils/format';
-import { useTeamRequest } from './useTeamRequest';
+import { useServerAction } from '../../hooks/useServerAction';
 
 export function InviteRow({ invite }: { invite: Invite }): ReactElement {
   const { id, email, role, sentAt } = invite;
@@ -18,7 +18,7 @@ export function InviteRow({ invite }: { invite: Invite }): ReactElement {
   const { formatDayOfInstant } = useDateFormat();
   const canEdit = usePermission('team.edit');
   const menu = useToggle();
-  const { send } = useTeamRequest();
+  const { send } = useServerAction();
   return (
     <>
       <ListRow

@@ -12,7 +12,7 @@ import { useToggle } from '../../hooks/useToggle';
 import { useAppNavigation } from '../../navigation/routes';
 import { useRecords } from '../../store/records/hooks';
 import { useActor } from '../../store/session/hooks';
-import { useTeamRequest } from './useTeamRequest';
+import { useServerAction } from '../../hooks/useServerAction';
 
 /** What an owner can do about a member's access. */
 export function MemberAccess({ member }: { member: Member }): ReactElement | null {
@@ -22,7 +22,7 @@ export function MemberAccess({ member }: { member: Member }): ReactElement | nul
   const isSelf = useActor().memberId === id;
   const members = useRecords('member');
   const confirmSheet = useToggle();
-  const { send, isPending } = useTeamRequest();
+  const { send, isPending } = useServerAction();
 
   if (isLastOwner(members, member)) {
     return null;

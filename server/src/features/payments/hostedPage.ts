@@ -20,7 +20,7 @@ import { loadFile } from '../files/service';
 import { checkoutFormSchema, confirmCheckout, startCheckout } from './checkout';
 import { getDocumentUrl, resolveDocumentToken, type DocumentLink } from './documentLinks';
 import { findHostedDocument } from './hostedDocument';
-import { describeCheckout, listPaymentRows } from './paymentText';
+import { describeCheckout, listPaymentSummaries } from './paymentText';
 import { calculateRevision } from './revision';
 
 type PageRequest = Request<{ token: string }>;
@@ -73,7 +73,7 @@ async function sendDocumentPage(
     pagePath,
     status: getDisplayStatus(document, hosted.today),
     balanceCents: getBalanceCents(document),
-    paymentRows: listPaymentRows(payments),
+    paymentRows: listPaymentSummaries(payments),
     revision: calculateRevision(document),
     invoiceUrl:
       issuedInvoice &&

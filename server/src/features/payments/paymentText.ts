@@ -9,21 +9,21 @@ export interface PageNotice {
   text: string;
 }
 
-interface PaymentRow {
+interface PaymentSummary {
   title: string;
   details: string;
   amount: string;
   badge: { tone: PageNotice['tone']; label: string } | null;
 }
 
-const badges: Record<Payment['status'], PaymentRow['badge']> = {
+const badges: Record<Payment['status'], PaymentSummary['badge']> = {
   pending: { tone: 'warning', label: 'Processing' },
   succeeded: null,
   failed: { tone: 'error', label: 'Returned' },
 };
 
 /** Leaves out declined attempts, and what staff have reversed, whose reason is their own note. */
-export function listPaymentRows(payments: Payment[]): PaymentRow[] {
+export function listPaymentSummaries(payments: Payment[]): PaymentSummary[] {
   return payments
     .filter(({ cents, failure }) => cents > 0 && (!failure || failure.kind === 'returned'))
     .map(payment => {
