@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { createPaidCustomer, openSetting, setLedgerFault } from './support/accounting';
 import { chooseMenuItem } from './support/billing';
 import { expect, test } from './support/fixtures';
+import { signInOnWeb } from './support/webAccount';
 
 let owner;
 test.beforeEach(async ({ backend }) => {
@@ -71,4 +72,17 @@ test('this month’s invoices are shared as a spreadsheet', async ({ phone }) =>
   expect(await readFile(await download.path(), 'utf8')).toContain(
     'Partly paid,100.00,8.00,108.00,50.00,58.00',
   );
+});
+
+test('the owner downloads all data from the web account', async ({ page, backend }) => {
+  await signInOnWeb(page, backend, owner);
+  await page.getByRole('link', { name: 'Export' }).click();
+
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    page.getByRole('link', { name: 'Download ZIP' }).click(),
+  ]);
+
+  expect(download.suggestedFilename()).toMatch(/^wellhead-export-.*\.zip$/);
+  expect(await readFile(await download.path(), 'latin1')).toContain('records/invoices.csv');
 });

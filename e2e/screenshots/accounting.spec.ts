@@ -1,5 +1,6 @@
 import { createPaidCustomer, openSetting, setLedgerFault } from '../support/accounting';
 import { expect, test } from '../support/fixtures';
+import { signInOnWeb } from '../support/webAccount';
 
 test('accounting sync', async ({ phone, backend, request, capture }) => {
   const owner = await backend.createOwner();
@@ -33,4 +34,10 @@ test('export for the bookkeeper', async ({ phone, backend, capture }) => {
   await capture('accounting-export-offline');
   await phone.pickDateTime('To', '2020-01-01');
   await capture('accounting-export-range');
+});
+
+test('the Export tab of the web account', async ({ page, backend, capture }) => {
+  await signInOnWeb(page, backend, await backend.createOwner());
+  await page.getByRole('link', { name: 'Export' }).click();
+  await capture('accounting-web', page);
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { FilterChips } from '../../components/FilterChips';
 import { DateTimeField } from '../../components/forms/DateTimeField';
 import { Form } from '../../components/forms/Form';
@@ -62,9 +62,9 @@ export function AccountingExport(): ReactElement {
           value={selectedPeriod}
           onChange={period => period && form.reset(getPeriodRange(period, today))}
         />
-        <View style={layout.row}>
+        <View style={layout.wrappingRow}>
           {(['from', 'to'] as const).map(name => (
-            <View key={name} style={layout.fill}>
+            <View key={name} style={styles.dateField}>
               <DateTimeField name={name} label={t(`accounting.export.${name}`)} mode="date" />
             </View>
           ))}
@@ -75,3 +75,7 @@ export function AccountingExport(): ReactElement {
     </Form>
   );
 }
+
+const styles = StyleSheet.create({
+  dateField: { flexGrow: 1, flexBasis: 160 },
+});

@@ -9,6 +9,7 @@ import { reportRefusal } from '../../../pages/errorPage';
 import { sendPage } from '../../../pages/sendPage';
 import type { Services } from '../../../services';
 import { deleteSession } from '../../auth/sessions';
+import { createExportPages } from '../../exports/exportPages';
 import { assignPlanBrand, changeAddOn, changeSeats } from '../planChanges';
 import { loadHistoryPage, loadPlanPage } from './accountPages';
 import { createSignInRouter } from './signInRouter';
@@ -24,6 +25,7 @@ type OwnerHandler = (request: Request, response: Response, session: WebSession) 
 
 export function createWebAccountRouter(services: Services): Router {
   const { database, config } = services;
+  const { showExport, downloadExport } = createExportPages(services);
 
   function requireOwner(handle: OwnerHandler): RequestHandler {
     return async (request, response) => {
@@ -85,6 +87,8 @@ export function createWebAccountRouter(services: Services): Router {
     .use(createSignInRouter(services))
     .get('/', requireOwner(showPlan))
     .get('/history', requireOwner(showHistory))
+    .get('/export', requireOwner(showExport))
+    .get('/export/download', requireOwner(downloadExport))
     .post('/seats', requireOwner(saveSeats))
     .post('/add-ons', requireOwner(saveAddOn))
     .post('/brands', requireOwner(saveBrand))
