@@ -15,9 +15,14 @@ export type ViolationsByField = Record<string, Violation | null>;
 export const maxLengths = { name: 200, phone: 40, email: 254, address: 500, notes: 10_000 };
 
 export function listFieldErrors(violations: ViolationsByField): FieldError[] {
-  return Object.entries(violations).flatMap(([field, violation]) =>
-    violation ? [{ field, ...violation }] : [],
-  );
+  const fieldErrors: FieldError[] = [];
+  for (const field of Object.keys(violations)) {
+    const violation = violations[field];
+    if (violation) {
+      fieldErrors.push({ field, ...violation });
+    }
+  }
+  return fieldErrors;
 }
 
 /** Throws `invalid_input` with one field error for each non-null entry of `violations`. */

@@ -17,7 +17,8 @@ export function deriveCustomerId({ id, sourceId, fields }: CustomerDraft): strin
 }
 
 function listStreetKeys(name: string, addresses: string[]): string[] {
-  return addresses.map(address => `${normalizeText(name)}|${normalizeText(address).split(' ')[0]}`);
+  const nameKey = normalizeText(name);
+  return addresses.map(address => `${nameKey}|${normalizeText(address).split(' ')[0]}`);
 }
 
 /** Finds the customer that a row means, among the existing ones and those of earlier rows. */

@@ -76,13 +76,14 @@ function planRow(
   planner: RowPlanner,
   workspace: Workspace,
 ): RowResult {
-  const result = { rowNumber: row.number, label: buildRowLabel(row, table) };
+  const label = buildRowLabel(row, table);
   try {
     assertDataRow(row, table.columns);
     const messages = planner.planRow(row);
     const addedTypes = workspace.commitRow().map(change => change.type as ImportedType);
     return {
-      ...result,
+      rowNumber: row.number,
+      label,
       outcome: addedTypes.length > 0 ? 'added' : 'matched',
       addedTypes,
       messages,
@@ -92,7 +93,13 @@ function planRow(
       throw error;
     }
     workspace.discardRow();
-    return { ...result, outcome: 'skipped', addedTypes: [], messages: [error.message] };
+    return {
+      rowNumber: row.number,
+      label,
+      outcome: 'skipped',
+      addedTypes: [],
+      messages: [error.message],
+    };
   }
 }
 

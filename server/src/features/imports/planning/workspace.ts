@@ -63,7 +63,8 @@ export class Workspace {
       const parentId = getFieldValue(record, parentField);
       idsByParentId.set(parentId, (idsByParentId.get(parentId) ?? []).concat(id));
     }
-    recordsById.set(id, record as AnyRecord);
+    // The rules build records by spreading, for which V8 allocates a hidden class per record.
+    recordsById.set(id, Object.assign({}, record) as AnyRecord);
   }
 
   getRecord<T extends RecordType>(type: T, id: string): RecordMap[T] | undefined {

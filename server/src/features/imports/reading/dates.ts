@@ -93,8 +93,14 @@ export function readDate(cell: Cell | undefined, order: DateOrder): CalendarDate
 /** Infers the order from the dates that have one reading. `notice` shows its effect on one that has two. */
 export function detectDateOrder({ columns, rows }: Table): { order: DateOrder; notice?: string } {
   const columnIndex = columns.findIndex(column => column.field === 'installedAt');
-  const dates = rows.flatMap(({ number, cells }) => {
-    const text = removeTime(cleanCell(cells[columnIndex] ?? ''));
+  // Each distinct text is parsed once, with the number of its first row.
+  const rowNumbersByText = new Map<string, number>();
+  for (const { number, cells } of rows) {
+    const rawText = cells[columnIndex] ?? '';
+    rowNumbersByText.set(rawText, rowNumbersByText.get(rawText) ?? number);
+  }
+  const dates = [...rowNumbersByText].flatMap(([rawText, number]) => {
+    const text = removeTime(cleanCell(rawText));
     return yearLastPattern.test(text) ? [{ number, text, ...listReadings(text) }] : [];
   });
   const hasMonthFirst = dates.some(date => date.monthFirst && !date.dayFirst);
