@@ -12,6 +12,7 @@ import type { CalendarDate } from '@domain/calendar';
 import { formatCents, formatFullDate, joinDetails } from '@domain/format';
 import { loadRecords } from '../../records/recordQueries';
 import type { Services } from '../../services';
+import { formatDocumentName } from '../documents/documentText';
 import { getDocumentUrl } from '../payments/documentLinks';
 import type { Homeowner } from './sessions';
 import type { Badge, Row } from './summaries';
@@ -36,7 +37,7 @@ function getInvoiceBadge(invoice: Invoice, today: CalendarDate): Badge {
 
 function summarizeInvoice(invoice: Invoice, today: CalendarDate): Row {
   return {
-    title: `Invoice ${invoice.number}`,
+    title: formatDocumentName(invoice),
     details: [`${formatCents(getBalanceCents(invoice))} due ${formatFullDate(invoice.dueDate)}`],
     badge: getInvoiceBadge(invoice, today),
   };
