@@ -16,6 +16,7 @@ import { useRecord } from '../../store/records/hooks';
 import { useCompany } from '../../store/session/hooks';
 import { selectSyncProblem } from '../../store/sync/slice';
 import { formatCents, joinDetails } from '../../utils/format';
+import { AccountingErrorNotice } from '../accounting/AccountingErrorNotice';
 import { ShareDocumentButton } from '../documents/ShareDocumentButton';
 import { LineRow } from '../lines/LineRow';
 import { BalanceCard } from './BalanceCard';
@@ -99,6 +100,7 @@ export function DocumentScreen(props: DocumentScreenProps): ReactElement {
           <>
             <BalanceCard document={document} />
             <DeliveryNotices document={document} />
+            <AccountingErrorNotice recordIds={[document.id, ...document.paymentIds]} />
             {document.number === null && !isOpeningBalance(document) && isStalled && (
               <Notice tone="neutral" text={t('billing.detail.numberPending')} />
             )}
