@@ -2,13 +2,14 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { toCalendarDate } from '../domain/calendar';
 import type { PushMessage } from '../domain/crews/pushMessage';
+import { joinDetails } from '../domain/format';
 import { i18n } from '../i18n';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { selectAppStage, selectCompany } from '../store/session/selectors';
 import { startLiveUpdates } from '../store/sync/liveUpdates';
 import { syncRequested } from '../store/sync/slice';
 import type { AppThunk } from '../store/types';
-import { formatDate, joinDetails } from '../utils/format';
+import { formatDate } from '../utils/format';
 import { showNotificationToast } from '../utils/toasts';
 
 function showAssignment({ jobTitle, date, isEmergency }: PushMessage): AppThunk {

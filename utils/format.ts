@@ -2,24 +2,6 @@ import dayjs from 'dayjs';
 import type { CalendarDate } from '../domain/calendar';
 import { i18n } from '../i18n';
 
-function groupThousands(digits: string): string {
-  return digits.replace(/^(-?\d+)/, whole => whole.replace(/\B(?=(\d{3})+$)/g, ','));
-}
-
-/** With at most `maxDecimalPlaces` decimals and no trailing zeros, such as `1,250` or `6.625`. */
-export function formatNumber(value: number, maxDecimalPlaces = 3): string {
-  return groupThousands(String(Number(value.toFixed(maxDecimalPlaces))));
-}
-
-/** With exactly one decimal, such as `267.0`. */
-export function formatTenths(value: number): string {
-  return groupThousands(value.toFixed(1));
-}
-
-export function formatCents(cents: number): string {
-  return `${cents < 0 ? '-' : ''}$${groupThousands((Math.abs(cents) / 100).toFixed(2))}`;
-}
-
 /** The text that a number field starts with. */
 export function formatNumberInput(value: number | null): string {
   return value === null ? '' : String(value);
@@ -39,11 +21,6 @@ export function formatDate(date: CalendarDate, today: CalendarDate): string {
 
 export function formatLongDate(date: CalendarDate): string {
   return dayjs(date).format('dddd, MMMM D');
-}
-
-/** Joins the parts of a secondary line, and leaves out the missing ones. */
-export function joinDetails(...parts: (string | null | undefined | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
 }
 
 export function formatInitials(name: string): string {

@@ -10,11 +10,11 @@ import { MetricRow, MetricTile } from '../../components/MetricTile';
 import { RetryNotice } from '../../components/RetryNotice';
 import { Section } from '../../components/Section';
 import type { ExportRange } from '../../domain/accounting/books';
+import { formatCents } from '../../domain/format';
 import { useRequest } from '../../hooks/useRequest';
 import { useShareDownload } from '../../hooks/useShareDownload';
 import type { components } from '../../services/apiTypes';
 import { useApi } from '../../store/hooks';
-import { formatCents } from '../../utils/format';
 
 type Summary = components['schemas']['AccountingExportSummary'];
 

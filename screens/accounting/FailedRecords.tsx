@@ -6,9 +6,9 @@ import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { ledgerRecordTypes, type AccountingLink } from '../../domain/accounting/records';
+import { formatCents, formatNumber, joinDetails } from '../../domain/format';
 import { useAppNavigation } from '../../navigation/routes';
 import { useRecord } from '../../store/records/hooks';
-import { formatCents, formatNumber, joinDetails } from '../../utils/format';
 import { formatFailureReason } from './failedLinks';
 import { recordIcons } from './recordIcons';
 

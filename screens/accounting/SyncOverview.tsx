@@ -10,12 +10,13 @@ import { Section } from '../../components/Section';
 import { StatusBadge } from '../../components/StatusBadge';
 import { ledgerRecordTypes } from '../../domain/accounting/records';
 import { toWallTime } from '../../domain/calendar';
+import { formatNumber } from '../../domain/format';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useRecordsBy } from '../../store/records/hooks';
 import { useCompany } from '../../store/session/hooks';
 import { layout } from '../../styles/layout';
 import type { Tone } from '../../styles/tokens';
-import { formatNumber, formatTimeOfDay } from '../../utils/format';
+import { formatTimeOfDay } from '../../utils/format';
 import { recordIcons } from './recordIcons';
 
 export type SyncState = 'unavailable' | 'disconnected' | 'syncing' | 'failed' | 'synced';

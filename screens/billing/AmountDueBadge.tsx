@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBadge } from '../../components/StatusBadge';
 import { calculateReceivables } from '../../domain/billing/summary';
+import { formatCents } from '../../domain/format';
 import { useToday } from '../../hooks/useToday';
 import { useRecordsBy } from '../../store/records/hooks';
-import { formatCents } from '../../utils/format';
 
 /** Renders nothing when the customer owes nothing, or the role receives no invoices. */
 export function AmountDueBadge({ customerId }: { customerId: string }): ReactElement | null {

@@ -6,6 +6,7 @@ import { Card } from '../../components/Card';
 import type { BillingDocument } from '../../domain/billing/records';
 import { getBalanceCents, getDisplayStatus, isQuote } from '../../domain/billing/status';
 import { toCalendarDate } from '../../domain/calendar';
+import { formatCents, joinDetails } from '../../domain/format';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { useToday } from '../../hooks/useToday';
 import { useDocumentDeliveries } from '../../store/billing/hooks';
@@ -13,7 +14,6 @@ import { useCompany } from '../../store/session/hooks';
 import { layout } from '../../styles/layout';
 import { radii } from '../../styles/tokens';
 import type { Palette } from '../../theme';
-import { formatCents, joinDetails } from '../../utils/format';
 import { formatPhraseDate } from './billingText';
 import { DocumentStatusBadge } from './DocumentStatusBadge';
 

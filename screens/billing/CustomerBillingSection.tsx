@@ -8,6 +8,7 @@ import { MetricRow, MetricTile } from '../../components/MetricTile';
 import { Section } from '../../components/Section';
 import type { DocumentType } from '../../domain/billing/records';
 import { calculateReceivables } from '../../domain/billing/summary';
+import { formatCents } from '../../domain/format';
 import { useSubmitMutations } from '../../hooks/useSubmitMutations';
 import { useToday } from '../../hooks/useToday';
 import { useAppNavigation } from '../../navigation/routes';
@@ -15,7 +16,6 @@ import { sortDocuments } from '../../store/billing/documentList';
 import { useCustomerAccount } from '../../store/billing/hooks';
 import { useRecordsBy } from '../../store/records/hooks';
 import { usePermission } from '../../store/session/hooks';
-import { formatCents } from '../../utils/format';
 import { DocumentRow } from './DocumentRow';
 
 const pageSize = 5;

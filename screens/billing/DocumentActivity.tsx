@@ -7,11 +7,11 @@ import { Section } from '../../components/Section';
 import type { BillingDocument, Delivery, Payment } from '../../domain/billing/records';
 import { isQuote } from '../../domain/billing/status';
 import type { Member } from '../../domain/company/records';
+import { formatCents, joinDetails } from '../../domain/format';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { i18n } from '../../i18n';
 import { useDocumentDeliveries, useDocumentPayments } from '../../store/billing/hooks';
 import { useRecords } from '../../store/records/hooks';
-import { formatCents, joinDetails } from '../../utils/format';
 import { sortNewestFirst } from '../../utils/sorting';
 import { formatPaymentName } from './billingText';
 

@@ -5,12 +5,12 @@ import { ListRow } from '../../components/ListRow';
 import { RecordSyncBadge } from '../../components/RecordSyncBadge';
 import type { BillingDocument } from '../../domain/billing/records';
 import { getDisplayStatus, isQuote } from '../../domain/billing/status';
+import { formatCents, joinDetails } from '../../domain/format';
 import { useToday } from '../../hooks/useToday';
 import { useAppNavigation } from '../../navigation/routes';
 import { useRecord } from '../../store/records/hooks';
 import { useCompany } from '../../store/session/hooks';
 import { spacing } from '../../styles/tokens';
-import { formatCents, joinDetails } from '../../utils/format';
 import { describeTiming, formatDocumentNumber, formatDocumentTitle } from './billingText';
 import { DocumentStatusBadge } from './DocumentStatusBadge';
 

@@ -4,11 +4,11 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import type { MonthlyIncome } from '../../domain/billing/summary';
 import type { CalendarDate } from '../../domain/calendar';
+import { formatCents, joinDetails } from '../../domain/format';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/tokens';
 import type { Palette } from '../../theme';
-import { formatCents, joinDetails } from '../../utils/format';
 
 const maxBarHeight = 52;
 const minBarHeight = 3;

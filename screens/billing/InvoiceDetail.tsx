@@ -10,6 +10,7 @@ import {
   getPayableCents,
   isInvoiceEditable,
 } from '../../domain/billing/status';
+import { formatCents } from '../../domain/format';
 import type { Mutation } from '../../domain/mutations';
 import { useSubmitMutations } from '../../hooks/useSubmitMutations';
 import { useToggle } from '../../hooks/useToggle';
@@ -20,7 +21,6 @@ import { checkMutation } from '../../store/outbox/actions';
 import { useRecord } from '../../store/records/hooks';
 import { usePermission } from '../../store/session/hooks';
 import { formatError } from '../../utils/errorText';
-import { formatCents } from '../../utils/format';
 import { showErrorToast } from '../../utils/toasts';
 import { DocumentScreen } from './DocumentScreen';
 import { CreditSheet } from './PaymentAdjustmentSheets';

@@ -7,11 +7,12 @@ import { TextField } from '../../components/forms/TextField';
 import type { SheetProps } from '../../components/ModalSheet';
 import type { Invoice, Payment } from '../../domain/billing/records';
 import { getNetCents, getPayableCents } from '../../domain/billing/status';
+import { formatCents } from '../../domain/format';
 import { parseCentsInput } from '../../domain/numberInput';
 import { useCustomerAccount } from '../../store/billing/hooks';
 import { useAppDispatch, usePlatform } from '../../store/hooks';
 import { submitMutations } from '../../store/outbox/actions';
-import { formatCents, formatCentsInput } from '../../utils/format';
+import { formatCentsInput } from '../../utils/format';
 
 type PaymentSheetProps = SheetProps & { payment: Payment };
 

@@ -8,13 +8,13 @@ import { Notice } from '../../components/Notice';
 import type { ManualPaymentInput } from '../../domain/billing/paymentRules';
 import type { BillingDocument } from '../../domain/billing/records';
 import { previewPayment } from '../../domain/billing/status';
+import { formatCents } from '../../domain/format';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useSheetChoice } from '../../hooks/useSheetChoice';
 import { useAppSelector } from '../../store/hooks';
 import { useRecord } from '../../store/records/hooks';
 import { selectIsOffline } from '../../store/sync/slice';
 import { layout } from '../../styles/layout';
-import { formatCents } from '../../utils/format';
 import { formatDocumentTitle, formatPaymentName } from './billingText';
 import { ValueRow } from './TotalsPanel';
 

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { formatCents, formatNumber } from '../../domain/format';
 import type { Totals } from '../../domain/money';
 import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/tokens';
-import { formatCents, formatNumber } from '../../utils/format';
 
 interface ValueRowProps {
   label: string;

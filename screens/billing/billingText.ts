@@ -1,8 +1,9 @@
 import type { BillingDocument, Payment } from '../../domain/billing/records';
 import { getDisplayStatus, isOpeningBalance, isQuote } from '../../domain/billing/status';
 import { countDaysBetween, toCalendarDate, type CalendarDate } from '../../domain/calendar';
+import { formatNumber } from '../../domain/format';
 import { i18n } from '../../i18n';
-import { formatDate, formatNumber } from '../../utils/format';
+import { formatDate } from '../../utils/format';
 
 /** To the nearest dollar, for a summary. */
 export function formatDollars(cents: number): string {

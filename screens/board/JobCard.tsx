@@ -6,6 +6,7 @@ import { IconAction } from '../../components/IconAction';
 import { RecordSyncBadge } from '../../components/RecordSyncBadge';
 import { StatusBadge } from '../../components/StatusBadge';
 import { canMoveJob } from '../../domain/crews/rules';
+import { joinDetails } from '../../domain/format';
 import type { Job } from '../../domain/jobs/records';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { useAppNavigation } from '../../navigation/routes';
@@ -14,7 +15,7 @@ import { usePermission } from '../../store/session/hooks';
 import { layout } from '../../styles/layout';
 import { radii, spacing, textStyles } from '../../styles/tokens';
 import type { Palette } from '../../theme';
-import { formatTimeOfDay, joinDetails } from '../../utils/format';
+import { formatTimeOfDay } from '../../utils/format';
 import { JobStatusBadge } from '../jobs/JobStatusBadge';
 
 const textHeight =

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { StatusBadge } from '../../components/StatusBadge';
+import { joinDetails } from '../../domain/format';
 import { getBrandAccess, type BrandAccess } from '../../domain/pumps/unlocks';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import type { CatalogBrand } from '../../store/catalog/slice';
 import { useRecords } from '../../store/records/hooks';
 import type { Tone } from '../../styles/tokens';
-import { joinDetails } from '../../utils/format';
 
 const badgeTones: Record<BrandAccess['status'], Tone> = {
   locked: 'primary',

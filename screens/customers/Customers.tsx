@@ -4,11 +4,11 @@ import { ActionButton } from '../../components/ActionButton';
 import { IconAction } from '../../components/IconAction';
 import { ListPlaceholder } from '../../components/ListPlaceholder';
 import { ScreenLayout } from '../../components/ScreenLayout';
+import { formatNumber, joinDetails } from '../../domain/format';
 import { useAppNavigation } from '../../navigation/routes';
 import { selectActiveDirectory, selectArchivedDirectory } from '../../store/customers/directory';
 import { useAppSelector } from '../../store/hooks';
 import { usePermission } from '../../store/session/hooks';
-import { formatNumber, joinDetails } from '../../utils/format';
 import { ImportButton } from '../imports/ImportButton';
 import { CustomerList } from './CustomerList';
 

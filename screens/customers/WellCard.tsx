@@ -4,7 +4,7 @@ import { Card, Hairline } from '../../components/Card';
 import { DetailText } from '../../components/DetailText';
 import { MetricRow, MetricTile } from '../../components/MetricTile';
 import type { Well } from '../../domain/customers/records';
-import { formatNumber } from '../../utils/format';
+import { formatNumber } from '../../domain/format';
 import { WellDrawing } from './WellDrawing';
 
 interface WellCardProps {

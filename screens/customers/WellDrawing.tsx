@@ -9,9 +9,9 @@ import {
   type WellDrawingGeometry,
   type WellLevels,
 } from '../../domain/customers/wellDrawing';
+import { formatNumber } from '../../domain/format';
 import { usePalette } from '../../hooks/useThemedStyles';
 import { layout } from '../../styles/layout';
-import { formatNumber } from '../../utils/format';
 
 const drawingWidth = 132;
 const narrowDrawingWidth = 96;

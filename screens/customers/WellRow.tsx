@@ -5,7 +5,7 @@ import { ListRow } from '../../components/ListRow';
 import { RecordSyncBadge } from '../../components/RecordSyncBadge';
 import { StatusBadge } from '../../components/StatusBadge';
 import type { Well } from '../../domain/customers/records';
-import { formatNumber, joinDetails } from '../../utils/format';
+import { formatNumber, joinDetails } from '../../domain/format';
 
 export function WellRow({ well, onPress }: { well: Well; onPress(): void }): ReactElement {
   const { t } = useTranslation();

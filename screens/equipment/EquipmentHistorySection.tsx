@@ -6,10 +6,10 @@ import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import type { CalendarDate } from '../../domain/calendar';
 import type { Equipment } from '../../domain/equipment/records';
+import { joinDetails } from '../../domain/format';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useAppNavigation } from '../../navigation/routes';
 import { useRecord } from '../../store/records/hooks';
-import { joinDetails } from '../../utils/format';
 
 interface EventRowProps {
   title: string;

@@ -7,11 +7,12 @@ import { ListRow } from '../../components/ListRow';
 import { RecordSyncBadge } from '../../components/RecordSyncBadge';
 import type { CalendarDate } from '../../domain/calendar';
 import type { Equipment } from '../../domain/equipment/records';
+import { joinDetails } from '../../domain/format';
 import { useToday } from '../../hooks/useToday';
 import { useAppNavigation } from '../../navigation/routes';
 import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/tokens';
-import { formatDate, joinDetails } from '../../utils/format';
+import { formatDate } from '../../utils/format';
 import { formatItemIdentity, formatItemTitle, iconsByType } from './equipmentText';
 import { WarrantyBadge } from './WarrantyBadge';
 

@@ -7,8 +7,8 @@ import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { StatusBadge } from '../../components/StatusBadge';
 import type { Equipment } from '../../domain/equipment/records';
+import { joinDetails } from '../../domain/format';
 import { useAppNavigation } from '../../navigation/routes';
-import { joinDetails } from '../../utils/format';
 import { useWellWithParents } from '../customers/useCustomerRecords';
 import { formatSerial, formatType, iconsByType } from './equipmentText';
 

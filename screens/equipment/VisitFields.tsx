@@ -3,9 +3,9 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { SelectField } from '../../components/forms/SelectField';
 import { Notice } from '../../components/Notice';
+import { joinDetails } from '../../domain/format';
 import type { Job } from '../../domain/jobs/records';
 import { useDateFormat } from '../../hooks/useDateFormat';
-import { joinDetails } from '../../utils/format';
 import { useSiteWells } from '../customers/useCustomerRecords';
 import { newRecordId, type LogValues } from './logValues';
 

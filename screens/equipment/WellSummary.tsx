@@ -6,13 +6,13 @@ import { MetricRow, MetricTile } from '../../components/MetricTile';
 import { StatusBadge } from '../../components/StatusBadge';
 import { isUnderWarranty } from '../../domain/equipment/warranty';
 import { summarizePump } from '../../domain/equipment/wellContents';
+import { formatNumber, joinDetails } from '../../domain/format';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { useToday } from '../../hooks/useToday';
 import { useRecord } from '../../store/records/hooks';
 import { layout } from '../../styles/layout';
 import { radii, spacing } from '../../styles/tokens';
 import type { Palette } from '../../theme';
-import { formatNumber, joinDetails } from '../../utils/format';
 import { formatType } from './equipmentText';
 import { useInstalledItems } from './useWellRecords';
 

@@ -1,8 +1,8 @@
 import type { IconName } from '../../components/Icon';
 import type { RatingName } from '../../domain/equipment/ratings';
 import type { Equipment, EquipmentFields, EquipmentType } from '../../domain/equipment/records';
+import { formatNumber, joinDetails } from '../../domain/format';
 import { i18n } from '../../i18n';
-import { formatNumber, joinDetails } from '../../utils/format';
 
 export const iconsByType: Record<EquipmentType, IconName> = {
   pump: 'water-outline',

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ListRow } from '../../components/ListRow';
+import { joinDetails } from '../../domain/format';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useAppNavigation } from '../../navigation/routes';
 import type { DueCheckup } from '../../store/homeowners/dueCheckups';
 import { useCompany } from '../../store/session/hooks';
 import { layout } from '../../styles/layout';
-import { joinDetails } from '../../utils/format';
 import { CreateCheckupJobButton } from './CreateCheckupJobButton';
 
 export function CheckupRow({ checkup }: { checkup: DueCheckup }): ReactElement {

@@ -7,6 +7,7 @@ import { ListPlaceholder } from '../../components/ListPlaceholder';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { useSyncRefreshControl } from '../../components/useSyncRefreshControl';
+import { formatNumber } from '../../domain/format';
 import { checkupLeadDays } from '../../domain/homeowners/checkups';
 import { useSubmitMutations } from '../../hooks/useSubmitMutations';
 import { useToday } from '../../hooks/useToday';
@@ -14,7 +15,6 @@ import { selectDueCheckups } from '../../store/homeowners/dueCheckups';
 import { useAppSelector } from '../../store/hooks';
 import { useRecord } from '../../store/records/hooks';
 import { useCompany, usePermission } from '../../store/session/hooks';
-import { formatNumber } from '../../utils/format';
 import { CheckupRow } from './CheckupRow';
 import { ConnectOffNotice } from './ConnectOffNotice';
 

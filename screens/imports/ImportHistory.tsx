@@ -6,12 +6,12 @@ import { ListRow } from '../../components/ListRow';
 import { RetryNotice } from '../../components/RetryNotice';
 import { Section } from '../../components/Section';
 import { StatusBadge } from '../../components/StatusBadge';
+import { joinDetails } from '../../domain/format';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useAppNavigation } from '../../navigation/routes';
 import { useApi } from '../../store/hooks';
 import type { Tone } from '../../styles/tokens';
 import { formatError } from '../../utils/errorText';
-import { joinDetails } from '../../utils/format';
 import type { ImportSummary } from './importApi';
 
 const tonesByStatus: Record<ImportSummary['status'], Tone> = {

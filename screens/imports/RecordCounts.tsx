@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { MetricRow, MetricTile } from '../../components/MetricTile';
 import { Section } from '../../components/Section';
+import { formatCents, formatNumber } from '../../domain/format';
 import type { ImportedType } from '../../domain/imports/fields';
-import { formatCents, formatNumber } from '../../utils/format';
 import type { ImportSummary } from './importApi';
 
 export function RecordCounts({

@@ -9,10 +9,10 @@ import { LoadingRows } from '../../components/LoadingRows';
 import { RetryNotice } from '../../components/RetryNotice';
 import { Section } from '../../components/Section';
 import { StatusBadge } from '../../components/StatusBadge';
+import { formatNumber, joinDetails } from '../../domain/format';
 import { rowFilters, type RowFilter } from '../../domain/imports/fields';
 import { useApi } from '../../store/hooks';
 import { formatError } from '../../utils/errorText';
-import { formatNumber, joinDetails } from '../../utils/format';
 import type { ImportRow, ImportSummary } from './importApi';
 
 const tonesByOutcome = { added: 'success', matched: 'neutral', skipped: 'error' } as const;

@@ -7,11 +7,11 @@ import { ModalSheet } from '../../components/ModalSheet';
 import { Notice } from '../../components/Notice';
 import { SearchField } from '../../components/SearchField';
 import { normalizePhone } from '../../domain/customers/searchText';
+import { joinDetails } from '../../domain/format';
 import { useSheetChoice } from '../../hooks/useSheetChoice';
 import { useToggle } from '../../hooks/useToggle';
 import { selectActiveDirectory } from '../../store/customers/directory';
 import { useAppSelector } from '../../store/hooks';
-import { joinDetails } from '../../utils/format';
 import { CustomerSearchResults } from '../customers/CustomerSearchResults';
 
 const maxOfferedCount = 3;

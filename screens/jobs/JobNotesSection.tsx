@@ -11,6 +11,7 @@ import { TextField } from '../../components/forms/TextField';
 import { IconAction } from '../../components/IconAction';
 import { RecordSyncBadge } from '../../components/RecordSyncBadge';
 import { Section } from '../../components/Section';
+import { joinDetails } from '../../domain/format';
 import { canDeleteAttachment } from '../../domain/jobs/attachmentRules';
 import type { JobNote } from '../../domain/jobs/records';
 import { useDateFormat } from '../../hooks/useDateFormat';
@@ -22,7 +23,6 @@ import { useRecord, useRecordsBy } from '../../store/records/hooks';
 import { useActor, usePermission } from '../../store/session/hooks';
 import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/tokens';
-import { joinDetails } from '../../utils/format';
 import { sortNewestFirst } from '../../utils/sorting';
 
 function NoteRow({ note }: { note: JobNote }): ReactElement {

@@ -5,12 +5,12 @@ import { AppText } from '../../components/AppText';
 import { ListRow } from '../../components/ListRow';
 import { RecordSyncBadge } from '../../components/RecordSyncBadge';
 import { StatusBadge } from '../../components/StatusBadge';
+import { joinDetails } from '../../domain/format';
 import type { Job } from '../../domain/jobs/records';
 import { isJobOpen } from '../../domain/jobs/status';
 import { useAppNavigation } from '../../navigation/routes';
 import { useRecord } from '../../store/records/hooks';
 import { layout } from '../../styles/layout';
-import { joinDetails } from '../../utils/format';
 
 interface JobRowProps {
   job: Job;

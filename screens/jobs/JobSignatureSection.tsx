@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Section } from '../../components/Section';
+import { joinDetails } from '../../domain/format';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useRecordsBy } from '../../store/records/hooks';
-import { joinDetails } from '../../utils/format';
 import { sortNewestFirst } from '../../utils/sorting';
 import { SignatureDrawing } from './SignatureDrawing';
 

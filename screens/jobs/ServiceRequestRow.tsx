@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { StatusBadge } from '../../components/StatusBadge';
+import { joinDetails } from '../../domain/format';
 import type { ServiceRequest } from '../../domain/jobs/records';
 import { useAppNavigation } from '../../navigation/routes';
 import { useRecord } from '../../store/records/hooks';
-import { joinDetails } from '../../utils/format';
 import { formatAge } from './jobText';
 
 export function ServiceRequestRow({ request }: { request: ServiceRequest }): ReactElement {

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { ListRow } from '../../components/ListRow';
+import { formatCents, formatNumber, joinDetails } from '../../domain/format';
 import type { LineFields } from '../../domain/lines';
 import { calculateLineCents } from '../../domain/money';
 import { usePermission } from '../../store/session/hooks';
-import { formatCents, formatNumber, joinDetails } from '../../utils/format';
 
 /** A line with its amount. A role that may not read prices sees only the quantity. */
 export function LineRow({ line, onPress }: { line: LineFields; onPress?(): void }): ReactElement {

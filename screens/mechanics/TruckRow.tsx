@@ -5,11 +5,11 @@ import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { RecordSyncBadge } from '../../components/RecordSyncBadge';
 import { StatusBadge } from '../../components/StatusBadge';
+import { joinDetails } from '../../domain/format';
 import type { Truck } from '../../domain/mechanics/records';
 import { useAppNavigation } from '../../navigation/routes';
 import { useRecord } from '../../store/records/hooks';
 import { spacing } from '../../styles/tokens';
-import { joinDetails } from '../../utils/format';
 import { formatMeters, formatTruckName } from './shopText';
 import { useOpenProblems, useServiceStatuses, useTools } from './useTrucks';
 

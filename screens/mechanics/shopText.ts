@@ -1,3 +1,4 @@
+import { formatNumber, joinDetails } from '../../domain/format';
 import type {
   LoadItemFields,
   MeterReadings,
@@ -6,7 +7,6 @@ import type {
 } from '../../domain/mechanics/records';
 import type { ServiceStatus } from '../../domain/mechanics/serviceStatus';
 import { i18n } from '../../i18n';
-import { formatNumber, joinDetails } from '../../utils/format';
 
 export function formatTruckName({ unitNumber }: Truck): string {
   return i18n.t('mechanics.truckName', { unitNumber });

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ListRow } from '../../components/ListRow';
 import { StatusBadge } from '../../components/StatusBadge';
+import { formatCents, joinDetails } from '../../domain/format';
 import type { Payout } from '../../domain/payments/records';
 import { useToday } from '../../hooks/useToday';
 import { useAppNavigation } from '../../navigation/routes';
 import { spacing, type Tone } from '../../styles/tokens';
-import { formatCents, joinDetails } from '../../utils/format';
 import { formatPhraseDate } from '../billing/billingText';
 
 const statusTones: Record<Payout['status'], Tone> = {

@@ -4,7 +4,7 @@ import { AppText } from '../../components/AppText';
 import { ListRow } from '../../components/ListRow';
 import { RecordSyncBadge } from '../../components/RecordSyncBadge';
 import type { PriceItem } from '../../domain/company/records';
-import { formatCents, joinDetails } from '../../utils/format';
+import { formatCents, joinDetails } from '../../domain/format';
 
 interface PriceItemRowProps {
   item: PriceItem;

@@ -1,10 +1,10 @@
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Circle, G, Line, Rect, Text } from 'react-native-svg';
+import { formatNumber } from '../../domain/format';
 import type { ChartPoint, CurveChartGeometry } from '../../domain/pumps/curveChart';
 import { usePalette } from '../../hooks/useThemedStyles';
 import { fonts } from '../../styles/tokens';
-import { formatNumber } from '../../utils/format';
 
 const callout = { width: 156, height: 26, offset: 14 };
 

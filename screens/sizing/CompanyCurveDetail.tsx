@@ -9,13 +9,13 @@ import { ScreenLayout } from '../../components/ScreenLayout';
 import { Section } from '../../components/Section';
 import { TwoPane } from '../../components/TwoPane';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
+import { formatNumber } from '../../domain/format';
 import { toDesignModel } from '../../domain/pumps/companyCurves';
 import { useSubmitMutations } from '../../hooks/useSubmitMutations';
 import { useToggle } from '../../hooks/useToggle';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { useRecord } from '../../store/records/hooks';
 import { usePermission } from '../../store/session/hooks';
-import { formatNumber } from '../../utils/format';
 import { CurveChart } from './CurveChart';
 import { formatCurveSource, formatCurveSummary, formatModelName } from './sizingText';
 

@@ -4,12 +4,12 @@ import { RowGroup } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
+import { formatNumber } from '../../domain/format';
 import { calculateDesignTdh, type SystemDesign } from '../../domain/pumps/design';
 import type { PumpEvaluation } from '../../domain/pumps/evaluation';
 import { explainNoMatch, listBlockingChecks } from '../../domain/pumps/matchAdvice';
 import type { DesignModel } from '../../domain/pumps/records';
 import { useAppNavigation } from '../../navigation/routes';
-import { formatNumber } from '../../utils/format';
 import { formatPipeName } from './sizingText';
 
 /** Says why none of `models` matches, and which single change would give a match. */

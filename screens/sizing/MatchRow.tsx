@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ListRow } from '../../components/ListRow';
 import { StatusBadge } from '../../components/StatusBadge';
+import { formatNumber, joinDetails } from '../../domain/format';
 import { listFailedChecks, type PumpEvaluation } from '../../domain/pumps/evaluation';
 import { layout } from '../../styles/layout';
-import { formatNumber, joinDetails } from '../../utils/format';
 import { formatCheckTitle } from './checkText';
 import { formatHp, formatModelName } from './sizingText';
 

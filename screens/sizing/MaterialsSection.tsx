@@ -4,11 +4,11 @@ import { RowGroup } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
+import { formatNumber } from '../../domain/format';
 import { calculateCasingVolumeGal } from '../../domain/pumps/casingVolume';
 import type { SystemDesign } from '../../domain/pumps/design';
 import { sizeMaterials } from '../../domain/pumps/materials';
 import type { ChosenModel } from '../../domain/pumps/records';
-import { formatNumber } from '../../utils/format';
 import { formatHp } from './sizingText';
 
 export function MaterialsSection({

@@ -9,6 +9,7 @@ import { TextField } from '../../components/forms/TextField';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
+import { formatNumber } from '../../domain/format';
 import {
   defaultRunTimeMinutes,
   getFittingsLengthFt,
@@ -17,7 +18,6 @@ import {
 import { fittingTypes, type FittingType } from '../../domain/pumps/fittings';
 import { powerSupplies } from '../../domain/pumps/motorWire';
 import { layout } from '../../styles/layout';
-import { formatNumber } from '../../utils/format';
 import {
   optionFields,
   type OptionField,

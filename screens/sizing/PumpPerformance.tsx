@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { MetricRow, MetricTile } from '../../components/MetricTile';
+import { formatNumber, formatTenths } from '../../domain/format';
 import type { SystemDesign } from '../../domain/pumps/design';
 import { calculateVelocityFps } from '../../domain/pumps/operatingPoint';
 import type { ChosenModel } from '../../domain/pumps/records';
-import { formatNumber, formatTenths } from '../../utils/format';
 
 interface PumpPerformanceProps {
   design: SystemDesign;

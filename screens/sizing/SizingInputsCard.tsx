@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { DetailText } from '../../components/DetailText';
 import { MetricRow, MetricTile } from '../../components/MetricTile';
+import { formatNumber, joinDetails } from '../../domain/format';
 import { getFittingsLengthFt } from '../../domain/pumps/design';
 import { fittingTypes } from '../../domain/pumps/fittings';
 import { findPipeOption } from '../../domain/pumps/pipeOptions';
 import type { SizingRun } from '../../domain/pumps/records';
-import { formatNumber, joinDetails } from '../../utils/format';
 import { formatPipeDetail, formatPipeName } from './sizingText';
 
 /** The inputs that the head's breakdown does not already show. */

@@ -4,10 +4,10 @@ import { AppText } from '../../components/AppText';
 import { RowGroup } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
+import { formatNumber } from '../../domain/format';
 import type { SystemDesign } from '../../domain/pumps/design';
 import { listSwitchDeliveries } from '../../domain/pumps/operatingPoint';
 import type { PumpModel } from '../../domain/sizing';
-import { formatNumber } from '../../utils/format';
 import { formatDelivery } from './sizingText';
 
 export function SwitchDeliverySection({

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { formatNumber, formatTenths } from '../../domain/format';
 import { calculateDesignTdh, type SystemDesign } from '../../domain/pumps/design';
 import { usePalette } from '../../hooks/useThemedStyles';
 import { layout } from '../../styles/layout';
 import { radii, spacing } from '../../styles/tokens';
-import { formatNumber, formatTenths } from '../../utils/format';
 
 export function TdhCard({ design }: { design: SystemDesign | null }): ReactElement {
   const { t } = useTranslation();

@@ -6,10 +6,10 @@ import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { RecordSyncBadge } from '../../components/RecordSyncBadge';
 import { Section } from '../../components/Section';
+import { formatNumber, joinDetails } from '../../domain/format';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useAppNavigation } from '../../navigation/routes';
 import { useRecordsBy } from '../../store/records/hooks';
-import { formatNumber, joinDetails } from '../../utils/format';
 import { sortNewestFirst } from '../../utils/sorting';
 import { formatModelName } from './sizingText';
 

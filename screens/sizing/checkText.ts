@@ -1,3 +1,4 @@
+import { formatNumber, formatTenths, joinDetails } from '../../domain/format';
 import { findBestFlowGpm } from '../../domain/pumps/bestFlow';
 import { getPressureSwitch, type SystemDesign } from '../../domain/pumps/design';
 import {
@@ -7,7 +8,6 @@ import {
   type PumpEvaluation,
 } from '../../domain/pumps/evaluation';
 import { i18n } from '../../i18n';
-import { formatNumber, formatTenths, joinDetails } from '../../utils/format';
 import { formatDelivery, formatHp } from './sizingText';
 
 function translateCheck(

@@ -1,4 +1,5 @@
 import type { PriceItem } from '../../domain/company/records';
+import { formatNumber } from '../../domain/format';
 import type { SystemDesign } from '../../domain/pumps/design';
 import { sizeMaterials } from '../../domain/pumps/materials';
 import { findPipeOption } from '../../domain/pumps/pipeOptions';
@@ -6,7 +7,6 @@ import { findPriceItem, findTankPriceItem, type PriceQuery } from '../../domain/
 import type { ChosenModel } from '../../domain/pumps/records';
 import { i18n } from '../../i18n';
 import type { Routes } from '../../navigation/routes';
-import { formatNumber } from '../../utils/format';
 import { formatHp, formatPipeName } from './sizingText';
 
 type DraftLine = NonNullable<Routes['QuoteEditor']['draftLines']>[number];

@@ -1,10 +1,10 @@
+import { formatNumber, formatTenths, joinDetails } from '../../domain/format';
 import { getFlowRange } from '../../domain/pumps/companyCurves';
 import type { OperatingPoint } from '../../domain/pumps/operatingPoint';
 import type { PipeOption } from '../../domain/pumps/pipeOptions';
 import type { CompanyCurve, DesignModel } from '../../domain/pumps/records';
 import type { SizingInputs } from '../../domain/sizing';
 import { i18n } from '../../i18n';
-import { formatNumber, formatTenths, joinDetails } from '../../utils/format';
 
 const fractionGlyphs: Record<number, string> = { 0.25: '¼', 0.5: '½', 0.75: '¾' };
 

@@ -5,10 +5,10 @@ import { ListPlaceholder } from '../../components/ListPlaceholder';
 import { LoadingRows } from '../../components/LoadingRows';
 import { RetryNotice } from '../../components/RetryNotice';
 import { ScreenLayout } from '../../components/ScreenLayout';
+import { formatNumber } from '../../domain/format';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { signOut } from '../../store/session/actions';
 import { selectSyncProblem, syncRequested } from '../../store/sync/slice';
-import { formatNumber } from '../../utils/format';
 
 export function FirstDownload(): ReactElement {
   const { t } = useTranslation();

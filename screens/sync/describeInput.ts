@@ -1,5 +1,5 @@
+import { formatCents, formatNumber, joinDetails } from '../../domain/format';
 import type { Mutation } from '../../domain/mutations';
-import { formatCents, formatNumber, joinDetails } from '../../utils/format';
 
 /** IDs and the values of enumerations, which mean nothing to the user. */
 const internalFieldPattern =

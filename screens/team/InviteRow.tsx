@@ -4,12 +4,12 @@ import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { MenuSheet } from '../../components/MenuSheet';
 import { StatusBadge } from '../../components/StatusBadge';
+import { joinDetails } from '../../domain/format';
 import type { Invite } from '../../domain/team/records';
 import { isInvitePending } from '../../domain/team/seats';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useToggle } from '../../hooks/useToggle';
 import { usePermission } from '../../store/session/hooks';
-import { joinDetails } from '../../utils/format';
 import { useServerAction } from '../../hooks/useServerAction';
 
 export function InviteRow({ invite }: { invite: Invite }): ReactElement {

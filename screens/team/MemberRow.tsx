@@ -4,10 +4,10 @@ import { InitialsTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { StatusBadge } from '../../components/StatusBadge';
 import type { Member } from '../../domain/company/records';
+import { joinDetails } from '../../domain/format';
 import { useAppNavigation } from '../../navigation/routes';
 import { useRecord } from '../../store/records/hooks';
 import { useActor } from '../../store/session/hooks';
-import { joinDetails } from '../../utils/format';
 
 export function MemberRow({ member }: { member: Member }): ReactElement {
   const { t } = useTranslation();

@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { StatusBadge } from '../../components/StatusBadge';
+import { joinDetails } from '../../domain/format';
 import type { SeatUsage } from '../../domain/team/seats';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { layout } from '../../styles/layout';
 import { radii } from '../../styles/tokens';
 import type { Palette } from '../../theme';
-import { joinDetails } from '../../utils/format';
 
 export function SeatCard({
   usage,

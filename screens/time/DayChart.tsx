@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { joinDetails } from '../../domain/format';
 import type { DayTotal } from '../../domain/time/week';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/tokens';
 import type { Palette } from '../../theme';
-import { joinDetails } from '../../utils/format';
 import { formatDuration, formatWorkDay } from './timeText';
 
 const maxBarHeight = 88;

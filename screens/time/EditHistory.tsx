@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { RowGroup } from '../../components/Card';
 import { Section } from '../../components/Section';
+import { joinDetails } from '../../domain/format';
 import type { TimeEdit } from '../../domain/time/records';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useRecord } from '../../store/records/hooks';
 import { spacing } from '../../styles/tokens';
-import { joinDetails } from '../../utils/format';
 import { sortNewestFirst } from '../../utils/sorting';
 
 function EditRow({ edit, description }: { edit: TimeEdit; description: string }): ReactElement {

@@ -4,6 +4,7 @@ import { AppText } from '../../components/AppText';
 import { InitialsTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import type { CalendarDate } from '../../domain/calendar';
+import { formatCents, joinDetails } from '../../domain/format';
 import type { Shift } from '../../domain/time/records';
 import { countShiftMinutes, needsReview } from '../../domain/time/shifts';
 import { getWeekStatus } from '../../domain/time/status';
@@ -11,7 +12,6 @@ import type { MemberWeek } from '../../domain/time/week';
 import { useAppNavigation } from '../../navigation/routes';
 import { useRecord } from '../../store/records/hooks';
 import { useCompany } from '../../store/session/hooks';
-import { formatCents, joinDetails } from '../../utils/format';
 import { FigureWithStatus } from './TimeStatus';
 import { formatClockTime, formatDuration } from './timeText';
 

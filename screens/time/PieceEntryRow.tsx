@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ListRow } from '../../components/ListRow';
 import { RecordSyncBadge } from '../../components/RecordSyncBadge';
+import { formatCents, joinDetails } from '../../domain/format';
 import { calculateBonusCents } from '../../domain/time/payroll';
 import type { PieceEntry } from '../../domain/time/records';
 import { getPieceEntryStatus } from '../../domain/time/status';
@@ -8,7 +9,6 @@ import { useDateFormat } from '../../hooks/useDateFormat';
 import { useAppNavigation } from '../../navigation/routes';
 import { useRecord } from '../../store/records/hooks';
 import { usePermission } from '../../store/session/hooks';
-import { formatCents, joinDetails } from '../../utils/format';
 import { FigureWithStatus } from './TimeStatus';
 import { formatQuantity } from './timeText';
 

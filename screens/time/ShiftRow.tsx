@@ -4,13 +4,13 @@ import { AppText } from '../../components/AppText';
 import { ListRow } from '../../components/ListRow';
 import { RecordSyncBadge } from '../../components/RecordSyncBadge';
 import { toCalendarDate } from '../../domain/calendar';
+import { joinDetails } from '../../domain/format';
 import type { Shift } from '../../domain/time/records';
 import { countShiftMinutes, listShiftFlags } from '../../domain/time/shifts';
 import { getShiftStatus } from '../../domain/time/status';
 import { useAppNavigation } from '../../navigation/routes';
 import { useRecord } from '../../store/records/hooks';
 import { useCompany } from '../../store/session/hooks';
-import { joinDetails } from '../../utils/format';
 import { FigureWithStatus } from './TimeStatus';
 import { formatDuration, formatShiftTimes, formatWorkDay } from './timeText';
 

@@ -1,10 +1,11 @@
 import dayjs from 'dayjs';
 import { toCalendarDate, toWallTime, type CalendarDate } from '../../domain/calendar';
+import { formatCents, formatNumber } from '../../domain/format';
 import type { PieceKind } from '../../domain/time/records';
 import { getWeekRange } from '../../domain/time/week';
 import type { ShiftTimes } from '../../domain/timesheet';
 import { i18n } from '../../i18n';
-import { formatCents, formatNumber, formatTimeOfDay } from '../../utils/format';
+import { formatTimeOfDay } from '../../utils/format';
 
 function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');

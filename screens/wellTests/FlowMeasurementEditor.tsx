@@ -5,6 +5,7 @@ import { FieldRow } from '../../components/forms/FieldFrame';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { TextField } from '../../components/forms/TextField';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
+import { formatNumber } from '../../domain/format';
 import type { MeasurementInput } from '../../domain/wellTests/flowMeasurementRules';
 import { listPhaseMeasurements } from '../../domain/wellTests/flowTestResults';
 import {
@@ -15,7 +16,6 @@ import {
 import { useRecordEditor } from '../../hooks/useRecordEditor';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRecord, useRecordsBy } from '../../store/records/hooks';
-import { formatNumber } from '../../utils/format';
 import { DeleteAction } from './DeleteAction';
 import { formatNumberValues, parseNumberValues } from './numberValues';
 import { useDeleteAndGoBack } from './useDeleteAndGoBack';

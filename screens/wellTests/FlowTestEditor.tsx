@@ -6,13 +6,13 @@ import { FormScreen } from '../../components/forms/FormScreen';
 import { TextField } from '../../components/forms/TextField';
 import { Notice } from '../../components/Notice';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
+import { formatNumber } from '../../domain/format';
 import type { FlowTestFields } from '../../domain/wellTests/flowTestRules';
 import { countMinutesBetween, roundMinutes } from '../../domain/wellTests/flowTestTimer';
 import type { FlowTest } from '../../domain/wellTests/records';
 import { useRecordEditor } from '../../hooks/useRecordEditor';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { useRecord } from '../../store/records/hooks';
-import { formatNumber } from '../../utils/format';
 import { formatNumberValues, parseNumberValues } from './numberValues';
 
 const numberNames = ['staticLevelFt', 'pumpingMinutes'] as const;

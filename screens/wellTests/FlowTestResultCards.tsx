@@ -4,10 +4,10 @@ import { AppText } from '../../components/AppText';
 import { Card, Hairline } from '../../components/Card';
 import { FieldRow } from '../../components/forms/FieldFrame';
 import { MetricTile } from '../../components/MetricTile';
+import { formatNumber } from '../../domain/format';
 import { layOutDrawdownChart } from '../../domain/wellTests/charts';
 import { calculateFlowTestResults } from '../../domain/wellTests/flowTestResults';
 import type { FlowMeasurement, FlowTest } from '../../domain/wellTests/records';
-import { formatNumber } from '../../utils/format';
 import { LineChart } from './LineChart';
 
 interface FlowTestResultProps {

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { RecordSyncBadge } from '../../components/RecordSyncBadge';
+import { formatNumber, joinDetails } from '../../domain/format';
 import { calculateFlowTestResults } from '../../domain/wellTests/flowTestResults';
 import { getFlowTestStatus } from '../../domain/wellTests/flowTestTimer';
 import type { FlowTest } from '../../domain/wellTests/records';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useAppNavigation } from '../../navigation/routes';
 import { useRecordsBy } from '../../store/records/hooks';
-import { formatNumber, joinDetails } from '../../utils/format';
 import { TimerBadge } from './FlowTestTimer';
 
 export function FlowTestRow({ test }: { test: FlowTest }): ReactElement {

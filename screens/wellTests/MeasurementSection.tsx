@@ -6,12 +6,12 @@ import { EmptySectionText } from '../../components/EmptySectionText';
 import { ListRow } from '../../components/ListRow';
 import { RecordSyncBadge } from '../../components/RecordSyncBadge';
 import { Section } from '../../components/Section';
+import { formatNumber, joinDetails } from '../../domain/format';
 import { getDrawdownFt, listPhaseMeasurements } from '../../domain/wellTests/flowTestResults';
 import { getFlowTestStatus } from '../../domain/wellTests/flowTestTimer';
 import type { FlowMeasurement, FlowTest, FlowTestPhase } from '../../domain/wellTests/records';
 import { useAppNavigation } from '../../navigation/routes';
 import { usePermission } from '../../store/session/hooks';
-import { formatNumber, joinDetails } from '../../utils/format';
 
 interface MeasurementSectionProps {
   test: FlowTest;

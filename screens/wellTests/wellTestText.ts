@@ -1,6 +1,6 @@
+import { formatNumber, joinDetails } from '../../domain/format';
 import type { ReadingQuantity, WellReading } from '../../domain/wellTests/records';
 import { i18n } from '../../i18n';
-import { formatNumber, joinDetails } from '../../utils/format';
 
 const unitKeys = {
   staticLevelFt: 'common.units.feet',
