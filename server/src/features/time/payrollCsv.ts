@@ -8,7 +8,7 @@ import {
 } from '@domain/time/payroll';
 import { listShiftFlags, type ShiftFlag } from '@domain/time/shifts';
 import { getWeekRange } from '@domain/time/week';
-import { stringify } from 'csv-stringify/sync';
+import { renderCsvFile } from '../exports/csv';
 import type { Payroll } from './payrollData';
 
 type Row = string[];
@@ -147,12 +147,6 @@ const rowBuilders: Record<ExportLayout, (payroll: Payroll) => Row[]> = {
   gusto: buildGustoRows,
 };
 
-/** Excel needs the byte order mark to read UTF-8, and would run a note that starts with `=`. */
-export function renderPayrollCsv(payroll: Payroll, layout: ExportLayout): string {
-  return stringify(rowBuilders[layout](payroll), {
-    bom: true,
-    escape_formulas: true,
-    record_delimiter: 'windows',
-    quoted_match: /[\r\n]/,
-  });
+export function renderPayrollCsv(payroll: Payroll, layout: ExportLayout): Buffer {
+  return renderCsvFile(rowBuilders[layout](payroll));
 }

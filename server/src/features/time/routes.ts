@@ -50,7 +50,7 @@ export const timeOperations: Operation[] = [
       const payroll = await loadPayroll(scope, query, query.include === 'all');
       return {
         contentType: 'text/csv',
-        content: Buffer.from(renderPayrollCsv(payroll, query.layout)),
+        content: renderPayrollCsv(payroll, query.layout),
       };
     },
   }),
