@@ -59,8 +59,9 @@ create table sync_commits (
 create sequence record_version_sequence;
 
 -- One row per record. A row whose record no longer exists is its tombstone.
+-- It has no foreign key, because checking one for each row slows a bulk write.
 create table record_versions (
-  company_id uuid not null references company_sync,
+  company_id uuid not null,
   record_type text not null,
   record_id uuid not null,
   version bigint not null,

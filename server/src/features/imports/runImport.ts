@@ -5,6 +5,7 @@ import type { RecordChange } from '@domain/records';
 import type { Updateable } from 'kysely';
 import type { Database } from '../../db/database';
 import type { Imports } from '../../db/schema';
+import { analyzeGrownTables } from '../../db/statistics';
 import { runCompanyWrite } from '../../records/companyWrite';
 import type { CompanyScope } from '../../records/recordQueries';
 import { loadImport, loadImportSource } from './importQueries';
@@ -81,6 +82,7 @@ async function saveAdditions(
         })
         .execute();
     });
+    await analyzeGrownTables(database);
   }
 }
 
