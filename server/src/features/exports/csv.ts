@@ -6,6 +6,11 @@ export type Cell = string | number | boolean | null | { cents: number };
 /** Excel needs it to read a file as UTF-8. */
 export const byteOrderMark = '\uFEFF';
 
+/** Options for one cell are slow to apply, so only a negative number gets them. */
+function castNumberText(value: string): string | { value: string; escape_formulas: false } {
+  return value.startsWith('-') ? { value, escape_formulas: false } : value;
+}
+
 /**
  * Only text is formula-escaped, so that a negative amount stays a number. Pass `isEscaped` for
  * rows whose text is escaped already.
@@ -14,10 +19,11 @@ export function renderCsvRows(rows: Cell[][], { isEscaped = false } = {}): strin
   return stringify(rows, {
     record_delimiter: 'windows',
     quoted_match: /[\r\n]/,
+    escape_formulas: !isEscaped,
     cast: {
-      string: value => ({ value, escape_formulas: !isEscaped }),
+      number: value => castNumberText(String(value)),
       boolean: value => (value ? 'Yes' : 'No'),
-      object: ({ cents }) => (Number(cents) / 100).toFixed(2),
+      object: ({ cents }) => castNumberText((Number(cents) / 100).toFixed(2)),
     },
   });
 }
