@@ -2,10 +2,18 @@ import eslint from '@eslint/js';
 import { defineConfig } from 'eslint/config';
 import typescriptEslint from 'typescript-eslint';
 
+const browserGlobals = ['caches', 'document', 'fetch', 'navigator', 'Response', 'self', 'URL'];
+
 export default defineConfig(
   { ignores: ['dist', 'src/db/schema.ts'] },
   eslint.configs.recommended,
   typescriptEslint.configs.recommended,
+  {
+    files: ['assets/**/*.js'],
+    languageOptions: {
+      globals: Object.fromEntries(browserGlobals.map(name => [name, 'readonly'])),
+    },
+  },
   {
     files: ['{src,dev,scripts}/**/*.ts'],
     ignores: ['**/*.test.ts'],
