@@ -1,6 +1,5 @@
 import { accountingFieldErrors } from './accounting/errors';
 import { billingFieldErrors } from './billing/errors';
-import { crewFieldErrors } from './crews/errors';
 import { equipmentFieldErrors } from './equipment/errors';
 import { homeownerFieldErrors } from './homeowners/errors';
 import { importFieldErrors } from './imports/errors';
@@ -30,7 +29,6 @@ export const fieldErrorMessages = {
   invalid_time_zone: 'Choose a time zone from the list.',
   below_well_bottom: 'This is deeper than the well ({{limit}} ft).',
   above_static_level: 'This cannot be shallower than the static level ({{limit}} ft).',
-  ...crewFieldErrors,
   ...jobFieldErrors,
   ...equipmentFieldErrors,
   ...teamFieldErrors,

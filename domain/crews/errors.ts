@@ -5,5 +5,3 @@ export const crewErrors = {
     message: 'A finished or cancelled job cannot be moved. Reopen it first.',
   },
 } as const;
-
-export const crewFieldErrors = {} as const;
