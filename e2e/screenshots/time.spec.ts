@@ -38,8 +38,14 @@ test('the review by the office', async ({ phone, backend, capture }) => {
 
 test('a forgotten clock-out, with a long name', async ({ phone, backend, capture }) => {
   const owner = await backend.createOwner('Bartholomew Featherstonehaugh-Villanueva III');
+  const hourMs = 60 * 60 * 1000;
+  const inAtMs = Date.now() - 30 * hourMs;
+  const endTime = new Date(inAtMs + 8 * hourMs).toLocaleTimeString('en-GB', {
+    timeZone: 'America/Chicago',
+    timeStyle: 'short',
+  });
   await owner.call('POST', `/shifts/${crypto.randomUUID()}/clock-in`, {
-    at: new Date(Date.now() - 30 * 60 * 60 * 1000).toISOString(),
+    at: new Date(inAtMs).toISOString(),
   });
   await phone.launch(owner);
   await capture('time-12-clock-forgotten');
@@ -47,7 +53,7 @@ test('a forgotten clock-out, with a long name', async ({ phone, backend, capture
   await phone.tap(/Since/);
   await capture('time-13-shift-flagged');
   await phone.tap('Edit times');
-  await phone.pickDateTime('End', '23:55');
+  await phone.pickDateTime('End', endTime);
   await phone.tap('Save');
   await capture('time-14-shift-editor');
   await phone.fill({ Reason: 'Forgot to clock out' });
