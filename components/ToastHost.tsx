@@ -34,5 +34,11 @@ export function ToastHost(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  toast: { width: '100%', maxWidth: sizes.portraitContentWidth, paddingHorizontal: spacing.page },
+  toast: {
+    width: '100%',
+    maxWidth: sizes.portraitContentWidth,
+    paddingHorizontal: spacing.page,
+    // A toast slides across the pinned button and rests on the content, which must stay tappable.
+    pointerEvents: 'none',
+  },
 });

@@ -71,6 +71,17 @@ test('offline, a well leads to the best-fit pump with its wire and tank, and on 
     ]);
 });
 
+test('a toast lets a tap through to the screen under it', async ({ phone, backend }) => {
+  const { owner } = await createCompany(backend);
+  await launchWithGrundfos(phone, owner);
+  await sizeHouseWell(phone);
+  await phone.tap(/Best fit/);
+
+  await phone.tap('Add to quote');
+
+  await expect(phone.getText(/still need a price/)).toHaveCSS('pointer-events', 'none');
+});
+
 test('a saved sizing becomes quote lines for a member who has not unlocked its brand', async ({
   phone,
   backend,
