@@ -18,6 +18,8 @@ export interface AppPlatform {
   apiUrl: string;
   deviceName: string;
   generateId(): string;
+  /** The device's language codes, such as `es`, most preferred first. */
+  getPreferredLanguages(): string[];
   openStorage: OpenStorage;
   keychain: Keychain;
   connectivity: Connectivity;

@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
 import type { AppPlatform } from './appPlatform';
 import { nativeBarcodeScanner } from './barcodeScanner';
@@ -31,6 +32,7 @@ export function createNativePlatform(settings: {
     apiUrl: settings.apiUrl,
     deviceName: getDeviceName(),
     generateId: randomUUID,
+    getPreferredLanguages: () => getLocales().flatMap(locale => locale.languageCode ?? []),
     openStorage: openEncryptedStorage,
     keychain: nativeKeychain,
     connectivity: createNetInfoConnectivity(),

@@ -46,6 +46,7 @@ export function createMemoryPlatform(apiUrl) {
     apiUrl,
     deviceName: 'Test phone',
     generateId: () => randomUUID(),
+    getPreferredLanguages: () => ['en'],
     openStorage: async name => getStorage(name),
     keychain: {
       getSecret: async name => secrets.get(name) ?? null,

@@ -53,6 +53,7 @@ export async function createBrowserPlatform(): Promise<AppPlatform> {
     apiUrl: devApiUrl,
     deviceName: 'Browser preview',
     generateId: () => crypto.randomUUID(),
+    getPreferredLanguages: () => navigator.languages.map(tag => new Intl.Locale(tag).language),
     openStorage,
     keychain,
     connectivity,
