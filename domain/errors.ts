@@ -26,6 +26,10 @@ const commonErrors = {
   too_large: { status: 413, message: 'That is too large to send.' },
   unsupported_image: { status: 415, message: 'Choose a JPEG, PNG or WebP picture.' },
   internal_error: { status: 500, message: 'Something went wrong on our side. Try again.' },
+  service_unavailable: {
+    status: 503,
+    message: 'Wellhead is briefly unavailable. Try again in a minute.',
+  },
 } as const;
 
 /** The HTTP status and English user message of every stable error code. */

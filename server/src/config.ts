@@ -17,6 +17,12 @@ function createDerSchema<Parsed>(
   });
 }
 
+// fetch refuses both of these with an error that quotes the secret, which would then be logged.
+const gatewayUrlSchema = z
+  .url({ protocol: /^https?$/ })
+  .refine(url => !/^\w+:\/\/[^/?#]*@/.test(url), 'Expected no user:password@ before the host');
+const gatewayKeySchema = z.string().regex(/^[!-~]+$/, 'Expected printable ASCII without spaces');
+
 const environmentSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'Expected a postgresql:// address'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
@@ -26,7 +32,7 @@ const environmentSchema = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().min(3),
   OPERATOR_EMAIL: z.email(),
-  KANNEL_URL: z.url({ protocol: /^https?$/ }).optional(),
+  KANNEL_URL: gatewayUrlSchema.optional(),
   STORE_APP_ID: z.string().min(1).default('com.wellhead.app'),
   APP_STORE_ROOT_CERTIFICATE: createDerSchema(
     bytes => new X509Certificate(bytes),
@@ -37,12 +43,14 @@ const environmentSchema = z.object({
     bytes => createPublicKey({ key: bytes, format: 'der', type: 'spki' }),
     'Expected the base64 licensing key from the Play Console',
   ).optional(),
-  PAYMENT_GATEWAY_URL: z.url({ protocol: /^https?$/ }).optional(),
-  PAYMENT_GATEWAY_KEY: z.string().min(1).optional(),
+  PAYMENT_GATEWAY_URL: gatewayUrlSchema.optional(),
+  PAYMENT_GATEWAY_KEY: gatewayKeySchema.optional(),
   PAYMENT_WEBHOOK_SECRET: z.string().min(16).optional(),
-  ACCOUNTING_URL: z.url({ protocol: /^https?$/ }).optional(),
-  ACCOUNTING_KEY: z.string().min(1).optional(),
+  ACCOUNTING_URL: gatewayUrlSchema.optional(),
+  ACCOUNTING_KEY: gatewayKeySchema.optional(),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+  SHUTDOWN_DELAY_SECONDS: z.coerce.number().min(0).max(3600).default(0),
+  SHUTDOWN_TIMEOUT_SECONDS: z.coerce.number().positive().max(3600).default(20),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });
 

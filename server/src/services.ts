@@ -13,11 +13,24 @@ export interface Services {
   pool: Pool;
   database: Database;
   commitListener: CommitListener;
+  /** Aborted when the process is told to stop. */
+  shutdown: AbortController;
 }
 
-export function createServices(config: Config, gateways: Gateways): Services {
-  const logger = pino({ level: config.LOG_LEVEL });
+export function createServices(
+  config: Config,
+  gateways: Gateways,
+  logger: Logger = pino({ level: config.LOG_LEVEL }),
+): Services {
   const pool = createPool(config.DATABASE_URL, logger);
   const commitListener = new CommitListener(config.DATABASE_URL, logger);
-  return { config, gateways, logger, pool, database: createDatabase(pool), commitListener };
+  return {
+    config,
+    gateways,
+    logger,
+    pool,
+    database: createDatabase(pool),
+    commitListener,
+    shutdown: new AbortController(),
+  };
 }

@@ -1,11 +1,13 @@
 import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
-import { promisify } from 'node:util';
+import type { AddressInfo } from 'node:net';
 import { assertDatabaseReachable } from './db/connectionCheck';
 import { migrateDatabase } from './db/migrate';
+import { isDatabaseOutage } from './db/outage';
 import { loadBundledCatalog } from './features/pumps/catalogImport';
 import { startJobRunner } from './jobs/runner';
 import type { Services } from './services';
+import { stopOnSignal } from './shutdown';
 import { StartupError } from './startupError';
 
 export async function prepareDatabase(services: Services): Promise<void> {
@@ -26,15 +28,13 @@ export async function startServer(
     throw new StartupError(`Cannot listen on port ${port}: ${error.message}. Set another PORT.`);
   });
   const jobRunner = await startJobRunner(services);
-  services.logger.info({ port }, 'Listening');
-
-  async function stopServer(): Promise<void> {
-    // Closing the listener answers the long polls, which the HTTP server waits for.
-    await Promise.all([promisify(server.close.bind(server))(), services.commitListener.close()]);
-    await jobRunner.stop();
-    await services.pool.end();
-    process.exit(0);
-  }
-  const stopSignal = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
-  void stopSignal.then(stopServer);
+  stopOnSignal(services, server, jobRunner);
+  process.on('unhandledRejection', error => {
+    // graphile-worker does not await the query that stores a job's outcome.
+    if (!isDatabaseOutage(error)) {
+      throw error;
+    }
+    services.logger.warn({ reason: String(error) }, 'A background query failed');
+  });
+  services.logger.info({ port: (server.address() as AddressInfo).port }, 'Listening');
 }

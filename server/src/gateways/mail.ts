@@ -21,8 +21,11 @@ export interface MailGateway {
   sendMail(message: MailMessage & { attachments?: MailAttachment[] }): Promise<void>;
 }
 
+// By default a mail server that stops answering would occupy a job worker for ten minutes.
+const smtpTimeoutsMs = { connectionTimeout: 15_000, socketTimeout: 60_000 };
+
 export function createSmtpGateway(smtpUrl: string, from: string): MailGateway {
-  const transport = createTransport(smtpUrl);
+  const transport = createTransport({ ...smtpTimeoutsMs, url: smtpUrl });
   const [{ address = from } = {}] = parseAddresses(from, { flatten: true });
   return {
     async sendMail({ senderName, ...message }) {

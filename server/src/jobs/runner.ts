@@ -8,6 +8,7 @@ import {
   type RunnerOptions,
 } from 'graphile-worker';
 import type { Pool } from 'pg';
+import { waitForDatabase } from '../db/outage';
 import { accountingBackgroundJobs } from '../features/accounting/backgroundJobs';
 import { deleteExpiredCredentialsJob } from '../features/auth/cleanupJob';
 import { documentBackgroundJobs } from '../features/documents/backgroundJobs';
@@ -17,12 +18,14 @@ import { notificationBackgroundJobs } from '../features/notifications/background
 import { paymentBackgroundJobs } from '../features/payments/backgroundJobs';
 import type { Services } from '../services';
 import type { BackgroundJob } from './job';
+import { maintenanceJobs } from './maintenanceJobs';
 import { sendMailJob, sendSmsJob } from './messageJobs';
 
 const backgroundJobs: BackgroundJob<unknown>[] = [
   sendMailJob,
   sendSmsJob,
   deleteExpiredCredentialsJob,
+  ...maintenanceJobs,
   ...notificationBackgroundJobs,
   ...paymentBackgroundJobs,
   ...documentBackgroundJobs,
@@ -30,6 +33,19 @@ const backgroundJobs: BackgroundJob<unknown>[] = [
   ...importBackgroundJobs,
   ...accountingBackgroundJobs,
 ];
+
+async function runJob(
+  job: BackgroundJob<unknown>,
+  payload: unknown,
+  services: Services,
+): Promise<void> {
+  try {
+    await job.run(payload, { ...services, logger: services.logger.child({ job: job.name }) });
+  } finally {
+    // graphile-worker tries once to store the outcome. If that failed, the job would run again.
+    await waitForDatabase(services.pool);
+  }
+}
 
 function buildRunnerOptions(services: Services): RunnerOptions {
   return {
@@ -41,7 +57,7 @@ function buildRunnerOptions(services: Services): RunnerOptions {
       services.logger[level === 'error' ? 'error' : 'debug'](message);
     }),
     taskList: Object.fromEntries(
-      backgroundJobs.map(job => [job.name, (payload: unknown) => job.run(payload, services)]),
+      backgroundJobs.map(job => [job.name, (payload: unknown) => runJob(job, payload, services)]),
     ),
   };
 }

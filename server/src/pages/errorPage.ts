@@ -1,6 +1,6 @@
 import { DomainError, errorCatalog, toErrorBody, type ErrorCode } from '@domain/errors';
-import type { ErrorRequestHandler, Response } from 'express';
-import { toRefusal } from '../http/errorHandler';
+import type { Response } from 'express';
+import { createErrorHandler } from '../http/errorHandler';
 import { sendPage } from './sendPage';
 
 const notFoundText = { title: 'Page not found', message: 'Check the link, and try again.' };
@@ -13,17 +13,9 @@ function describeError(code: ErrorCode): { title: string; message: string } {
   return { title: status >= 500 ? 'Something went wrong' : 'That didn’t work', message };
 }
 
-export const handlePageError: ErrorRequestHandler = (error: Error, request, response, next) => {
-  if (response.headersSent) {
-    next(error);
-    return;
-  }
-  if (!(error instanceof DomainError)) {
-    request.log.error({ stack: error.stack }, 'Unexpected error');
-  }
-  const code = toRefusal(error)?.code ?? 'internal_error';
-  sendPage(response.status(errorCatalog[code].status), 'error', describeError(code));
-};
+export const handlePageError = createErrorHandler((response, { code }) =>
+  sendPage(response, 'error', describeError(code)),
+);
 
 /**
  * For showing a form again: sets the status of the refusal `error` and returns its message.

@@ -9,7 +9,9 @@ import { pageRoutes } from './pageRoutes';
 const parseUrlEncoded = express.urlencoded({ extended: false, limit: '100kb' });
 
 const parseForm: RequestHandler = (request, response, next) => {
-  parseUrlEncoded(request, response, error => next(error && new DomainError('malformed_request')));
+  parseUrlEncoded(request, response, error =>
+    next(error && new DomainError(error.status === 413 ? 'too_large' : 'malformed_request')),
+  );
 };
 
 const refuseUnknownPage: RequestHandler = () => {

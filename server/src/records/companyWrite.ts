@@ -12,8 +12,13 @@ export interface CompanyWrite extends CompanyScope {
   saveChanges(changes: RecordChange[]): Promise<void>;
 }
 
+export const maxQueuedWriters = 1000;
+
 // Writers of one company queue here, so that each process gives them at most one connection.
-const companyLocks = new AsyncLock({ maxPending: 1000 });
+const companyLocks = new AsyncLock({ maxPending: maxQueuedWriters });
+
+// A host that loses power closes no connection, and its lock would last until TCP notices.
+const limitIdleTime = sql`set_config('idle_in_transaction_session_timeout', '60s', true)`;
 
 async function recordCommit(scope: CompanyScope, changes: RecordChange[]): Promise<void> {
   const { database, companyId } = scope;
@@ -53,6 +58,7 @@ async function runLockedTransaction<Result>(
       .insertInto('companySync')
       .values({ companyId })
       .onConflict(conflict => conflict.column('companyId').doUpdateSet({ companyId }))
+      .returning(limitIdleTime.as('idleTimeout'))
       .execute();
     const scope = { database: transaction, companyId };
     const savedChanges: RecordChange[] = [];
@@ -81,6 +87,11 @@ export function runCompanyWrite<Result>(
   work: (write: CompanyWrite) => Promise<Result>,
 ): Promise<Result> {
   return companyLocks.acquire(companyId, () => runLockedTransaction(database, companyId, work));
+}
+
+/** True when `runCompanyWrite` refused a writer because `maxQueuedWriters` were waiting. */
+export function isWriteQueueFull(error: Error): boolean {
+  return error.name === 'AsyncLockMaxPendingError';
 }
 
 /** Runs the steps of a domain rule, answering each of its queries from PostgreSQL. */

@@ -14,6 +14,7 @@ const maxAttemptsByKind = {
   inviteCode: 10,
   serviceRequest: 5,
   ipAddress: 300,
+  hostedPage: 300,
 };
 
 type AttemptKind = keyof typeof maxAttemptsByKind;

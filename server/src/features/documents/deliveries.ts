@@ -66,7 +66,10 @@ async function attemptDelivery(
       return { status: 'failed', failureReason: error.message };
     }
     const { deliveryId, retryCount = 0 } = request;
-    services.logger.warn({ err: error, deliveryId, retryCount }, 'A delivery attempt failed');
+    services.logger.warn(
+      { reason: String(error), deliveryId, retryCount },
+      'A delivery attempt failed',
+    );
     const delayMinutes = retryDelaysMinutes[retryCount];
     if (delayMinutes === undefined) {
       return { status: 'failed', failureReason: retriesExhaustedReason };

@@ -9,11 +9,13 @@ import { requireRecord } from '@domain/rule';
 import { Router, type Request, type RequestHandler, type Response } from 'express';
 import { contentSecurityPolicy } from 'helmet';
 import { isServedOverHttps } from '../../config';
+import { getRequestServices } from '../../http/requestLogger';
 import { parseInput } from '../../http/schemas';
 import { reportRefusal } from '../../pages/errorPage';
 import { sendPage } from '../../pages/sendPage';
 import { runRuleSteps } from '../../records/companyWrite';
 import type { Services } from '../../services';
+import { consumeAttempt } from '../auth/attemptLimits';
 import { readSnapshot } from '../documents/documentRecords';
 import { renderDocumentPdf } from '../documents/pdf';
 import { loadFile } from '../files/service';
@@ -100,12 +102,12 @@ async function sendDocumentPage(
 export function createFormHandler(
   services: Services,
   type: DocumentType,
-  submit: (link: DocumentLink, body: unknown) => Promise<string | void>,
+  submit: (link: DocumentLink, request: Request) => Promise<string | void>,
 ): RequestHandler<{ token: string }> {
   return async (request, response) => {
     const link = await requireLink(services, type, request.params.token);
     try {
-      response.redirect(303, (await submit(link, request.body)) ?? getPagePath(request));
+      response.redirect(303, (await submit(link, request)) ?? getPagePath(request));
     } catch (error) {
       const errorText = reportRefusal(response, error);
       await sendDocumentPage(services, request, response, { link, errorText });
@@ -126,18 +128,26 @@ export function createHostedPageRouter(services: Services, type: DocumentType): 
 
   return Router()
     .use(allowGatewayRedirect)
+    .use(async (request, _response, next) => {
+      await consumeAttempt(services, 'hostedPage', request.ip ?? '');
+      next();
+    })
     .get('/:token', async (request, response) => {
       const link = await requireLink(services, type, request.params.token);
       const checkoutId = checkoutIdPattern.exec(String(request.query.payment))?.[0];
       if (checkoutId) {
-        await confirmCheckout(services, link.companyId, checkoutId);
+        await confirmCheckout(getRequestServices(services, request), link.companyId, checkoutId);
       }
       await sendDocumentPage(services, request, response, { link, checkoutId });
     })
     .post(
       '/:token',
-      createFormHandler(services, type, (link, body) =>
-        startCheckout(services, link, parseInput(checkoutFormSchema, body)),
+      createFormHandler(services, type, (link, request) =>
+        startCheckout(
+          getRequestServices(services, request),
+          link,
+          parseInput(checkoutFormSchema, request.body),
+        ),
       ),
     )
     .get('/:token/pdf', async (request, response) => {

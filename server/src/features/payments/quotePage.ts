@@ -1,7 +1,7 @@
 import { recordQuoteAcceptance, recordQuoteDecline } from '@domain/billing/quoteRules';
 import { DomainError } from '@domain/errors';
 import { requireRecord } from '@domain/rule';
-import type { Router } from 'express';
+import type { Request, Router } from 'express';
 import { z } from 'zod';
 import { parseInput, textSchema } from '../../http/schemas';
 import { runCompanyWrite, runRuleSteps } from '../../records/companyWrite';
@@ -15,7 +15,7 @@ const acceptanceSchema = z.object({ name: textSchema, revision: textSchema });
 export function createQuotePageRouter(services: Services): Router {
   async function acceptQuote(
     { companyId, documentId }: DocumentLink,
-    body: unknown,
+    { body }: Request,
   ): Promise<void> {
     const { name, revision } = parseInput(acceptanceSchema, body);
     await runCompanyWrite(services.database, companyId, async write => {
