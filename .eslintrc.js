@@ -1,7 +1,7 @@
 const { dependencies, devDependencies } = require('./package.json');
 
 const packageNames = ['node:*', 'zod', ...Object.keys({ ...dependencies, ...devDependencies })];
-const testFiles = ['__tests__/**', 'bench/**', 'test/**', 'e2e/**'];
+const testFiles = ['__tests__/**', 'bench/**', 'test/**', 'e2e/**', 'simulation/**'];
 
 const noStandIns = {
   group: ['**/dev/**', '**/test/**'],

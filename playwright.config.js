@@ -25,10 +25,13 @@ module.exports = defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**' },
+    { name: 'simulation', testDir: 'simulation' },
     defineScreenshotProject('light', {}),
     defineScreenshotProject('dark', { colorScheme: 'dark' }),
     defineScreenshotProject('small', { viewport: { width: 320, height: 568 } }),
     defineScreenshotProject('tablet', { viewport: { width: 1180, height: 820 } }),
+    // Chromium applies text-size-adjust only as a mobile browser.
+    defineScreenshotProject('large-text', { isMobile: true }),
   ],
   webServer: {
     command: 'npx tsx test/e2e/main.ts',

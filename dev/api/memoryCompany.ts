@@ -65,6 +65,7 @@ export class MemoryCompany {
     return {
       changes,
       cursor: `${this.log[endIndex - 1]?.commitId}_${actor.role}`,
+      laterCursors: [],
       hasMore: endIndex < this.log.length,
       reset: since !== null && startIndex === 0,
     };

@@ -52,7 +52,8 @@ const featureOperations: Operation[] = [
   ...exportOperations,
 ];
 
+// Express tries routes in order, and most requests are syncs.
 export const operations: Operation[] = [
-  ...featureOperations,
   ...createSyncOperations(featureOperations),
+  ...featureOperations,
 ];

@@ -1,4 +1,4 @@
-import { DomainError, type ErrorBody } from '../../domain/errors';
+import type { ErrorBody } from '../../domain/errors';
 import { applyMutation, type Mutation } from '../../domain/mutations';
 import type { Actor } from '../../domain/permissions';
 import { runRuleSteps } from '../records/queries';
@@ -14,7 +14,7 @@ export type OutboxEntry = Mutation & {
 
 /** The ID of the record that `mutation` creates or changes, when its input names one. */
 export function getTargetId({ input }: Mutation): string | undefined {
-  return 'id' in input ? input.id : undefined;
+  return (input as { id?: string } | null)?.id;
 }
 
 /** Runs the entry's rule and adds its result to the pending layer. Throws a `DomainError`. */
@@ -37,11 +37,9 @@ export function replayOutbox(
   for (const entry of outbox.filter(({ status }) => status !== 'rejected')) {
     try {
       result = applyEntry(result, entry, actor);
-    } catch (error) {
-      // Either the result is already confirmed, or the server is about to reject the entry.
-      if (!(error instanceof DomainError)) {
-        throw error;
-      }
+    } catch {
+      // Either the result is already confirmed, or the entry is refused or malformed, and the
+      // server is about to reject it.
     }
   }
   return result;

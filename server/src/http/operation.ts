@@ -44,6 +44,8 @@ export interface OperationDefinition<A extends Access, Params, Query, Body, Resp
   status?: 200 | 201 | 202;
   /** The result passes through this schema, which removes undeclared fields. `file` sends a `FileContent`. */
   response?: z.ZodType<Response> | 'file';
+  /** Sends the result as it is, for a large one that was selected by the fields of `response`. */
+  isResponseUnchecked?: boolean;
   /** Present when the operation is also a mutation type of `POST /sync`. */
   mutation?: MutationHandler;
   handle(

@@ -30,10 +30,10 @@ async function authorizeRequest(
     return { kiosk: await authenticateKiosk(services.database, readBearerToken(request)) };
   }
   if (access === 'deactivated') {
-    const session = await authenticateToken(services.database, readBearerToken(request));
+    const session = await authenticateToken(services.pool, readBearerToken(request));
     return { session, actor: requireDeactivatedActor(session) };
   }
-  const session = await authenticateRequest(services.database, request);
+  const session = await authenticateRequest(services.pool, request);
   if (access === 'signedIn') {
     return { session };
   }
@@ -62,7 +62,7 @@ function sendResult(operation: Operation, result: unknown, response: Response): 
     const { contentType, content } = result as FileContent;
     response.type(contentType).send(content);
   } else if (operation.response) {
-    response.json(operation.response.parse(result));
+    response.json(operation.isResponseUnchecked ? result : operation.response.parse(result));
   } else {
     response.end();
   }

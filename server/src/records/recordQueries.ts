@@ -40,12 +40,18 @@ export function loadRecords<T extends RecordType>(
     .execute() as Promise<RecordMap[T][]>;
 }
 
-export function loadRecordsByIds<T extends RecordType>(
+/** PostgreSQL names the fields, because renaming them in each row would slow a first sync. */
+export async function loadRecordsByIds<T extends RecordType>(
   scope: CompanyScope,
   type: T,
   ids: string[],
 ): Promise<RecordMap[T][]> {
-  return selectRecords(scope, type)
+  const fields = Object.keys(recordTables[type].schema.shape);
+  const query = selectRecords(scope, type)
+    .clearSelect()
+    .select(fields.map(field => sql.ref(field).as(sql.raw(`"${field}"`))))
     .where(sql<boolean>`id = any(${ids}::uuid[])`)
-    .execute() as Promise<RecordMap[T][]>;
+    .compile();
+  const { rows } = await scope.database.withoutPlugins().executeQuery(query);
+  return rows as unknown as RecordMap[T][];
 }

@@ -1,7 +1,9 @@
 import { DomainError } from '@domain/errors';
 import type { Actor, Role } from '@domain/permissions';
 import type { Request } from 'express';
+import type { Pool } from 'pg';
 import type { Database } from '../../db/database';
+import { encodeCursor, type Cursor } from '../sync/cursor';
 import type { Account, Invitation } from './schemas';
 import { generateToken, hashToken } from './secrets';
 import { loadUser } from './users';
@@ -16,6 +18,8 @@ export interface Session {
   userId: string;
   membership: Actor | null;
   isDeactivated: boolean;
+  /** The cursor of a phone that has every change. With it, an idle sync needs no other query. */
+  latestCursor: string | null;
 }
 
 interface MembershipColumns {
@@ -63,31 +67,45 @@ export async function deleteSession(database: Database, sessionId: string): Prom
   await database.deleteFrom('sessions').where('id', '=', sessionId).execute();
 }
 
-export async function authenticateToken(database: Database, token: string): Promise<Session> {
-  const row = await database
-    .selectFrom('sessions')
-    .leftJoin('members', join =>
-      join
-        .onRef('members.companyId', '=', 'sessions.companyId')
-        .onRef('members.id', '=', 'sessions.memberId'),
-    )
-    .select(['sessions.companyId', 'sessions.memberId', 'members.role'])
-    .select(['sessions.id', 'sessions.userId', 'sessions.lastUsedAt', 'members.active'])
-    .where('sessions.tokenHash', '=', hashToken(token))
-    .executeTakeFirstOrThrow(() => new DomainError('unauthenticated'));
+interface SessionRow extends MembershipColumns, Cursor {
+  id: string;
+  userId: string;
+  lastUsedAt: string;
+  active: boolean | null;
+}
+
+// Every request runs this, so it is a prepared statement, which Kysely cannot send.
+const sessionQuery = {
+  name: 'session',
+  text: `
+    select sessions.id, sessions.user_id as "userId", sessions.last_used_at as "lastUsedAt",
+      sessions.company_id as "companyId", sessions.member_id as "memberId", members.role,
+      members.active, company_sync.commit_id as "commitId", company_sync.version
+    from sessions
+    left join members on (members.company_id, members.id) = (sessions.company_id, sessions.member_id)
+    left join company_sync on company_sync.company_id = sessions.company_id
+    where sessions.token_hash = $1`,
+};
+
+export async function authenticateToken(pool: Pool, token: string): Promise<Session> {
+  const [row] = (await pool.query<SessionRow>(sessionQuery, [hashToken(token)])).rows;
+  if (!row) {
+    throw new DomainError('unauthenticated');
+  }
   const idleMs = Date.now() - Date.parse(row.lastUsedAt);
   if (idleMs > sessionIdleTimeoutMs) {
     throw new DomainError('unauthenticated');
   }
   if (idleMs > hourMs) {
-    const lastUsedAt = new Date().toISOString();
-    await database.updateTable('sessions').set({ lastUsedAt }).where('id', '=', row.id).execute();
+    await pool.query('update sessions set last_used_at = now() where id = $1', [row.id]);
   }
+  const membership = toMembership(row);
   return {
     id: row.id,
     userId: row.userId,
-    membership: toMembership(row),
+    membership,
     isDeactivated: row.active === false,
+    latestCursor: membership && encodeCursor(row, membership),
   };
 }
 
@@ -99,8 +117,8 @@ export function readBearerToken(request: Request): string {
   return token;
 }
 
-export async function authenticateRequest(database: Database, request: Request): Promise<Session> {
-  const session = await authenticateToken(database, readBearerToken(request));
+export async function authenticateRequest(pool: Pool, request: Request): Promise<Session> {
+  const session = await authenticateToken(pool, readBearerToken(request));
   if (session.isDeactivated) {
     throw new DomainError('member_deactivated');
   }

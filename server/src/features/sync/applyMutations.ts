@@ -76,13 +76,15 @@ export async function applyMutations(
   try {
     return await applyAsBatch(context, mutations);
   } catch (error) {
-    const refusal = toRefusal(error);
+    // A rule that fails on its input would fail again at each resend, and block the outbox.
+    const isDefect = error instanceof TypeError || error instanceof RangeError;
+    const refusal = isDefect ? new DomainError('internal_error') : toRefusal(error);
     if (!refusal) {
       throw error;
     }
     await sql`rollback to savepoint mutations`.execute(database);
     if (mutations.length === 1) {
-      context.logger.warn({ stack: (error as Error).stack }, "A mutation's write was refused");
+      context.logger.error({ stack: (error as Error).stack }, 'A mutation failed');
       return mutations.map(({ id }) => buildRejection(id, refusal));
     }
     const results: MutationResult[] = [];

@@ -1,23 +1,33 @@
 import { hasPermission, type Actor } from '@domain/permissions';
-import { deleteRecord, putRecord, type RecordChange, type RecordType } from '@domain/records';
+import {
+  deleteRecord,
+  putRecord,
+  type AnyRecord,
+  type RecordChange,
+  type RecordType,
+} from '@domain/records';
 import { getReadPermission, redactRecord } from '@domain/visibility';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../db/database';
+import type { DB } from '../../db/schema';
 import { loadRecordsByIds, type CompanyScope } from '../../records/recordQueries';
 import { recordTables } from '../../records/recordTables';
 import { decodeCursor, encodeCursor, isKnownCursor, type Cursor } from './cursor';
 
-export const pullPageSize = 1000;
+const pullPageSize = 1000;
+const laterCursorCount = 2;
 
 export interface PullPage {
   changes: RecordChange[];
   cursor: string;
+  laterCursors: string[];
   hasMore: boolean;
   reset: boolean;
 }
 
 interface VersionRow {
-  recordType: RecordType;
-  recordId: string;
+  type: RecordType;
+  id: string;
   version: number;
 }
 
@@ -29,20 +39,46 @@ function loadLatestCommit({ database, companyId }: CompanyScope): Promise<Cursor
     .executeTakeFirstOrThrow();
 }
 
-function loadVersionRows(scope: CompanyScope, actor: Actor, after: number): Promise<VersionRow[]> {
+function selectVersions(
+  { database, companyId }: CompanyScope,
+  { role }: Actor,
+  after: number,
+): SelectQueryBuilder<DB, 'recordVersions', object> {
   const readableTypes = (Object.keys(recordTables) as RecordType[]).filter(type =>
-    hasPermission(actor.role, getReadPermission(type)),
+    hasPermission(role, getReadPermission(type)),
   );
-  return scope.database
+  return database
     .selectFrom('recordVersions')
-    .select(['recordType', 'recordId', 'version'])
-    .where('companyId', '=', scope.companyId)
+    .where('companyId', '=', companyId)
     .where('version', '>', after)
-    .where('recordType', 'in', readableTypes)
-    .orderBy('version')
+    .where(sql<boolean>`record_type = any(${readableTypes})`)
+    .orderBy('version');
+}
+
+function loadVersionRows(scope: CompanyScope, actor: Actor, after: number): Promise<VersionRow[]> {
+  return selectVersions(scope, actor, after)
+    .select(['recordType as type', 'recordId as id', 'version'])
     .limit(pullPageSize)
     .$castTo<VersionRow>()
     .execute();
+}
+
+/** The cursors at the ends of the full pages that follow `cursor`. */
+async function loadLaterCursors(
+  scope: CompanyScope,
+  actor: Actor,
+  { commitId, version }: Cursor,
+): Promise<string[]> {
+  const versions = selectVersions(scope, actor, version)
+    .select(['version', sql<number>`row_number() over (order by version)`.as('position')])
+    .limit(laterCursorCount * pullPageSize);
+  const pageEnds = await scope.database
+    .selectFrom(versions.as('versions'))
+    .select('version')
+    .where(sql<boolean>`position % ${pullPageSize} = 0`)
+    .orderBy('version')
+    .execute();
+  return pageEnds.map(pageEnd => encodeCursor({ commitId, version: pageEnd.version }, actor));
 }
 
 async function loadChanges(
@@ -50,18 +86,19 @@ async function loadChanges(
   actor: Actor,
   rows: VersionRow[],
 ): Promise<RecordChange[]> {
-  // A `null` entry is a record hidden from the actor. A missing entry is a deleted record.
-  const changesByKey = new Map<string, RecordChange | null>();
-  for (const type of new Set(rows.map(row => row.recordType))) {
-    const ids = rows.filter(row => row.recordType === type).map(row => row.recordId);
-    for (const record of await loadRecordsByIds(scope, type, ids)) {
-      const visibleRecord = redactRecord(type, record, actor);
-      changesByKey.set(`${type}:${record.id}`, visibleRecord && putRecord(type, visibleRecord));
-    }
+  const recordsByType = new Map<RecordType, Map<string, AnyRecord>>();
+  for (const type of new Set(rows.map(row => row.type))) {
+    const ids = rows.filter(row => row.type === type).map(row => row.id);
+    const records = await loadRecordsByIds(scope, type, ids);
+    recordsByType.set(type, new Map(records.map(record => [record.id, record])));
   }
-  return rows.flatMap(({ recordType, recordId }) => {
-    const change = changesByKey.get(`${recordType}:${recordId}`);
-    return change === undefined ? deleteRecord(recordType, recordId) : (change ?? []);
+  return rows.flatMap(({ type, id }) => {
+    const record = recordsByType.get(type)?.get(id);
+    if (!record) {
+      return deleteRecord(type, id);
+    }
+    const visibleRecord = redactRecord(type, record, actor);
+    return visibleRecord ? putRecord(type, visibleRecord) : [];
   });
 }
 
@@ -70,11 +107,13 @@ async function loadPage(scope: CompanyScope, actor: Actor, since?: string): Prom
   const reset = Boolean(since) && !(await isKnownCursor(scope, cursor));
   const latest = await loadLatestCommit(scope);
   const rows = await loadVersionRows(scope, actor, cursor && !reset ? cursor.version : 0);
-  const version = rows[pullPageSize - 1]?.version ?? latest.version;
+  const nextCursor = { ...latest, version: rows[pullPageSize - 1]?.version ?? latest.version };
+  const hasMore = nextCursor.version < latest.version;
   return {
     changes: await loadChanges(scope, actor, rows),
-    cursor: encodeCursor({ commitId: latest.commitId, version }, actor),
-    hasMore: version < latest.version,
+    cursor: encodeCursor(nextCursor, actor),
+    laterCursors: hasMore ? await loadLaterCursors(scope, actor, nextCursor) : [],
+    hasMore,
     reset,
   };
 }
@@ -85,16 +124,8 @@ export async function loadLatestCursor(database: Database, actor: Actor): Promis
 }
 
 /** Returns the next page after `since`. With `reset`, the page starts from the first record. */
-export async function pullChanges(
-  database: Database,
-  actor: Actor,
-  since?: string,
-): Promise<PullPage> {
+export function pullChanges(database: Database, actor: Actor, since?: string): Promise<PullPage> {
   const { companyId } = actor;
-  const latestCursor = await loadLatestCursor(database, actor);
-  if (since === latestCursor) {
-    return { changes: [], cursor: latestCursor, hasMore: false, reset: false };
-  }
   return database
     .transaction()
     .setIsolationLevel('repeatable read')

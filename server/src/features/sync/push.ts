@@ -27,18 +27,11 @@ async function storeResults(
   if (results.length === 0) {
     return;
   }
-  const { companyId, memberId } = actor;
-  await write.database
-    .insertInto('mutationResults')
-    .values(
-      results.map(result => ({
-        companyId,
-        memberId,
-        id: result.id,
-        result: JSON.stringify(result),
-      })),
-    )
-    .execute();
+  await sql`
+    insert into mutation_results (company_id, member_id, id, result)
+    select ${actor.companyId}, ${actor.memberId}, (result ->> 'id')::uuid, result
+    from jsonb_array_elements(${JSON.stringify(results)}) as result
+  `.execute(write.database);
 }
 
 async function runMutations(

@@ -20,7 +20,11 @@ export function createSyncOperations(featureOperations: Operation[]): Operation[
       access: 'company.read',
       query: z.strictObject({ since: cursorTextSchema.optional() }),
       response: pullPageSchema,
-      handle: ({ services, actor, query }) => pullChanges(services.database, actor, query.since),
+      isResponseUnchecked: true,
+      handle: async ({ services, session, actor, query: { since } }) =>
+        since === session.latestCursor
+          ? { changes: [], cursor: since, laterCursors: [], hasMore: false, reset: false }
+          : pullChanges(services.database, actor, since),
     }),
     defineOperation({
       id: 'waitForChanges',

@@ -17,6 +17,10 @@ const recordChangeSchema = z
 export const pullPageSchema = z.object({
   changes: z.array(recordChangeSchema),
   cursor: z.string(),
+  laterCursors: z.array(z.string()).meta({
+    description:
+      'The cursors that the next pages will return if nothing changes, for reading ahead',
+  }),
   hasMore: z.boolean(),
   reset: z.boolean(),
 });

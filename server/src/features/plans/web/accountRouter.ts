@@ -30,7 +30,7 @@ export function createWebAccountRouter(services: Services): Router {
   function requireOwner(handle: OwnerHandler): RequestHandler {
     return async (request, response) => {
       const token = readCookie(request, cookieNames.session);
-      const session = await authenticateOwner(database, token).catch(error =>
+      const session = await authenticateOwner(services, token).catch(error =>
         error instanceof DomainError && error.code === 'unauthenticated'
           ? null
           : Promise.reject(error),

@@ -41,7 +41,7 @@ export function createSignInRouter(services: Services): Router {
       const form = parseInput(codeFormSchema, request.body);
       try {
         const userId = await verifySecondStep(services, form.challengeToken, form.code);
-        const token = await createOwnerSession(services.database, userId);
+        const token = await createOwnerSession(services, userId);
         response.cookie(cookieNames.session, token, getCookieOptions(services.config, request));
         response.redirect(303, '/web');
       } catch (error) {

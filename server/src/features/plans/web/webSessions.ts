@@ -1,6 +1,7 @@
 import { DomainError } from '@domain/errors';
 import { hasPermission, type Actor } from '@domain/permissions';
 import type { Database } from '../../../db/database';
+import type { Services } from '../../../services';
 import { authenticateToken, createSession, deleteSession, requireActor } from '../../auth/sessions';
 
 /** Much shorter than a phone's session, because an office computer is shared and has no app lock. */
@@ -21,8 +22,11 @@ async function assertWithinLifetime(database: Database, sessionId: string): Prom
 }
 
 /** Ends the session of `token`, and throws, when it is too old or not an active owner's. */
-export async function authenticateOwner(database: Database, token: string): Promise<WebSession> {
-  const session = await authenticateToken(database, token);
+export async function authenticateOwner(
+  { database, pool }: Services,
+  token: string,
+): Promise<WebSession> {
+  const session = await authenticateToken(pool, token);
   try {
     await assertWithinLifetime(database, session.id);
     const actor = requireActor(session);
@@ -39,8 +43,8 @@ export async function authenticateOwner(database: Database, token: string): Prom
 }
 
 /** Returns the session token for the cookie. Throws unless `userId` is an active owner. */
-export async function createOwnerSession(database: Database, userId: string): Promise<string> {
-  const token = await createSession(database, userId, 'Web account');
-  await authenticateOwner(database, token);
+export async function createOwnerSession(services: Services, userId: string): Promise<string> {
+  const token = await createSession(services.database, userId, 'Web account');
+  await authenticateOwner(services, token);
   return token;
 }
