@@ -5,6 +5,7 @@ import helmet from 'helmet';
 import { isServedOverHttps } from './config';
 import { createPaymentWebhookRouter } from './features/payments/webhook';
 import { handleError } from './http/errorHandler';
+import { createHealthRouter } from './http/healthRouter';
 import { createOperationRouter } from './http/operationRouter';
 import { createRequestLogger } from './http/requestLogger';
 import { operations } from './operations';
@@ -15,6 +16,7 @@ export function createApp(services: Services): Express {
   const app = express();
   app.set('trust proxy', services.config.TRUSTED_PROXY_COUNT);
   app.set('etag', false);
+  app.use('/health', createHealthRouter(services));
   app.use(createRequestLogger(services.logger));
   // Safari would request the stylesheet of a plain HTTP development server over HTTPS.
   const upgradeInsecureRequests = isServedOverHttps(services.config) ? [] : null;

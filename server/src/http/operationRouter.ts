@@ -14,6 +14,7 @@ import {
 import { authenticateKiosk, type KioskSession } from '../features/kiosk/kiosks';
 import type { Services } from '../services';
 import { getSuccessStatus, type Access, type FileContent, type Operation } from './operation';
+import { getRequestServices } from './requestLogger';
 import { parseInput } from './schemas';
 
 const defaultMaxBodyBytes = 100_000;
@@ -76,7 +77,7 @@ function createHandler(operation: Operation, services: Services): RequestHandler
     await parseBody(request, response).catch(error => Promise.reject(toBodyError(error)));
     const result = await operation.handle({
       ...caller,
-      services,
+      services: getRequestServices(services, request),
       request,
       params: operation.params && parseInput(operation.params, { ...request.params }),
       query: operation.query && parseInput(operation.query, request.query),
