@@ -5,11 +5,15 @@ import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
 import { ModalSheet, type SheetProps } from './ModalSheet';
 
-interface ConfirmSheetProps extends SheetProps {
+export interface Confirmation {
   title: string;
   message: string;
-  confirmTitle: string;
+  confirmTitle?: string;
   cancelTitle?: string;
+}
+
+interface ConfirmSheetProps extends SheetProps, Confirmation {
+  confirmTitle: string;
   isDestructive?: boolean;
   onConfirm(): void;
 }

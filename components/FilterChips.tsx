@@ -5,19 +5,14 @@ import { layout } from '../styles/layout';
 import { radii, sizes, spacing } from '../styles/tokens';
 import type { Palette } from '../theme';
 import { AppText } from './AppText';
-
-interface FilterChipsProps<Value> {
-  options: readonly { value: Value; label: string }[];
-  value: Value;
-  onChange(value: Value): void;
-}
+import type { RadioGroupProps } from './radioGroup';
 
 /** Chooses one of several filters from a row that scrolls sideways. */
 export function FilterChips<Value>({
   options,
   value,
   onChange,
-}: FilterChipsProps<Value>): ReactElement {
+}: RadioGroupProps<Value>): ReactElement {
   const styles = useThemedStyles(createStyles);
   return (
     <View role="radiogroup">

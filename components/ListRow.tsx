@@ -26,7 +26,7 @@ export function ListRow(props: ListRowProps): ReactElement {
     <>
       {leading}
       <View style={styles.text}>
-        <AppText variant="rowTitle" color={titleColor} numberOfLines={2}>
+        <AppText variant="rowTitle" color={titleColor}>
           {title}
         </AppText>
         {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}

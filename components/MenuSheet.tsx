@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSheetChoice } from '../hooks/useSheetChoice';
 import { useToggle } from '../hooks/useToggle';
+import { ConfirmSheet, type Confirmation } from './ConfirmSheet';
 import { Icon, type IconName } from './Icon';
 import { IconAction } from './IconAction';
 import { ListRow } from './ListRow';
@@ -13,6 +14,8 @@ export interface MenuItem {
   icon: IconName;
   onPress(): void;
   isDestructive?: boolean;
+  /** Asks before `onPress` runs. `confirmTitle` defaults to the item's title. */
+  confirmation?: Confirmation;
 }
 
 interface MenuProps {
@@ -23,12 +26,19 @@ interface MenuProps {
 
 export function MenuSheet({ title, items, isOpen, onClose }: MenuProps & SheetProps): ReactElement {
   const { choose, onHidden } = useSheetChoice(onClose);
+  const [confirmingTitle, setConfirmingTitle] = useState<string | null>(null);
+  const shownItems = items.filter(item => item !== false);
+
+  function handlePress(item: MenuItem): void {
+    choose(item.confirmation ? () => setConfirmingTitle(item.title) : item.onPress);
+  }
+
   return (
-    <ModalSheet title={title} isOpen={isOpen} onClose={onClose} onHidden={onHidden}>
-      <View>
-        {items
-          .filter(item => item !== false)
-          .map(item => (
+    <>
+      {' '}
+      <ModalSheet title={title} isOpen={isOpen} onClose={onClose} onHidden={onHidden}>
+        <View>
+          {shownItems.map(item => (
             <ListRow
               key={item.title}
               title={item.title}
@@ -37,11 +47,26 @@ export function MenuSheet({ title, items, isOpen, onClose }: MenuProps & SheetPr
                 <Icon name={item.icon} size={22} color={item.isDestructive ? 'error' : 'primary'} />
               }
               hasChevron={false}
-              onPress={() => choose(item.onPress)}
+              onPress={() => handlePress(item)}
             />
           ))}
-      </View>
-    </ModalSheet>
+        </View>
+      </ModalSheet>
+      {shownItems.map(
+        item =>
+          item.confirmation && (
+            <ConfirmSheet
+              key={item.title}
+              confirmTitle={item.title}
+              {...item.confirmation}
+              isDestructive={item.isDestructive}
+              isOpen={item.title === confirmingTitle}
+              onClose={() => setConfirmingTitle(null)}
+              onConfirm={item.onPress}
+            />
+          ),
+      )}
+    </>
   );
 }
 

@@ -5,18 +5,13 @@ import { layout } from '../styles/layout';
 import { radii, sizes } from '../styles/tokens';
 import type { Palette } from '../theme';
 import { AppText } from './AppText';
-
-interface SegmentedControlProps<Value> {
-  options: readonly { value: Value; label: string }[];
-  value: Value;
-  onChange(value: Value): void;
-}
+import type { RadioGroupProps } from './radioGroup';
 
 export function SegmentedControl<Value>({
   options,
   value,
   onChange,
-}: SegmentedControlProps<Value>): ReactElement {
+}: RadioGroupProps<Value>): ReactElement {
   const styles = useThemedStyles(createStyles);
   return (
     <View role="radiogroup" style={styles.track}>

@@ -1,13 +1,11 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { OverflowMenu } from '../../components/MenuSheet';
 import { ErrorNotice, Notice } from '../../components/Notice';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { useRequest } from '../../hooks/useRequest';
-import { useToggle } from '../../hooks/useToggle';
 import { useAppNavigation } from '../../navigation/routes';
 import { useApi, useAppDispatch, useAppSelector } from '../../store/hooks';
 import { usePermission } from '../../store/session/hooks';
@@ -58,7 +56,6 @@ function AccountingScreen(): ReactElement {
   const connection = useActiveConnection();
   const failedLinks = useFailedLinks();
   const state = useSyncState();
-  const disconnectSheet = useToggle();
   const request = useRequest(async (sendRequest: () => Promise<void>) => {
     await sendRequest();
     await dispatch(runSync());
@@ -100,7 +97,11 @@ function AccountingScreen(): ReactElement {
               title: t('accounting.disconnect'),
               icon: 'unlink-outline',
               isDestructive: true,
-              onPress: disconnectSheet.open,
+              confirmation: {
+                title: t('accounting.disconnectTitle'),
+                message: t('accounting.disconnectMessage'),
+              },
+              onPress: () => request.run(() => api.delete('/accounting/connection', {})),
             },
           ]}
         />
@@ -110,15 +111,6 @@ function AccountingScreen(): ReactElement {
       <SyncStateCard state={state} lastSyncedAt={connection?.lastSyncedAt} />
       {failedLinks.length > 0 && <FailedRecords links={failedLinks} />}
       {state !== 'unavailable' && <SyncContents isConnected={connection !== undefined} />}
-      <ConfirmSheet
-        title={t('accounting.disconnectTitle')}
-        message={t('accounting.disconnectMessage')}
-        confirmTitle={t('accounting.disconnect')}
-        isDestructive
-        isOpen={disconnectSheet.isOpen}
-        onClose={disconnectSheet.close}
-        onConfirm={() => request.run(() => api.delete('/accounting/connection', {}))}
-      />
     </ScreenLayout>
   );
 }

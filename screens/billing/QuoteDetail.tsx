@@ -23,7 +23,6 @@ function QuoteScreen({ quote }: { quote: Quote }): ReactElement {
   const submit = useSubmitMutations();
   const { send, handOver, sheet } = useSendActions(quote);
   const acceptSheet = useToggle();
-  const declineSheet = useToggle();
   const convertSheet = useToggle();
   // The job of a quote has the quote's ID, so this also holds before the job exists.
   const invoice = useRuleLookup(() => findJobInvoice(id));
@@ -57,7 +56,11 @@ function QuoteScreen({ quote }: { quote: Quote }): ReactElement {
     title: t('billing.detail.decline'),
     icon: 'close-circle-outline',
     isDestructive: true,
-    onPress: declineSheet.open,
+    confirmation: {
+      title: t('billing.detail.declineTitle'),
+      message: t('billing.detail.declineMessage'),
+    },
+    onPress: () => submit({ type: 'declineQuote', input: { id } }),
   };
   const duplicate: MenuItem = {
     title: t('billing.detail.duplicate'),
@@ -87,15 +90,6 @@ function QuoteScreen({ quote }: { quote: Quote }): ReactElement {
         isOpen={acceptSheet.isOpen}
         onClose={acceptSheet.close}
         onConfirm={() => submit({ type: 'acceptQuote', input: { id } })}
-      />
-      <ConfirmSheet
-        title={t('billing.detail.declineTitle')}
-        message={t('billing.detail.declineMessage')}
-        confirmTitle={t('billing.detail.decline')}
-        isDestructive
-        isOpen={declineSheet.isOpen}
-        onClose={declineSheet.close}
-        onConfirm={() => submit({ type: 'declineQuote', input: { id } })}
       />
       <ConfirmSheet
         title={t('billing.detail.convertTitle')}

@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { TextField } from '../../components/forms/TextField';
 import { OverflowMenu } from '../../components/MenuSheet';
 import { crewColors, type Crew, type CrewFields } from '../../domain/crews/records';
 import { useRecordEditor } from '../../hooks/useRecordEditor';
 import { useSubmitMutations } from '../../hooks/useSubmitMutations';
-import { useToggle } from '../../hooks/useToggle';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { useRecord } from '../../store/records/hooks';
 import { trimValues } from '../../utils/formValues';
@@ -25,7 +23,6 @@ export function CrewEditor({ route }: ScreenProps<'CrewEditor'>): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const submit = useSubmitMutations();
-  const archiveSheet = useToggle();
   const crews = useCrews();
   const editor = useRecordEditor<CrewFields>({
     record: useRecord('crew', crewId),
@@ -57,7 +54,11 @@ export function CrewEditor({ route }: ScreenProps<'CrewEditor'>): ReactElement {
               title: t('crews.editor.archive'),
               icon: 'archive-outline',
               isDestructive: true,
-              onPress: archiveSheet.open,
+              confirmation: {
+                title: t('crews.editor.archiveTitle', { name }),
+                message: t('crews.editor.archiveMessage'),
+              },
+              onPress: handleArchive,
             },
           ]}
         />
@@ -67,15 +68,6 @@ export function CrewEditor({ route }: ScreenProps<'CrewEditor'>): ReactElement {
     >
       <TextField name="name" label={t('crews.editor.name')} selectTextOnFocus />
       <ColorField name="color" label={t('crews.editor.color')} />
-      <ConfirmSheet
-        title={t('crews.editor.archiveTitle', { name })}
-        message={t('crews.editor.archiveMessage')}
-        confirmTitle={t('crews.editor.archive')}
-        isDestructive
-        isOpen={archiveSheet.isOpen}
-        onClose={archiveSheet.close}
-        onConfirm={handleArchive}
-      />
     </FormScreen>
   );
 }

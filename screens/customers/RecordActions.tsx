@@ -1,12 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { OverflowMenu } from '../../components/MenuSheet';
 import { Notice } from '../../components/Notice';
 import type { CustomerRecords } from '../../domain/customers/records';
 import { useSubmitMutations } from '../../hooks/useSubmitMutations';
-import { useToggle } from '../../hooks/useToggle';
 import { usePermission } from '../../store/session/hooks';
 
 const typeNames = { customer: 'Customer', site: 'Site', well: 'Well' } as const;
@@ -27,35 +24,27 @@ export function RecordMenu({
   const submit = useSubmitMutations();
   const canEdit = usePermission('customers.edit');
   const canArchive = usePermission('customers.archive') && !record.archived;
-  const archiveSheet = useToggle();
   return (
-    <View>
-      <OverflowMenu
-        title={name}
-        items={[
-          canEdit && {
-            title: t(`customers.editor.edit${typeNames[type]}`),
-            icon: 'create-outline',
-            onPress: onEdit,
+    <OverflowMenu
+      title={name}
+      items={[
+        canEdit && {
+          title: t(`customers.editor.edit${typeNames[type]}`),
+          icon: 'create-outline',
+          onPress: onEdit,
+        },
+        canArchive && {
+          title: t('customers.archive.action'),
+          icon: 'archive-outline',
+          isDestructive: true,
+          confirmation: {
+            title: t('customers.archive.title', { name }),
+            message: t('customers.archive.message'),
           },
-          canArchive && {
-            title: t('customers.archive.action'),
-            icon: 'archive-outline',
-            isDestructive: true,
-            onPress: archiveSheet.open,
-          },
-        ]}
-      />
-      <ConfirmSheet
-        title={t('customers.archive.title', { name })}
-        message={t('customers.archive.message')}
-        confirmTitle={t('customers.archive.action')}
-        isDestructive
-        isOpen={archiveSheet.isOpen}
-        onClose={archiveSheet.close}
-        onConfirm={() => submit({ type: `archive${typeNames[type]}`, input: { id: record.id } })}
-      />
-    </View>
+          onPress: () => submit({ type: `archive${typeNames[type]}`, input: { id: record.id } }),
+        },
+      ]}
+    />
   );
 }
 

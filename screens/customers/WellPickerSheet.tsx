@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
-import { ModalSheet, type SheetProps } from '../../components/ModalSheet';
-import { SearchField } from '../../components/SearchField';
+import { ModalSheet } from '../../components/ModalSheet';
 import type { Site } from '../../domain/customers/records';
 import { useSheetChoice } from '../../hooks/useSheetChoice';
-import { useAppNavigation } from '../../navigation/routes';
-import { CustomerSearchResults } from './CustomerSearchResults';
+import { useToggle, type Toggle } from '../../hooks/useToggle';
+import { CustomerPickerSheet } from './CustomerPickerSheet';
 import { useCustomerSites, useSiteWells } from './useCustomerRecords';
 import { WellRow } from './WellRow';
 
@@ -34,52 +33,52 @@ function SiteWells({
   );
 }
 
+interface WellPickerSheetProps {
+  /** Controls the first step, the customer sheet. */
+  toggle: Toggle;
+  onSelect(wellId: string): void;
+}
+
 /** Chooses a customer, then one of their wells. */
-export function WellPickerSheet({
-  isOpen,
-  onClose,
-  onSelect,
-}: SheetProps & { onSelect(wellId: string): void }): ReactElement {
+export function WellPickerSheet({ toggle, onSelect }: WellPickerSheetProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const { choose, onHidden } = useSheetChoice(onClose);
-  const [query, setQuery] = useState('');
+  const wellSheet = useToggle();
+  const { choose, onHidden } = useSheetChoice(wellSheet.close);
   const [customerId, setCustomerId] = useState('');
   const sites = useCustomerSites(customerId).filter(site => !site.archived);
-  const sheet = { isOpen, onClose, onHidden };
 
-  if (customerId === '') {
-    return (
-      <ModalSheet
-        {...sheet}
-        title={t('customers.picker.chooseCustomer')}
-        header={
-          <SearchField value={query} onChange={setQuery} placeholder={t('customers.list.search')} />
-        }
-        footer={
-          <ActionButton
-            title={t('customers.list.add')}
-            icon="add"
-            variant="secondary"
-            onPress={() => choose(() => navigation.navigate('NewCustomer'))}
-          />
-        }
-      >
-        <CustomerSearchResults query={query} onSelect={setCustomerId} />
-      </ModalSheet>
-    );
+  function handleCustomerSelect(id: string): void {
+    setCustomerId(id);
+    wellSheet.open();
   }
+
   return (
-    <ModalSheet {...sheet} title={t('customers.picker.chooseWell')}>
-      {sites.map(site => (
-        <SiteWells key={site.id} site={site} onSelect={wellId => choose(() => onSelect(wellId))} />
-      ))}
-      {sites.length === 0 && <AppText color="muted">{t('customers.picker.noWells')}</AppText>}
-      <ActionButton
-        title={t('customers.picker.otherCustomer')}
-        variant="secondary"
-        onPress={() => setCustomerId('')}
+    <>
+      <CustomerPickerSheet
+        isOpen={toggle.isOpen}
+        onClose={toggle.close}
+        onSelect={handleCustomerSelect}
       />
-    </ModalSheet>
+      <ModalSheet
+        title={t('customers.picker.chooseWell')}
+        isOpen={wellSheet.isOpen}
+        onClose={wellSheet.close}
+        onHidden={onHidden}
+      >
+        {sites.map(site => (
+          <SiteWells
+            key={site.id}
+            site={site}
+            onSelect={wellId => choose(() => onSelect(wellId))}
+          />
+        ))}
+        {sites.length === 0 && <AppText color="muted">{t('customers.picker.noWells')}</AppText>}
+        <ActionButton
+          title={t('customers.picker.otherCustomer')}
+          variant="secondary"
+          onPress={() => choose(toggle.open)}
+        />
+      </ModalSheet>
+    </>
   );
 }

@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { OverflowMenu } from '../../components/MenuSheet';
 import type { Equipment } from '../../domain/equipment/records';
 import { useSubmitMutations } from '../../hooks/useSubmitMutations';
-import { useToggle } from '../../hooks/useToggle';
 import { useAppNavigation } from '../../navigation/routes';
 import { usePermission } from '../../store/session/hooks';
 import { formatItemTitle } from './equipmentText';
@@ -16,7 +14,6 @@ export function EquipmentMenu({ item }: { item: Equipment }): ReactElement {
   const submit = useSubmitMutations();
   const canEdit = usePermission('customers.edit');
   const canDelete = usePermission('customers.archive');
-  const deleteSheet = useToggle();
 
   function handleDelete(): void {
     if (submit({ type: 'deleteEquipment', input: { id } })) {
@@ -25,38 +22,31 @@ export function EquipmentMenu({ item }: { item: Equipment }): ReactElement {
   }
 
   return (
-    <>
-      <OverflowMenu
-        title={formatItemTitle(item)}
-        items={[
-          canEdit && {
-            title: t('equipment.detail.edit'),
-            icon: 'create-outline',
-            onPress: () => navigation.navigate('EquipmentEditor', { equipmentId: id }),
+    <OverflowMenu
+      title={formatItemTitle(item)}
+      items={[
+        canEdit && {
+          title: t('equipment.detail.edit'),
+          icon: 'create-outline',
+          onPress: () => navigation.navigate('EquipmentEditor', { equipmentId: id }),
+        },
+        canEdit &&
+          status === 'pulled' && {
+            title: t('equipment.detail.undoPull'),
+            icon: 'arrow-undo-outline',
+            onPress: () => submit({ type: 'undoEquipmentPull', input: { id } }),
           },
-          canEdit &&
-            status === 'pulled' && {
-              title: t('equipment.detail.undoPull'),
-              icon: 'arrow-undo-outline',
-              onPress: () => submit({ type: 'undoEquipmentPull', input: { id } }),
-            },
-          canDelete && {
-            title: t('common.delete'),
-            icon: 'trash-outline',
-            isDestructive: true,
-            onPress: deleteSheet.open,
+        canDelete && {
+          title: t('common.delete'),
+          icon: 'trash-outline',
+          isDestructive: true,
+          confirmation: {
+            title: t('equipment.detail.deleteTitle'),
+            message: t('equipment.detail.deleteMessage'),
           },
-        ]}
-      />
-      <ConfirmSheet
-        title={t('equipment.detail.deleteTitle')}
-        message={t('equipment.detail.deleteMessage')}
-        confirmTitle={t('common.delete')}
-        isDestructive
-        isOpen={deleteSheet.isOpen}
-        onClose={deleteSheet.close}
-        onConfirm={handleDelete}
-      />
-    </>
+          onPress: handleDelete,
+        },
+      ]}
+    />
   );
 }

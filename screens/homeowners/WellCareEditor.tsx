@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { DateTimeField } from '../../components/forms/DateTimeField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { SelectField } from '../../components/forms/SelectField';
@@ -12,7 +11,6 @@ import type { WellCareFields } from '../../domain/homeowners/records';
 import { useRecordEditor } from '../../hooks/useRecordEditor';
 import { useSubmitMutations } from '../../hooks/useSubmitMutations';
 import { useToday } from '../../hooks/useToday';
-import { useToggle } from '../../hooks/useToggle';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { useWellWithParents } from '../customers/useCustomerRecords';
 import { ConnectOffNotice } from './ConnectOffNotice';
@@ -26,7 +24,6 @@ export function WellCareEditor({ route }: ScreenProps<'WellCareEditor'>): ReactE
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const submit = useSubmitMutations();
-  const stopSheet = useToggle();
   const today = useToday();
   const { well, customer } = useWellWithParents(wellId);
   const care = useWellCare(wellId);
@@ -62,7 +59,11 @@ export function WellCareEditor({ route }: ScreenProps<'WellCareEditor'>): ReactE
               title: t('homeowners.care.stop'),
               icon: 'close-circle-outline',
               isDestructive: true,
-              onPress: stopSheet.open,
+              confirmation: {
+                title: t('homeowners.care.stopTitle'),
+                message: t('homeowners.care.stopMessage'),
+              },
+              onPress: handleStop,
             },
           ]}
         />
@@ -84,15 +85,6 @@ export function WellCareEditor({ route }: ScreenProps<'WellCareEditor'>): ReactE
         mode="date"
         label={t('homeowners.care.nextCheckup')}
         hint={t('homeowners.care.nextCheckupHint')}
-      />
-      <ConfirmSheet
-        title={t('homeowners.care.stopTitle')}
-        message={t('homeowners.care.stopMessage')}
-        confirmTitle={t('homeowners.care.stop')}
-        isDestructive
-        isOpen={stopSheet.isOpen}
-        onClose={stopSheet.close}
-        onConfirm={handleStop}
       />
     </FormScreen>
   );

@@ -1,12 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { OverflowMenu } from '../../components/MenuSheet';
 import type { Job } from '../../domain/jobs/records';
 import { canTransitionJob } from '../../domain/jobs/status';
 import { useSubmitMutations } from '../../hooks/useSubmitMutations';
-import { useToggle } from '../../hooks/useToggle';
 import { useAppNavigation } from '../../navigation/routes';
 import { usePermission } from '../../store/session/hooks';
 
@@ -18,45 +15,37 @@ export function JobMenu({ job }: { job: Job }): ReactElement {
   const canCancel = usePermission('board.edit') && canTransitionJob(job, 'cancel');
   const canCompleteUnstarted = canEdit && canTransitionJob(job, 'start');
   const canReopen = canEdit && canTransitionJob(job, 'reopen');
-  const cancelSheet = useToggle();
   return (
-    <View>
-      <OverflowMenu
-        title={job.title}
-        items={[
-          canEdit && {
-            title: t('jobs.actions.edit'),
-            icon: 'create-outline',
-            onPress: () => navigation.navigate('JobEditor', { jobId: job.id }),
+    <OverflowMenu
+      title={job.title}
+      items={[
+        canEdit && {
+          title: t('jobs.actions.edit'),
+          icon: 'create-outline',
+          onPress: () => navigation.navigate('JobEditor', { jobId: job.id }),
+        },
+        canCompleteUnstarted && {
+          title: t('jobs.actions.complete'),
+          icon: 'checkmark-circle-outline',
+          onPress: () => navigation.navigate('CompleteJob', { jobId: job.id }),
+        },
+        canReopen && {
+          title: t('jobs.actions.reopen'),
+          icon: 'refresh-outline',
+          onPress: () => submit({ type: 'reopenJob', input: { id: job.id } }),
+        },
+        canCancel && {
+          title: t('jobs.actions.cancel'),
+          icon: 'close-circle-outline',
+          isDestructive: true,
+          confirmation: {
+            title: t('jobs.cancel.title'),
+            message: t('jobs.cancel.message'),
+            cancelTitle: t('jobs.cancel.keep'),
           },
-          canCompleteUnstarted && {
-            title: t('jobs.actions.complete'),
-            icon: 'checkmark-circle-outline',
-            onPress: () => navigation.navigate('CompleteJob', { jobId: job.id }),
-          },
-          canReopen && {
-            title: t('jobs.actions.reopen'),
-            icon: 'refresh-outline',
-            onPress: () => submit({ type: 'reopenJob', input: { id: job.id } }),
-          },
-          canCancel && {
-            title: t('jobs.actions.cancel'),
-            icon: 'close-circle-outline',
-            isDestructive: true,
-            onPress: cancelSheet.open,
-          },
-        ]}
-      />
-      <ConfirmSheet
-        title={t('jobs.cancel.title')}
-        message={t('jobs.cancel.message')}
-        confirmTitle={t('jobs.actions.cancel')}
-        cancelTitle={t('jobs.cancel.keep')}
-        isDestructive
-        isOpen={cancelSheet.isOpen}
-        onClose={cancelSheet.close}
-        onConfirm={() => submit({ type: 'cancelJob', input: { id: job.id } })}
-      />
-    </View>
+          onPress: () => submit({ type: 'cancelJob', input: { id: job.id } }),
+        },
+      ]}
+    />
   );
 }

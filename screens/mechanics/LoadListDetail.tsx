@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { ActionButton, ButtonRow } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
 import { RowGroup } from '../../components/Card';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { EmptySectionText } from '../../components/EmptySectionText';
 import { IconAction } from '../../components/IconAction';
 import { OverflowMenu } from '../../components/MenuSheet';
@@ -13,7 +12,6 @@ import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { joinDetails } from '../../domain/format';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useSubmitMutations } from '../../hooks/useSubmitMutations';
-import { useToggle } from '../../hooks/useToggle';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { useRecord } from '../../store/records/hooks';
 import { layout } from '../../styles/layout';
@@ -29,7 +27,6 @@ function LoadListMenu({ jobId }: { jobId: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const submit = useSubmitMutations();
-  const deleteSheet = useToggle();
 
   function handleDelete(): void {
     if (submit({ type: 'deleteLoadList', input: { id: jobId } })) {
@@ -38,33 +35,27 @@ function LoadListMenu({ jobId }: { jobId: string }): ReactElement {
   }
 
   return (
-    <>
-      <OverflowMenu
-        title={t('mechanics.loads.title')}
-        items={[
-          {
-            title: t('mechanics.loads.edit'),
-            icon: 'create-outline',
-            onPress: () => navigation.navigate('LoadListEditor', { jobId }),
-          },
-          {
+    <OverflowMenu
+      title={t('mechanics.loads.title')}
+      items={[
+        {
+          title: t('mechanics.loads.edit'),
+          icon: 'create-outline',
+          onPress: () => navigation.navigate('LoadListEditor', { jobId }),
+        },
+        {
+          title: t('mechanics.loads.delete'),
+          icon: 'trash-outline',
+          isDestructive: true,
+          confirmation: {
             title: t('mechanics.loads.delete'),
-            icon: 'trash-outline',
-            isDestructive: true,
-            onPress: deleteSheet.open,
+            message: t('mechanics.loads.deleteMessage'),
+            confirmTitle: t('common.delete'),
           },
-        ]}
-      />
-      <ConfirmSheet
-        title={t('mechanics.loads.delete')}
-        message={t('mechanics.loads.deleteMessage')}
-        confirmTitle={t('common.delete')}
-        isDestructive
-        isOpen={deleteSheet.isOpen}
-        onClose={deleteSheet.close}
-        onConfirm={handleDelete}
-      />
-    </>
+          onPress: handleDelete,
+        },
+      ]}
+    />
   );
 }
 

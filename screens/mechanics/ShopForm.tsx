@@ -1,13 +1,11 @@
 import { useEffect, useState, type ComponentProps, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { OverflowMenu } from '../../components/MenuSheet';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
 import type { Mutation } from '../../domain/mutations';
 import { useSubmitMutations } from '../../hooks/useSubmitMutations';
-import { useToggle } from '../../hooks/useToggle';
 import { useAppNavigation } from '../../navigation/routes';
 import { AddOnNotice } from './AddOnNotice';
 
@@ -26,7 +24,6 @@ export function ShopForm<Values extends FieldValues>(props: ShopFormProps<Values
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const submit = useSubmitMutations();
-  const deleteSheet = useToggle();
   const [wasMissing] = useState(isMissing);
   const [isDeleted, setIsDeleted] = useState(false);
 
@@ -59,7 +56,12 @@ export function ShopForm<Values extends FieldValues>(props: ShopFormProps<Values
                 title: deletion.title,
                 icon: 'trash-outline',
                 isDestructive: true,
-                onPress: deleteSheet.open,
+                confirmation: {
+                  title: deletion.title,
+                  message: deletion.message,
+                  confirmTitle: t('common.delete'),
+                },
+                onPress: () => handleDelete(deletion.mutation),
               },
             ]}
           />
@@ -68,17 +70,6 @@ export function ShopForm<Values extends FieldValues>(props: ShopFormProps<Values
     >
       <AddOnNotice />
       {children}
-      {deletion && (
-        <ConfirmSheet
-          title={deletion.title}
-          message={deletion.message}
-          confirmTitle={t('common.delete')}
-          isDestructive
-          isOpen={deleteSheet.isOpen}
-          onClose={deleteSheet.close}
-          onConfirm={() => handleDelete(deletion.mutation)}
-        />
-      )}
     </FormScreen>
   );
 }

@@ -3,6 +3,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
 import { FormScreen } from '../../components/forms/FormScreen';
+import { ImageField } from '../../components/forms/ImageField';
 import { TextField } from '../../components/forms/TextField';
 import { Section } from '../../components/Section';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
@@ -11,7 +12,6 @@ import { useRecordEditor } from '../../hooks/useRecordEditor';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { useCompany, usePermission } from '../../store/session/hooks';
 import { trimValues } from '../../utils/formValues';
-import { LogoField } from './LogoField';
 import { TimeZoneField } from './TimeZoneField';
 
 export const checklistFields = ['taxId', 'licenseNo', 'insurance', 'logoFileId'] as const;
@@ -74,7 +74,12 @@ export function CompanyDetailsEditor({ route }: ScreenProps<'CompanyDetailsEdito
           placeholder={t('setup.details.insurancePlaceholder')}
           kind="name"
         />
-        <LogoField />
+        <ImageField
+          name="logoFileId"
+          label={t('setup.details.logo')}
+          addTitle={t('setup.details.addLogo')}
+          changeTitle={t('setup.details.changeLogo')}
+        />
       </Section>
       <Section title={t('more.company')}>
         <TextField name="name" label={t('setup.details.name')} kind="name" />

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { FieldRow } from '../../components/forms/FieldFrame';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { SwitchField } from '../../components/forms/SwitchField';
@@ -11,7 +10,6 @@ import type { PriceItem } from '../../domain/company/records';
 import { parseCentsInput } from '../../domain/numberInput';
 import { useRecordEditor } from '../../hooks/useRecordEditor';
 import { useSubmitMutations } from '../../hooks/useSubmitMutations';
-import { useToggle } from '../../hooks/useToggle';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { useRecord } from '../../store/records/hooks';
 import { formatCentsInput } from '../../utils/format';
@@ -22,7 +20,6 @@ export function PriceItemEditor({ route }: ScreenProps<'PriceItemEditor'>): Reac
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const submit = useSubmitMutations();
-  const deleteSheet = useToggle();
   const editor = useRecordEditor<Omit<PriceItem, 'id'>>({
     record: useRecord('priceItem', priceItemId),
     blankFields: {
@@ -59,7 +56,12 @@ export function PriceItemEditor({ route }: ScreenProps<'PriceItemEditor'>): Reac
                 title: t('setup.priceItem.delete'),
                 icon: 'trash-outline',
                 isDestructive: true,
-                onPress: deleteSheet.open,
+                confirmation: {
+                  title: t('setup.priceItem.deleteTitle'),
+                  message: t('setup.priceItem.deleteMessage'),
+                  confirmTitle: t('common.delete'),
+                },
+                onPress: handleDelete,
               },
             ]}
           />
@@ -88,15 +90,6 @@ export function PriceItemEditor({ route }: ScreenProps<'PriceItemEditor'>): Reac
         name="taxable"
         label={t('setup.priceItem.taxable')}
         hint={t('setup.priceItem.taxableHint')}
-      />
-      <ConfirmSheet
-        title={t('setup.priceItem.deleteTitle')}
-        message={t('setup.priceItem.deleteMessage')}
-        confirmTitle={t('common.delete')}
-        isDestructive
-        isOpen={deleteSheet.isOpen}
-        onClose={deleteSheet.close}
-        onConfirm={handleDelete}
       />
     </FormScreen>
   );

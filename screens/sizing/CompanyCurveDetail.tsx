@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Card, RowGroup } from '../../components/Card';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { ListRow } from '../../components/ListRow';
 import { OverflowMenu } from '../../components/MenuSheet';
 import { ScreenLayout } from '../../components/ScreenLayout';
@@ -12,7 +11,6 @@ import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { formatNumber } from '../../domain/format';
 import { toDesignModel } from '../../domain/pumps/companyCurves';
 import { useSubmitMutations } from '../../hooks/useSubmitMutations';
-import { useToggle } from '../../hooks/useToggle';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { useRecord } from '../../store/records/hooks';
 import { usePermission } from '../../store/session/hooks';
@@ -26,7 +24,6 @@ export function CompanyCurveDetail({ route }: ScreenProps<'CompanyCurveDetail'>)
   const submit = useSubmitMutations();
   const canEdit = usePermission('prices.edit');
   const companyCurve = useRecord('companyCurve', curveId);
-  const deleteSheet = useToggle();
 
   function handleDelete(): void {
     if (submit({ type: 'deleteCompanyCurve', input: { id: curveId } })) {
@@ -56,7 +53,12 @@ export function CompanyCurveDetail({ route }: ScreenProps<'CompanyCurveDetail'>)
                 title: t('sizing.curves.delete'),
                 icon: 'trash-outline',
                 isDestructive: true,
-                onPress: deleteSheet.open,
+                confirmation: {
+                  title: t('sizing.curves.deleteTitle'),
+                  message: t('sizing.curves.deleteMessage'),
+                  confirmTitle: t('common.delete'),
+                },
+                onPress: handleDelete,
               },
             ]}
           />
@@ -89,15 +91,6 @@ export function CompanyCurveDetail({ route }: ScreenProps<'CompanyCurveDetail'>)
             </RowGroup>
           </Section>
         }
-      />
-      <ConfirmSheet
-        title={t('sizing.curves.deleteTitle')}
-        message={t('sizing.curves.deleteMessage')}
-        confirmTitle={t('common.delete')}
-        isDestructive
-        isOpen={deleteSheet.isOpen}
-        onClose={deleteSheet.close}
-        onConfirm={handleDelete}
       />
     </ScreenLayout>
   );

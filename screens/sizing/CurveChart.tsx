@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg, { Circle, Line, Path, Rect } from 'react-native-svg';
 import { AppText } from '../../components/AppText';
+import { ChartLegend, type LegendEntry, type LineStyle } from '../../components/ChartLegend';
 import { formatNumber, formatTenths } from '../../domain/format';
 import { layOutCurveChart, type ChartedPump } from '../../domain/pumps/curveChart';
 import type { SystemDesign } from '../../domain/pumps/design';
@@ -11,7 +12,6 @@ import { interpolateHead } from '../../domain/sizing';
 import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
 import { usePalette } from '../../hooks/useThemedStyles';
 import { layout } from '../../styles/layout';
-import { ChartLegend, type LegendEntry, type LineStyle } from './ChartLegend';
 import { ChartAxes, DutyMarker } from './ChartMarks';
 
 interface CurveChartProps {

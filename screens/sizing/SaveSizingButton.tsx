@@ -40,11 +40,7 @@ export function SaveSizingButton({ draft, chosenModel }: SaveSizingButtonProps):
         variant={chosenModel ? 'primary' : 'secondary'}
         onPress={() => (draft.wellId ? saveToWell(draft.wellId) : wellPicker.open())}
       />
-      <WellPickerSheet
-        isOpen={wellPicker.isOpen}
-        onClose={wellPicker.close}
-        onSelect={saveToWell}
-      />
+      <WellPickerSheet toggle={wellPicker} onSelect={saveToWell} />
     </>
   );
 }

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { OverflowMenu } from '../../components/MenuSheet';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { TwoPane } from '../../components/TwoPane';
@@ -8,7 +7,6 @@ import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { joinDetails } from '../../domain/format';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useSubmitMutations } from '../../hooks/useSubmitMutations';
-import { useToggle } from '../../hooks/useToggle';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { useRecord } from '../../store/records/hooks';
 import { usePermission } from '../../store/session/hooks';
@@ -30,7 +28,6 @@ export function SavedSizing({ route }: ScreenProps<'SavedSizing'>): ReactElement
   const canQuote = usePermission('documents.edit');
   const run = useRecord('sizingRun', runId);
   const author = useRecord('member', run?.memberId);
-  const deleteSheet = useToggle();
 
   function handleDelete(): void {
     if (submit({ type: 'deleteSizingRun', input: { id: runId } })) {
@@ -71,7 +68,12 @@ export function SavedSizing({ route }: ScreenProps<'SavedSizing'>): ReactElement
                 title: t('sizing.saved.delete'),
                 icon: 'trash-outline',
                 isDestructive: true,
-                onPress: deleteSheet.open,
+                confirmation: {
+                  title: t('sizing.saved.deleteTitle'),
+                  message: t('sizing.saved.deleteMessage'),
+                  confirmTitle: t('common.delete'),
+                },
+                onPress: handleDelete,
               },
             ]}
           />
@@ -92,15 +94,6 @@ export function SavedSizing({ route }: ScreenProps<'SavedSizing'>): ReactElement
       ) : (
         <TwoPane first={<TdhCard design={run} />} second={<SizingInputsCard run={run} />} />
       )}
-      <ConfirmSheet
-        title={t('sizing.saved.deleteTitle')}
-        message={t('sizing.saved.deleteMessage')}
-        confirmTitle={t('common.delete')}
-        isDestructive
-        isOpen={deleteSheet.isOpen}
-        onClose={deleteSheet.close}
-        onConfirm={handleDelete}
-      />
     </ScreenLayout>
   );
 }

@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { OverflowMenu } from '../../components/MenuSheet';
 import { buildReadingFields } from '../../domain/wellTests/flowTestResults';
 import type { FlowMeasurement, FlowTest } from '../../domain/wellTests/records';
-import { useToggle } from '../../hooks/useToggle';
 import { useAppNavigation } from '../../navigation/routes';
 import { useCompany } from '../../store/session/hooks';
 
@@ -18,7 +16,6 @@ export function FlowTestMenu({ test, measurements, onDelete }: FlowTestMenuProps
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { timeZone } = useCompany();
-  const confirmation = useToggle();
 
   function handleSaveAsReading(): void {
     const prefill = buildReadingFields(test, measurements, timeZone);
@@ -26,37 +23,30 @@ export function FlowTestMenu({ test, measurements, onDelete }: FlowTestMenuProps
   }
 
   return (
-    <>
-      <OverflowMenu
-        title={t('wellTests.test.title')}
-        items={[
-          {
-            title: t('wellTests.test.editTitle'),
-            icon: 'create-outline',
-            onPress: () => navigation.navigate('FlowTestEditor', { flowTestId: test.id }),
+    <OverflowMenu
+      title={t('wellTests.test.title')}
+      items={[
+        {
+          title: t('wellTests.test.editTitle'),
+          icon: 'create-outline',
+          onPress: () => navigation.navigate('FlowTestEditor', { flowTestId: test.id }),
+        },
+        test.pumpStoppedAt !== null && {
+          title: t('wellTests.test.saveAsReading'),
+          icon: 'analytics-outline',
+          onPress: handleSaveAsReading,
+        },
+        {
+          title: t('common.delete'),
+          icon: 'trash-outline',
+          isDestructive: true,
+          confirmation: {
+            title: t('wellTests.test.deleteTitle'),
+            message: t('wellTests.test.deleteMessage'),
           },
-          test.pumpStoppedAt !== null && {
-            title: t('wellTests.test.saveAsReading'),
-            icon: 'analytics-outline',
-            onPress: handleSaveAsReading,
-          },
-          {
-            title: t('common.delete'),
-            icon: 'trash-outline',
-            isDestructive: true,
-            onPress: confirmation.open,
-          },
-        ]}
-      />
-      <ConfirmSheet
-        title={t('wellTests.test.deleteTitle')}
-        message={t('wellTests.test.deleteMessage')}
-        confirmTitle={t('common.delete')}
-        isDestructive
-        isOpen={confirmation.isOpen}
-        onClose={confirmation.close}
-        onConfirm={onDelete}
-      />
-    </>
+          onPress: onDelete,
+        },
+      ]}
+    />
   );
 }

@@ -2,12 +2,12 @@ import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Path, Text } from 'react-native-svg';
 import { AppText } from '../../components/AppText';
+import { ChartLegend, type LineStyle } from '../../components/ChartLegend';
 import { formatNumber } from '../../domain/format';
 import type { ChartSize, LineChartGeometry } from '../../domain/wellTests/charts';
 import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
 import { usePalette } from '../../hooks/useThemedStyles';
 import { fonts } from '../../styles/tokens';
-import { ChartLegend, type LineStyle } from '../sizing/ChartLegend';
 
 interface LineChartProps<XValue> {
   layOut(size: ChartSize): LineChartGeometry<XValue>;

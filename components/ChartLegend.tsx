@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
-import { AppText } from '../../components/AppText';
-import { usePalette } from '../../hooks/useThemedStyles';
-import { layout } from '../../styles/layout';
-import { spacing } from '../../styles/tokens';
-import type { ColorName } from '../../theme';
+import { AppText } from './AppText';
+import { usePalette } from '../hooks/useThemedStyles';
+import { layout } from '../styles/layout';
+import { spacing } from '../styles/tokens';
+import type { ColorName } from '../theme';
 
 export interface LineStyle {
   color: ColorName;

@@ -2,42 +2,46 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton } from '../../components/ActionButton';
-import { FieldFrame } from '../../components/forms/FieldFrame';
-import { ImageSourceSheet } from '../../components/ImageSourceSheet';
-import { StoredImage } from '../../components/StoredImage';
 import { useRequest } from '../../hooks/useRequest';
 import { useToggle } from '../../hooks/useToggle';
 import { useAppDispatch } from '../../store/hooks';
 import { queueUpload } from '../../store/uploads/actions';
 import { layout } from '../../styles/layout';
 import { radii } from '../../styles/tokens';
+import { ActionButton } from '../ActionButton';
+import { ImageSourceSheet } from '../ImageSourceSheet';
+import { StoredImage } from '../StoredImage';
+import { FieldFrame } from './FieldFrame';
 
-export function LogoField(): ReactElement {
+interface ImageFieldProps {
+  /** The path of a file ID, or `null`, in the form's values. */
+  name: string;
+  label: string;
+  addTitle: string;
+  changeTitle: string;
+}
+
+/** One optional image from the camera or the photo library. */
+export function ImageField({ name, label, addTitle, changeTitle }: ImageFieldProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { field } = useController({ name: 'logoFileId' });
+  const { field } = useController({ name });
   const sourceSheet = useToggle();
-  const keepImage = useRequest(async (uri: string) =>
+  const upload = useRequest(async (uri: string) =>
     field.onChange(await dispatch(queueUpload(uri))),
   );
-  const label = t('setup.details.logo');
 
   return (
-    <FieldFrame label={label} errorText={keepImage.errorText ?? undefined}>
+    <FieldFrame label={label} errorText={upload.errorText ?? undefined}>
       {field.value ? (
         <View style={layout.wrappingRow}>
           <StoredImage
             fileId={field.value}
             label={label}
             contentFit="contain"
-            style={styles.logo}
+            style={styles.image}
           />
-          <ActionButton
-            title={t('setup.details.changeLogo')}
-            variant="plain"
-            onPress={sourceSheet.open}
-          />
+          <ActionButton title={changeTitle} variant="plain" onPress={sourceSheet.open} />
           <ActionButton
             title={t('common.remove')}
             variant="plain"
@@ -46,9 +50,10 @@ export function LogoField(): ReactElement {
         </View>
       ) : (
         <ActionButton
-          title={t('setup.details.addLogo')}
-          icon="image-outline"
+          title={addTitle}
+          icon="camera-outline"
           variant="secondary"
+          isLoading={upload.isPending}
           onPress={sourceSheet.open}
         />
       )}
@@ -56,12 +61,12 @@ export function LogoField(): ReactElement {
         title={label}
         isOpen={sourceSheet.isOpen}
         onClose={sourceSheet.close}
-        onPicked={keepImage.run}
+        onPicked={upload.run}
       />
     </FieldFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  logo: { width: 120, height: 72, borderRadius: radii.control },
+  image: { width: 120, height: 72, borderRadius: radii.control },
 });
