@@ -1,0 +1,8 @@
+<resources>
+
+    <!-- Since Android 12 the system draws the launch screen, with the launcher icon. -->
+    <style name="LaunchTheme" parent="AppTheme">
+        <item name="android:windowSplashScreenBackground">@color/wellhead_background</item>
+    </style>
+
+</resources>
