@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { toCalendarDate, type CalendarDate } from '../domain/calendar';
 import { useCompany } from '../store/session/hooks';
 import { formatDate } from '../utils/format';
@@ -9,6 +10,8 @@ export interface DateFormat {
 
 /** Formats dates as "Today", "May 11" or "May 11, 2019", in the company's time zone. */
 export function useDateFormat(): DateFormat {
+  // Renders the caller again when the language changes.
+  useTranslation();
   const { timeZone } = useCompany();
   const today = toCalendarDate(new Date().toISOString(), timeZone);
   return {

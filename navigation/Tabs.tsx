@@ -5,6 +5,7 @@ import {
 import { getFocusedRouteNameFromRoute, type Route } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon, type IconName } from '../components/Icon';
 import { i18n } from '../i18n';
@@ -118,4 +119,8 @@ export const Tabs = createBottomTabNavigator({
       selectedIcon: 'ellipsis-horizontal-circle',
     }),
   },
+}).with(function TranslatedTabs({ Navigator }) {
+  // The navigator builds the tab titles again when it renders, which a change of language must cause.
+  useTranslation();
+  return <Navigator />;
 });

@@ -55,7 +55,6 @@ export const customers = {
     locationDenied: 'Wellhead needs your location to record where the site is.',
     locationUnavailable: 'Your location could not be read. Try again outdoors.',
     wellName: 'Well name',
-    defaultWellName: 'House well',
     depthFt: 'Total depth',
     staticLevelFt: 'Static level',
     pumpingLevelFt: 'Pumping level',

@@ -10,7 +10,6 @@ export const documents = {
   },
   names: { quote: 'Quote {{number}}', invoice: 'Invoice {{number}}' },
   receipt: 'Receipt for {{amount}}, {{date}}',
-  fileNames: { receipt: 'Receipt {{number}} {{date}}', report: 'Pump sizing {{model}}' },
   reminders: {
     label: 'Overdue reminders',
     hint: 'Up to {{maxCount}} for each invoice, {{intervalDays}} days apart, by email or text. Needs online payments.',

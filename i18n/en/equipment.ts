@@ -59,7 +59,6 @@ export const equipment = {
     noJob: 'No job: already in the well',
     noJobHint: 'Saved with an unknown install date.',
     newJob: 'New job for today',
-    newJobTitle: '{{type}} service',
     newWellNotice: 'This site has no well yet. Saving adds one.',
     installedElsewhere: 'This serial is also installed at {{location}}.',
     saved: 'Equipment logged',

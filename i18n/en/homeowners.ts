@@ -45,7 +45,6 @@ export const homeowners = {
     interval_other: 'Every {{count}} months',
     statuses: { due: 'Due', overdue: 'Overdue', booked: 'Booked' },
     createJob: 'Create job',
-    jobTitle: 'Well checkup',
     stop: 'Stop checkups',
     stopTitle: 'Stop checkups for this well?',
     stopMessage: 'It leaves the checkup list and gets no reminders. Its jobs stay as they are.',

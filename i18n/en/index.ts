@@ -9,6 +9,7 @@ import { brands } from './brands';
 import { common } from './common';
 import { crews } from './crews';
 import { customers } from './customers';
+import { dates } from './dates';
 import { documents } from './documents';
 import { equipment } from './equipment';
 import { homeowners } from './homeowners';
@@ -38,6 +39,7 @@ export const en = {
   auth,
   common,
   customers,
+  dates,
   errors,
   fieldErrors,
   more,
@@ -65,3 +67,6 @@ export const en = {
   imports,
   accounting,
 };
+
+/** The keys that every language must have, with no others. */
+export type Translation = typeof en;

@@ -100,7 +100,6 @@ export const jobs = {
     request: 'Service request',
     statuses: { new: 'New', converted: 'Booked', closed: 'Closed' },
     noWater: 'No water',
-    defaultJobTitle: 'Service call',
     convert: 'Convert to job',
     close: 'Close request',
     empty: {

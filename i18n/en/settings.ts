@@ -3,6 +3,8 @@ export const settings = {
   version: 'Wellhead {{version}}',
   appearance: 'Appearance',
   themes: { system: 'System', light: 'Light', dark: 'Dark' },
+  language: 'Language',
+  deviceLanguage: 'Device',
   security: 'Security',
   accountSecurity: 'Two-step and account',
   accountSecurityHint: 'Sign-in codes, password and devices',

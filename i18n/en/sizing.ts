@@ -145,13 +145,6 @@ export const sizing = {
     add: 'Add to quote',
     unpriced_one: 'Added. {{count}} line still needs a price.',
     unpriced_other: 'Added. {{count}} lines still need a price.',
-    pump: 'Submersible pump, {{brand}} {{model}}, {{hp}}',
-    genericPump: '{{hp}} pump',
-    pipe: 'Drop pipe, {{pipe}}',
-    customPipe: '{{diameter}} in inside diameter',
-    wire: 'Submersible pump wire, copper, {{gauge}}',
-    gauge: '{{awg}} AWG',
-    unknownGauge: 'gauge to confirm',
   },
   curves: sizingCurves,
   save: {

@@ -71,7 +71,6 @@ export const wellTests = {
       },
     },
     shareReport: 'Share report',
-    reportFileName: 'Flow test {{date}}.pdf',
     reportNeedsSync: 'The report is ready once your changes have synced.',
     saveAsReading: 'Save as a reading',
     deleteTitle: 'Delete this flow test?',

@@ -1,4 +1,5 @@
 import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ListRow } from '../../components/ListRow';
@@ -24,6 +25,8 @@ export const DocumentRow = memo(function DocumentRow({
   document,
   showsCustomer,
 }: DocumentRowProps): ReactElement {
+  // A memoized row renders again in a new language only if it subscribes to it.
+  useTranslation();
   const navigation = useAppNavigation();
   const today = useToday();
   const customer = useRecord('customer', document.customerId);

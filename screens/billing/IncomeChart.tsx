@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -9,6 +8,7 @@ import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/tokens';
 import type { Palette } from '../../theme';
+import { formatDateHeading } from '../../utils/format';
 
 const maxBarHeight = 52;
 const minBarHeight = 3;
@@ -29,7 +29,7 @@ export function IncomeChart({ months, selectedMonth, onSelect }: IncomeChartProp
           key={monthStart}
           role="radio"
           aria-checked={monthStart === selectedMonth}
-          aria-label={joinDetails(dayjs(monthStart).format('MMMM'), formatCents(cents))}
+          aria-label={joinDetails(formatDateHeading(monthStart, 'month'), formatCents(cents))}
           onPress={() => onSelect(monthStart)}
           style={({ pressed }) => [styles.month, pressed && layout.pressed]}
         >
@@ -41,7 +41,7 @@ export function IncomeChart({ months, selectedMonth, onSelect }: IncomeChartProp
             ]}
           />
           <AppText variant="secondary" style={layout.centeredText}>
-            {dayjs(monthStart).format('MMM')}
+            {formatDateHeading(monthStart, 'shortMonth')}
           </AppText>
         </Pressable>
       ))}

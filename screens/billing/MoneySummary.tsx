@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
@@ -8,6 +7,7 @@ import { getMonthStart, type CalendarDate } from '../../domain/calendar';
 import { useToday } from '../../hooks/useToday';
 import { useRecords } from '../../store/records/hooks';
 import { useCompany, usePermission } from '../../store/session/hooks';
+import { formatDateAs } from '../../utils/format';
 import { formatDollars } from './billingText';
 import { IncomeChart } from './IncomeChart';
 
@@ -42,7 +42,7 @@ export function MoneySummary(): ReactElement {
         />
         {canReadPayments && (
           <MetricTile
-            label={t('billing.money.paidIn', { month: dayjs(selectedMonth).format('MMM') })}
+            label={t('billing.money.paidIn', { month: formatDateAs(selectedMonth, 'shortMonth') })}
             value={formatDollars(paidCents)}
           />
         )}

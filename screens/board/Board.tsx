@@ -1,11 +1,10 @@
-import dayjs from 'dayjs';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { DateTimeSheet } from '../../components/DateTimeSheet';
 import { IconAction } from '../../components/IconAction';
 import { ScreenLayout } from '../../components/ScreenLayout';
-import type { CalendarDate } from '../../domain/calendar';
+import { addDays, type CalendarDate } from '../../domain/calendar';
 import {
   listCalendarWeeks,
   listPeriodDates,
@@ -21,7 +20,7 @@ import { useRecord } from '../../store/records/hooks';
 import { useActor, usePermission } from '../../store/session/hooks';
 import { spacing } from '../../styles/tokens';
 import { formatError } from '../../utils/errorText';
-import { formatDate } from '../../utils/format';
+import { formatDate, formatDateHeading, formatDateRange } from '../../utils/format';
 import { showErrorToast, showSuccessToast } from '../../utils/toasts';
 import { BoardCalendar } from './BoardCalendar';
 import type { BoardColumn } from './boardColumns';
@@ -41,14 +40,13 @@ const minWindowHeights = { monthGrid: 780, weekStrip: 480 };
 
 function formatPeriod(view: BoardView, date: CalendarDate): string {
   if (view === 'month') {
-    return dayjs(date).format('MMMM YYYY');
+    return formatDateHeading(date, 'monthYear');
   }
   if (view === 'day') {
-    return dayjs(date).format('ddd, MMM D');
+    return formatDateHeading(date, 'shortWeekdayDate');
   }
-  const start = dayjs(listPeriodDates(view, date)[0]);
-  const end = start.add(6, 'day');
-  return `${start.format('MMM D')} – ${end.format(end.month() === start.month() ? 'D' : 'MMM D')}`;
+  const [start = date] = listPeriodDates(view, date);
+  return formatDateRange(start, addDays(start, 6));
 }
 
 /** The member's own crew, or else the first column that has jobs. */

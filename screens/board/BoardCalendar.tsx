@@ -9,7 +9,7 @@ import { useAppSelector } from '../../store/hooks';
 import { layout } from '../../styles/layout';
 import { radii, sizes } from '../../styles/tokens';
 import type { Palette } from '../../theme';
-import { formatLongDate } from '../../utils/format';
+import { formatLongDate, formatWeekdayInitial } from '../../utils/format';
 import { selectJobsOnDate } from './boardJobs';
 import { DropZone } from './DropZone';
 import type { BoardDrag } from './useBoardDrag';
@@ -21,10 +21,6 @@ interface CalendarProps {
   today: CalendarDate;
   drag: BoardDrag;
   onSelect(date: CalendarDate): void;
-}
-
-function formatWeekday(date: CalendarDate): string {
-  return dayjs(date).format('dd').charAt(0);
 }
 
 function DayCell(props: CalendarProps & { date: CalendarDate; isInGrid: boolean }): ReactElement {
@@ -55,7 +51,7 @@ function DayCell(props: CalendarProps & { date: CalendarDate; isInGrid: boolean 
             color={isSelected ? 'onPrimary' : 'muted'}
             maxFontSizeMultiplier={1.4}
           >
-            {formatWeekday(date)}
+            {formatWeekdayInitial(date)}
           </AppText>
         )}
         <AppText
@@ -88,7 +84,7 @@ export function BoardCalendar({
         <View aria-hidden style={styles.week}>
           {weeks[0]?.map(date => (
             <AppText key={date} variant="secondary" style={[layout.fill, layout.centeredText]}>
-              {formatWeekday(date)}
+              {formatWeekdayInitial(date)}
             </AppText>
           ))}
         </View>

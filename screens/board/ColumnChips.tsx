@@ -7,7 +7,7 @@ import { layout } from '../../styles/layout';
 import { radii, sizes, spacing } from '../../styles/tokens';
 import type { Palette } from '../../theme';
 import { CrewDot } from '../crews/CrewDot';
-import type { BoardColumn } from './boardColumns';
+import { formatColumnName, type BoardColumn } from './boardColumns';
 import { DropZone } from './DropZone';
 import type { BoardDrag } from './useBoardDrag';
 
@@ -45,7 +45,7 @@ export function ColumnChips({
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.content}
       >
-        {columns.map(({ key, name, crew, jobCount }, index) => (
+        {columns.map(({ key, kind, crew, jobCount }, index) => (
           <Pressable
             key={key}
             role="radio"
@@ -66,7 +66,10 @@ export function ColumnChips({
               <View style={[styles.chip, index === selectedIndex && styles.selectedChip]}>
                 {crew && <CrewDot color={crew.color} size={8} />}
                 <AppText variant="label" color={index === selectedIndex ? 'primary' : 'muted'}>
-                  {t('board.columnChip', { name, count: jobCount })}
+                  {t('board.columnChip', {
+                    name: formatColumnName({ kind, crew }),
+                    count: jobCount,
+                  })}
                 </AppText>
               </View>
             </DropZone>

@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,7 +12,8 @@ import { usePermission } from '../../store/session/hooks';
 import { layout } from '../../styles/layout';
 import { radii, spacing } from '../../styles/tokens';
 import type { Palette } from '../../theme';
-import type { BoardColumn, BoardRow } from './boardColumns';
+import { formatDateHeading } from '../../utils/format';
+import { formatColumnName, type BoardColumn, type BoardRow } from './boardColumns';
 import type { DropTarget } from './dropTarget';
 import { JobCard } from './JobCard';
 import type { BoardDrag } from './useBoardDrag';
@@ -65,7 +65,7 @@ export function ColumnView(props: ColumnViewProps): ReactElement {
           color={date === selectedDate ? 'primary' : 'muted'}
           maxFontSizeMultiplier={2}
         >
-          {dayjs(date).format('ddd, MMM D')}
+          {date && formatDateHeading(date, 'shortWeekdayDate')}
         </AppText>
         <View style={layout.fill}>
           <Hairline />
@@ -75,12 +75,12 @@ export function ColumnView(props: ColumnViewProps): ReactElement {
   }
 
   return (
-    <View role="group" aria-label={column.name} style={[styles.column, { width }]}>
+    <View role="group" aria-label={formatColumnName(column)} style={[styles.column, { width }]}>
       <View style={[styles.colorBar, { backgroundColor: column.crew?.color ?? palette.muted }]} />
       {hasHeading && (
         <View style={[layout.spreadRow, styles.heading]}>
           <AppText role="heading" variant="sectionTitle" numberOfLines={1} style={layout.shrink}>
-            {column.name}
+            {formatColumnName(column)}
           </AppText>
           <AppText variant="secondary">{t('board.jobCount', { count: column.jobCount })}</AppText>
         </View>

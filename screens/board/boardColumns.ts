@@ -15,7 +15,6 @@ export interface BoardRow {
 export interface BoardColumn {
   key: string;
   kind: 'crew' | 'unassigned' | 'undated';
-  name: string;
   crew: Crew | null;
   rows: BoardRow[];
   jobCount: number;
@@ -45,7 +44,7 @@ export function buildColumns(content: BoardContent): BoardColumn[] {
   const { datedJobs, undatedJobs, crews, rowHeights } = content;
 
   function buildColumn(
-    heading: Pick<BoardColumn, 'kind' | 'name' | 'crew'>,
+    heading: Pick<BoardColumn, 'kind' | 'crew'>,
     rowContents: RowContent[],
   ): BoardColumn {
     const rows: BoardRow[] = [];
@@ -64,16 +63,15 @@ export function buildColumns(content: BoardContent): BoardColumn[] {
     crew => !crew.archived || datedJobs.some(job => job.crewId === crew.id),
   );
   return [
+    buildColumn({ kind: 'unassigned', crew: null }, listDatedRows(content, null)),
+    ...shownCrews.map(crew => buildColumn({ kind: 'crew', crew }, listDatedRows(content, crew.id))),
     buildColumn(
-      { kind: 'unassigned', name: i18n.t('board.unassigned'), crew: null },
-      listDatedRows(content, null),
-    ),
-    ...shownCrews.map(crew =>
-      buildColumn({ kind: 'crew', name: crew.name, crew }, listDatedRows(content, crew.id)),
-    ),
-    buildColumn(
-      { kind: 'undated', name: i18n.t('board.noDate'), crew: null },
+      { kind: 'undated', crew: null },
       undatedJobs.map(job => ({ date: null, job })),
     ),
   ];
+}
+
+export function formatColumnName({ kind, crew }: Pick<BoardColumn, 'kind' | 'crew'>): string {
+  return crew?.name ?? i18n.t(kind === 'undated' ? 'board.noDate' : 'board.unassigned');
 }

@@ -7,6 +7,7 @@ import { Section } from '../../components/Section';
 import type { CustomerFields } from '../../domain/customers/records';
 import { blankWell } from '../../domain/customers/wellRules';
 import type { Mutation } from '../../domain/mutations';
+import { customerText } from '../../i18n/customerText';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAppDispatch, usePlatform } from '../../store/hooks';
 import { submitMutations } from '../../store/outbox/actions';
@@ -41,7 +42,7 @@ export function NewCustomer(): ReactElement {
   const [customerId] = useState(() => generateId());
   const defaultWell = formatWellValues({
     ...blankWell,
-    name: t('customers.fields.defaultWellName'),
+    name: customerText.defaultWellName,
   });
   const form = useForm<NewCustomerValues>({
     defaultValues: {

@@ -4,12 +4,14 @@ import { MenuSheet, type MenuItem } from '../../components/MenuSheet';
 import { hasReceipt } from '../../domain/billing/receipts';
 import type { BillingDocument, Payment } from '../../domain/billing/records';
 import { getDocumentReference } from '../../domain/billing/status';
-import { formatCents, formatFullDate } from '../../domain/format';
+import { formatCents } from '../../domain/format';
 import { useShareDownload } from '../../hooks/useShareDownload';
 import { useToggle } from '../../hooks/useToggle';
+import { customerText } from '../../i18n/customerText';
 import { useDocumentPayments } from '../../store/billing/hooks';
 import { useApi, useAppSelector } from '../../store/hooks';
 import { selectRecordSyncState } from '../../store/outbox/selectors';
+import { formatDateAs } from '../../utils/format';
 import { describePdfFile } from './pdfFile';
 import { ShareIcon } from './ShareIcon';
 
@@ -27,15 +29,19 @@ export function ShareDocumentButton({ document }: { document: BillingDocument })
   const name = t(`documents.names.${type}`, { number });
 
   function shareDocument(): void {
-    share(describePdfFile(name), () => api.download(`/${type}s/{id}/pdf`, { path: { id } }));
+    const file = describePdfFile(customerText.fileNames[type](number));
+    share(file, () => api.download(`/${type}s/{id}/pdf`, { path: { id } }));
   }
 
   function buildReceiptItem({ id: paymentId, cents, date }: Payment): MenuItem {
     return {
-      title: t('documents.receipt', { amount: formatCents(cents), date: formatFullDate(date) }),
+      title: t('documents.receipt', {
+        amount: formatCents(cents),
+        date: formatDateAs(date, 'monthDayYear'),
+      }),
       icon: 'receipt-outline',
       onPress: () =>
-        share(describePdfFile(t('documents.fileNames.receipt', { number, date })), () =>
+        share(describePdfFile(customerText.fileNames.receipt(number, date)), () =>
           api.download('/payments/{id}/receipt', { path: { id: paymentId } }),
         ),
     };

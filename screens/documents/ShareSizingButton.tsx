@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SizingRun } from '../../domain/pumps/records';
 import { useShareDownload } from '../../hooks/useShareDownload';
+import { customerText } from '../../i18n/customerText';
 import { useApi, useAppSelector } from '../../store/hooks';
 import { selectRecordSyncState } from '../../store/outbox/selectors';
 import { describePdfFile } from './pdfFile';
@@ -27,7 +28,7 @@ export function ShareSizingButton({ sizing }: { sizing: Sizing }): ReactElement 
       : api.download('/sizing-runs/{id}/pdf', { path: { id } });
   }
 
-  const baseName = t('documents.fileNames.report', { model: chosenModel?.model ?? '' });
+  const baseName = customerText.fileNames.sizingReport(chosenModel?.model ?? '');
   return (
     <ShareIcon
       label={t('documents.shareReport')}

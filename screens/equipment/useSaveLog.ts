@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import type { Mutation } from '../../domain/mutations';
 import { useToday } from '../../hooks/useToday';
+import { customerText } from '../../i18n/customerText';
 import { useAppDispatch, useAppSelector, usePlatform } from '../../store/hooks';
 import { submitMutations } from '../../store/outbox/actions';
 import { useRecord } from '../../store/records/hooks';
 import { selectActor } from '../../store/session/selectors';
-import { formatType } from './equipmentText';
 import { buildLogMutation, newRecordId, type LogValues } from './logValues';
 
 interface SaveOptions {
@@ -16,7 +15,6 @@ interface SaveOptions {
 
 /** Queues the in/out form, after the well and the job that it has to create. Throws a refusal. */
 export function useSaveLog(siteId: string): (values: LogValues, options?: SaveOptions) => void {
-  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { generateId } = usePlatform();
   const today = useToday();
@@ -30,12 +28,12 @@ export function useSaveLog(siteId: string): (values: LogValues, options?: SaveOp
     let { wellId, jobId } = values;
     if (wellId === newRecordId) {
       wellId = generateId();
-      const name = t('customers.fields.defaultWellName');
+      const name = customerText.defaultWellName;
       mutations.push({ type: 'createWell', input: { id: wellId, siteId, name } });
     }
     if (jobId === newRecordId) {
       jobId = generateId();
-      const title = t('equipment.sheet.newJobTitle', { type: formatType(values.type) });
+      const title = customerText.jobTitles.equipment(values.type);
       mutations.push({
         type: 'createJob',
         input: { id: jobId, siteId, wellId, title, date: today, crewId: member?.crewId ?? null },

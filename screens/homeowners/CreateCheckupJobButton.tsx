@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
 import { useSubmitMutations } from '../../hooks/useSubmitMutations';
+import { customerText } from '../../i18n/customerText';
 import { useAppNavigation } from '../../navigation/routes';
 import { usePlatform } from '../../store/hooks';
 
@@ -13,7 +14,7 @@ export function CreateCheckupJobButton({ wellId }: { wellId: string }): ReactEle
   const { generateId } = usePlatform();
 
   function handlePress(): void {
-    const input = { id: generateId(), wellId, title: t('homeowners.care.jobTitle') };
+    const input = { id: generateId(), wellId, title: customerText.jobTitles.checkup };
     if (submit({ type: 'createCheckupJob', input })) {
       navigation.navigate('JobDetail', { jobId: input.id });
     }

@@ -5,7 +5,7 @@ import { FormScreen } from '../../components/forms/FormScreen';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
 import type { NewJobInput } from '../../domain/jobs/jobDetailRules';
 import type { ServiceRequest } from '../../domain/jobs/records';
-import { i18n } from '../../i18n';
+import { customerText } from '../../i18n/customerText';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { useAppDispatch, useAppSelector, usePlatform } from '../../store/hooks';
 import { submitMutations } from '../../store/outbox/actions';
@@ -25,7 +25,7 @@ function getRejectedInput(entry: OutboxEntry | undefined): NewJobInput | undefin
 
 function getRequestValues({ message, isNoWater }: ServiceRequest): Partial<NewJobValues> {
   return {
-    title: i18n.t(isNoWater ? 'jobs.requests.noWater' : 'jobs.requests.defaultJobTitle'),
+    title: customerText.jobTitles[isNoWater ? 'noWater' : 'serviceCall'],
     description: message,
     isEmergency: isNoWater,
   };

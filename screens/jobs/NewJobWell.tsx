@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { blankWell } from '../../domain/customers/wellRules';
+import { customerText } from '../../i18n/customerText';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppDispatch, usePlatform } from '../../store/hooks';
 import { submitMutations } from '../../store/outbox/actions';
@@ -20,7 +21,7 @@ export function NewJobWell({ route }: ScreenProps<'NewJobWell'>): ReactElement {
   const site = useRecord('site', useRecord('job', jobId)?.siteId);
   const form = useForm({
     defaultValues: {
-      well: formatWellValues({ ...blankWell, name: t('customers.fields.defaultWellName') }),
+      well: formatWellValues({ ...blankWell, name: customerText.defaultWellName }),
     },
   });
 

@@ -10,6 +10,7 @@ import { useAppSelector, usePlatform } from '../../store/hooks';
 import { layout } from '../../styles/layout';
 import { openExternalUrl } from '../../utils/externalLinks';
 import { MenuSection } from '../more/MenuSection';
+import { LanguageControl } from './LanguageControl';
 import { ThemeTiles } from './ThemeTiles';
 
 export function Settings(): ReactElement {
@@ -21,6 +22,9 @@ export function Settings(): ReactElement {
     <ScreenLayout title={t('settings.title')}>
       <Section title={t('settings.appearance')}>
         <ThemeTiles />
+      </Section>
+      <Section title={t('settings.language')}>
+        <LanguageControl />
       </Section>
       <MenuSection
         title={t('settings.security')}

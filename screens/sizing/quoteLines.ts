@@ -5,11 +5,13 @@ import { sizeMaterials } from '../../domain/pumps/materials';
 import { findPipeOption } from '../../domain/pumps/pipeOptions';
 import { findPriceItem, findTankPriceItem, type PriceQuery } from '../../domain/pumps/priceMatch';
 import type { ChosenModel } from '../../domain/pumps/records';
-import { i18n } from '../../i18n';
+import { customerText } from '../../i18n/customerText';
 import type { Routes } from '../../navigation/routes';
 import { formatHp, formatPipeName } from './sizingText';
 
 type DraftLine = NonNullable<Routes['QuoteEditor']['draftLines']>[number];
+
+const { quoteLines } = customerText;
 
 function buildLine(
   { desc, unit }: Omit<PriceQuery, 'identifiers'>,
@@ -36,36 +38,30 @@ export function buildQuoteLines(
   const hp = formatHp(chosenModel.hp);
   const pipeOption = findPipeOption(design.pipeOptionId);
   const pipe = pipeOption
-    ? formatPipeName(pipeOption)
-    : i18n.t('sizing.quote.customPipe', { diameter: formatNumber(design.inputs.pipeIdIn) });
-  const gauge = wire
-    ? i18n.t('sizing.quote.gauge', { awg: wire.awg })
-    : i18n.t('sizing.quote.unknownGauge');
+    ? formatPipeName(pipeOption, 'en')
+    : quoteLines.customPipe(formatNumber(design.inputs.pipeIdIn));
+  const gauge = wire ? quoteLines.gauge(wire.awg) : quoteLines.unknownGauge;
   const buildPricedLine = (query: PriceQuery, quantity: number): DraftLine =>
     buildLine(query, quantity, findPriceItem(priceItems, query));
 
   const lines = [
     buildPricedLine(
       {
-        desc: i18n.t('sizing.quote.pump', { brand, model, hp }),
+        desc: quoteLines.pump(brand, model, hp),
         unit: 'each',
-        identifiers: [model, i18n.t('sizing.quote.genericPump', { hp })],
+        identifiers: [model, quoteLines.genericPump(hp)],
       },
       1,
     ),
     buildPricedLine(
-      { desc: i18n.t('sizing.quote.pipe', { pipe }), unit: 'ft', identifiers: [pipe] },
+      { desc: quoteLines.pipe(pipe), unit: 'ft', identifiers: [pipe] },
       design.inputs.pipeLenFt,
     ),
-    buildPricedLine(
-      { desc: i18n.t('sizing.quote.wire', { gauge }), unit: 'ft', identifiers: [gauge] },
-      wireRunFt,
-    ),
+    buildPricedLine({ desc: quoteLines.wire(gauge), unit: 'ft', identifiers: [gauge] }, wireRunFt),
   ];
   if (tank) {
     const item = findTankPriceItem(priceItems, tank.minVolumeGal);
-    const desc =
-      item?.name ?? i18n.t('sizing.materials.tank', { volume: formatNumber(tank.minVolumeGal) });
+    const desc = item?.name ?? quoteLines.tank(formatNumber(tank.minVolumeGal));
     lines.push(buildLine({ desc, unit: 'each' }, 1, item));
   }
   return lines;

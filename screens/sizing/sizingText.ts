@@ -8,12 +8,12 @@ import { i18n } from '../../i18n';
 
 const fractionGlyphs: Record<number, string> = { 0.25: '¼', 0.5: '½', 0.75: '¾' };
 
-export function formatPipeName(option: PipeOption | undefined): string {
+export function formatPipeName(option: PipeOption | undefined, lng = i18n.language): string {
   if (!option) {
-    return i18n.t('sizing.pipe.custom');
+    return i18n.t('sizing.pipe.custom', { lng });
   }
   const size = `${Math.floor(option.nominalIn) || ''}${fractionGlyphs[option.nominalIn % 1] ?? ''}`;
-  return i18n.t(`sizing.pipe.${option.material}`, { size, schedule: option.schedule });
+  return i18n.t(`sizing.pipe.${option.material}`, { size, schedule: option.schedule, lng });
 }
 
 export function formatPipeDetail({ pipeIdIn, c }: Pick<SizingInputs, 'pipeIdIn' | 'c'>): string {

@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +8,7 @@ import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/tokens';
 import type { Palette } from '../../theme';
+import { formatWeekdayInitial } from '../../utils/format';
 import { formatDuration, formatWorkDay } from './timeText';
 
 const maxBarHeight = 88;
@@ -51,7 +51,7 @@ export function DayChart({ days }: { days: DayTotal[] }): ReactElement {
             ]}
           />
           <AppText variant="secondary" style={layout.centeredText}>
-            {dayjs(date).format('dd').charAt(0)}
+            {formatWeekdayInitial(date)}
           </AppText>
         </View>
       ))}

@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconAction } from '../../components/IconAction';
@@ -8,12 +7,8 @@ import type { CalendarDate } from '../../domain/calendar';
 import { useSubmitMutations } from '../../hooks/useSubmitMutations';
 import { useToggle } from '../../hooks/useToggle';
 import { useAppNavigation } from '../../navigation/routes';
+import { formatWeekdayName } from '../../utils/format';
 import { useWorkWeek } from './useWorkWeek';
-
-const weekdayOptions = Array.from({ length: 7 }, (_item, value) => ({
-  value,
-  label: dayjs().day(value).format('dddd'),
-}));
 
 export function TimesheetActions({ weekStart }: { weekStart: CalendarDate }): ReactElement {
   const { t } = useTranslation();
@@ -21,6 +16,10 @@ export function TimesheetActions({ weekStart }: { weekStart: CalendarDate }): Re
   const submit = useSubmitMutations();
   const workWeek = useWorkWeek();
   const weekdaySheet = useToggle();
+  const weekdayOptions = Array.from({ length: 7 }, (_item, value) => ({
+    value,
+    label: formatWeekdayName(value),
+  }));
   return (
     <>
       <IconAction

@@ -5,7 +5,12 @@ import type { PieceKind } from '../../domain/time/records';
 import { getWeekRange } from '../../domain/time/week';
 import type { ShiftTimes } from '../../domain/timesheet';
 import { i18n } from '../../i18n';
-import { formatTimeOfDay } from '../../utils/format';
+import {
+  formatDateAs,
+  formatDateHeading,
+  formatDateRange,
+  formatTimeOfDay,
+} from '../../utils/format';
 
 function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
@@ -28,7 +33,7 @@ export function formatClockTime(instant: string, dayInstant: string, timeZone: s
   const time = formatTimeOfDay(toWallTime(instant, timeZone));
   return date === toCalendarDate(dayInstant, timeZone)
     ? time
-    : `${dayjs(date).format('MMM D')}, ${time}`;
+    : `${formatDateAs(date, 'monthDay')}, ${time}`;
 }
 
 export function formatShiftTimes(
@@ -44,16 +49,11 @@ export function formatShiftTimes(
 
 /** Such as "Friday, Jan 8". */
 export function formatWorkDay(date: CalendarDate): string {
-  return dayjs(date).format('dddd, MMM D');
+  return formatDateHeading(date, 'weekdayDate');
 }
 
-/** Such as "May 3 – 9" or "Dec 28 – Jan 3". */
 export function formatWeek(weekStart: CalendarDate): string {
-  const lastDay = dayjs(getWeekRange(weekStart).to);
-  return i18n.t('time.shift.until', {
-    start: dayjs(weekStart).format('MMM D'),
-    end: lastDay.format(lastDay.isSame(weekStart, 'month') ? 'D' : 'MMM D'),
-  });
+  return formatDateRange(weekStart, getWeekRange(weekStart).to);
 }
 
 export function formatQuantity(qty: number, kind: PieceKind | undefined): string {

@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { toCalendarDate } from '../../domain/calendar';
 import type { FlowTest } from '../../domain/wellTests/records';
 import { useShareDownload } from '../../hooks/useShareDownload';
+import { customerText } from '../../i18n/customerText';
 import { useApi, useAppSelector } from '../../store/hooks';
 import { getTable } from '../../store/records/tables';
 import { useCompany } from '../../store/session/hooks';
@@ -30,7 +31,7 @@ export function ShareReportButton({ test }: { test: FlowTest }): ReactElement {
   function handlePress(): Promise<void> {
     const date = toCalendarDate(test.startedAt, timeZone);
     return share(
-      { fileName: t('wellTests.test.reportFileName', { date }), mimeType: 'application/pdf' },
+      { fileName: customerText.fileNames.flowTestReport(date), mimeType: 'application/pdf' },
       () => api.download('/flow-tests/{id}/pdf', { path: { id: test.id } }),
     );
   }

@@ -1,0 +1,47 @@
+import type { Translation } from '../en';
+
+export const settings: Translation['settings'] = {
+  title: 'Ajustes',
+  version: 'Wellhead {{version}}',
+  appearance: 'Apariencia',
+  themes: { system: 'Sistema', light: 'Claro', dark: 'Oscuro' },
+  language: 'Idioma',
+  deviceLanguage: 'Teléfono',
+  security: 'Seguridad',
+  accountSecurity: 'Verificación y cuenta',
+  accountSecurityHint: 'Códigos, contraseña y dispositivos',
+  payments: 'Pagos en línea',
+  paymentsHint: 'Cobre con tarjeta y transferencia',
+  kiosk: 'Reloj checador',
+  kioskPin: 'Mi PIN del checador',
+  startKiosk: 'Usar como checador',
+  data: 'Sus datos',
+  import: 'Importar hoja de cálculo',
+  accounting: 'Contabilidad',
+  export: 'Exportar para su contador',
+  plan: 'Administrar plan',
+  planHint: 'Usuarios y complementos, en la web',
+  help: 'Ayuda',
+  profile: {
+    title: 'Su perfil',
+    name: 'Su nombre',
+    phone: 'Teléfono',
+    phoneHint:
+      'La oficina lo usa para localizarle. No cambia a dónde llegan sus códigos de acceso.',
+  },
+  feedback: {
+    title: 'Enviar comentarios',
+    hint: 'Reporte un problema o pida una función',
+    message: '¿Qué quiere decirnos?',
+    messagePlaceholder: '¿Qué pasó, o qué le facilitaría el día?',
+    photos: 'Fotos',
+    photosHint: 'Hasta {{count}} fotos o capturas de pantalla.',
+    photo: 'Foto {{number}}',
+    addPhoto: 'Agregar una foto',
+    removePhoto: 'Quitar foto {{number}}',
+    disclosure:
+      'Se envía a Wellhead con su nombre, correo, empresa, modelo de teléfono y versión de la app.',
+    send: 'Enviar',
+    sent: 'Gracias. Sus comentarios van en camino.',
+  },
+};

@@ -1,0 +1,45 @@
+import type { Translation } from '../en';
+
+export const sizingCurves: Translation['sizing']['curves'] = {
+  title: 'Curvas propias',
+  subtitle: 'Todos pueden usarlas, sin desbloquear nada',
+  badge: 'Curva propia',
+  description: '{{diameter}} in · Curva propia',
+  summary: '{{diameter}} in · {{minFlow}}–{{maxFlow}} gpm',
+  enteredByCompany: 'Ingresada por su empresa',
+  search: 'Buscar marca o modelo',
+  emptyTitle: 'Agregue las bombas que instala',
+  emptyMessage:
+    'Copie de su catálogo una Goulds, Franklin, Pentair o cualquier otra bomba. Después aparecerá en todos los cálculos.',
+  add: 'Agregar una curva',
+  newTitle: 'Nueva curva',
+  edit: 'Editar curva',
+  saved: 'Curva guardada para su empresa',
+  delete: 'Eliminar curva',
+  deleteTitle: '¿Eliminar esta curva?',
+  deleteMessage:
+    'Nadie de su empresa podrá volver a usarla. Los cálculos guardados conservan sus cifras.',
+  brand: 'Marca',
+  model: 'Modelo',
+  hp: 'Motor',
+  diameter: 'Diámetro',
+  curve: 'Curva',
+  points: {
+    title: 'Caudal y carga',
+    hint: 'Lea tres o más puntos de la gráfica del catálogo, empezando en 0 gpm.',
+    rowFeet: 'Carga {{number}}',
+  },
+  depths: {
+    title: 'Gpm por prof.',
+    hint: 'Copie la fila de una presión de la tabla del catálogo. Si indica la profundidad de cierre, agréguela como 0 gpm.',
+    rowFeet: 'Prof. {{number}}',
+  },
+  tablePsi: 'Presión de esa fila',
+  rowFlow: 'Caudal {{number}}',
+  addPoint: 'Agregar un punto',
+  chartEmpty: 'La curva aparece aquí conforme ingresa sus puntos.',
+  optional: 'Opcional',
+  minGpm: 'Caudal mínimo',
+  maxGpm: 'Caudal máximo',
+  source: 'Catálogo y página',
+};
