@@ -1,4 +1,8 @@
 import {
+  deliveryFailureMessages,
+  type DeliveryFailureCode,
+} from '../domain/billing/deliveryFailures';
+import {
   DomainError,
   errorCatalog,
   toErrorBody,
@@ -45,4 +49,11 @@ export function formatError(error: unknown): string {
   return i18n.t(
     error instanceof StorageWriteError ? 'common.storageFull' : 'common.unexpectedError',
   );
+}
+
+/** Translates a known code, and otherwise shows `reason` as it is. */
+export function formatDeliveryFailure(reason: string): string {
+  return reason in deliveryFailureMessages
+    ? i18n.t(`billing.send.failures.${reason as DeliveryFailureCode}`)
+    : reason;
 }

@@ -168,7 +168,7 @@ export interface Delivery {
   method: (typeof deliveryMethods)[number];
   recipient: string;
   status: (typeof deliveryStatuses)[number];
-  /** Shown to staff when `status` is `failed`. */
+  /** A `DeliveryFailureCode` when `status` is `failed`. */
   failureReason: string;
   createdAt: string;
 }

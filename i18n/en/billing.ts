@@ -1,3 +1,5 @@
+import { deliveryFailureMessages } from '../../domain/billing/deliveryFailures';
+
 export const billing = {
   types: { quote: 'Quote', invoice: 'Invoice' },
   plurals: { quote: 'Quotes', invoice: 'Invoices' },
@@ -113,6 +115,7 @@ export const billing = {
     waiting: 'To {{recipient}}: $t(sync.failures.unreachable)',
     failed: 'Could not deliver to {{recipient}}. {{reason}}',
     queued: 'Sending to {{recipient}}',
+    failures: deliveryFailureMessages,
     tooLateToCancel: 'It is already being sent.',
   },
   payments: {

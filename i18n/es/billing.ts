@@ -118,6 +118,13 @@ export const billing: Translation['billing'] = {
     waiting: 'Para {{recipient}}: $t(sync.failures.unreachable)',
     failed: 'No se pudo entregar a {{recipient}}. {{reason}}',
     queued: 'Enviando a {{recipient}}',
+    failures: {
+      address_refused: 'La dirección fue rechazada. Revise cómo está escrita y envíe de nuevo.',
+      sms_unavailable: 'Los SMS no están disponibles. Envíela por correo.',
+      incomplete_phone: 'El número de teléfono está incompleto. Revíselo y envíe de nuevo.',
+      document_closed: 'Ya no estaba abierta.',
+      retries_exhausted: 'No se entregó tras varios intentos. Envíela de nuevo.',
+    },
     tooLateToCancel: 'Ya se está enviando.',
   },
   payments: {

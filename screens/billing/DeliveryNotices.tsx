@@ -7,6 +7,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { cancelQueuedEntry } from '../../store/outbox/actions';
 import { getTargetId } from '../../store/outbox/entries';
 import { selectSyncProblem } from '../../store/sync/slice';
+import { formatDeliveryFailure } from '../../utils/errorText';
 import { showErrorToast } from '../../utils/toasts';
 
 function QueuedDeliveryNotice({ delivery }: { delivery: Delivery }): ReactElement {
@@ -56,7 +57,7 @@ export function DeliveryNotices({ document }: { document: BillingDocument }): Re
           tone="error"
           text={t('billing.send.failed', {
             recipient: latest.recipient,
-            reason: latest.failureReason,
+            reason: formatDeliveryFailure(latest.failureReason),
           })}
         />
       )}

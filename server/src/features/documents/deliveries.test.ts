@@ -104,7 +104,7 @@ test('a text fails when there is no SMS gateway', async () => {
 
   expect(result).toMatchObject({
     status: 'failed',
-    failureReason: expect.stringMatching(/not available/),
+    failureReason: 'sms_unavailable',
   });
 });
 
@@ -116,7 +116,7 @@ test('a text to a number without its area code fails', async () => {
 
   expect(result).toMatchObject({
     status: 'failed',
-    failureReason: expect.stringMatching(/not a full phone number/),
+    failureReason: 'incomplete_phone',
   });
 });
 
@@ -128,7 +128,7 @@ test('a refused address fails without a retry', async () => {
 
   expect(result).toMatchObject({
     status: 'failed',
-    failureReason: expect.stringMatching(/address was refused/),
+    failureReason: 'address_refused',
   });
 });
 

@@ -10,7 +10,7 @@ import type { DocumentRecords } from './documentRecords';
 import { formatDocumentName } from './documentText';
 import { renderDocumentPdf } from './pdf';
 
-/** A failure that no retry can fix. Its message is shown on the document. */
+/** A failure that no retry can fix. Its message is the `DeliveryFailureCode` that the delivery gets. */
 export class UndeliverableError extends Error {}
 
 export interface OutgoingDocument extends DocumentRecords {
@@ -41,20 +41,18 @@ async function sendByEmail(services: Services, outgoing: OutgoingDocument): Prom
       pdf: { baseName: document.number ?? reference.type, content },
     });
   } catch (error) {
-    throw isRecipientRefusal(error)
-      ? new UndeliverableError('The address was refused. Check its spelling and send again.')
-      : error;
+    throw isRecipientRefusal(error) ? new UndeliverableError('address_refused') : error;
   }
 }
 
 async function sendByText(services: Services, outgoing: OutgoingDocument): Promise<void> {
   const { company, document, message, recipient } = outgoing;
   if (!services.gateways.sms) {
-    throw new UndeliverableError('Text messages are not available. Send it by email.');
+    throw new UndeliverableError('sms_unavailable');
   }
   const phoneNumber = parsePhoneNumberFromString(recipient, 'US');
   if (!phoneNumber?.isPossible()) {
-    throw new UndeliverableError('That is not a full phone number. Check it and send again.');
+    throw new UndeliverableError('incomplete_phone');
   }
   const url = await getDocumentUrl(services, company.id, getDocumentReference(document));
   await services.gateways.sms.sendSms({
