@@ -24,3 +24,9 @@ export async function finishImport(server, member, id) {
 export async function importFile(server, member, content, kind = 'customers') {
   return finishImport(server, member, (await uploadFile(member, content, kind)).id);
 }
+
+/** Each row adds two records: a customer and a site. */
+export function buildCustomerFile(customerCount) {
+  const rows = Array.from({ length: customerCount }, (_row, index) => `Customer ${index},1 Oak St`);
+  return ['Name,Address', ...rows].join('\n');
+}

@@ -18,16 +18,19 @@ async function upsertRecords(
     field: field as keyof AnyRecord,
     name: toSnakeCase(field),
   }));
-  const rows = records.map(record =>
-    Object.fromEntries(columns.map(({ field, name }) => [name, record[field]])),
-  );
+  const rows = records.map(record => {
+    const row: Record<string, unknown> = {};
+    // An omitted key is read as null, and is less JSON for PostgreSQL to parse.
+    columns.forEach(({ field, name }) => (row[name] = record[field] ?? undefined));
+    return row;
+  });
   // The identifiers come from `recordTables`. The rows travel as one JSON parameter.
   const columnList = sql.raw(columns.map(({ name }) => `"${name}"`).join());
   const assignments = sql.raw(columns.map(({ name }) => `"${name}" = excluded."${name}"`).join());
   await sql`
     insert into ${sql.raw(table)} (company_id, ${columnList})
     select ${scope.companyId}, ${columnList}
-    from jsonb_populate_recordset(null::${sql.raw(table)}, ${JSON.stringify(rows)})
+    from json_populate_recordset(null::${sql.raw(table)}, ${JSON.stringify(rows)})
     on conflict (company_id, id) do update set ${assignments}
   `.execute(scope.database);
 }

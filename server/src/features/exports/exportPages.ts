@@ -33,11 +33,11 @@ export function createExportPages(
     async showExport(_request, response, { actor }) {
       sendPage(response, 'web/export', { company: await loadCompany(actor) });
     },
-    async downloadExport(_request, response, { actor }) {
+    async downloadExport(request, response, { actor }) {
       const today = toCalendarDate(new Date().toISOString(), (await loadCompany(actor)).timeZone);
       response.set('Cache-Control', 'no-store').attachment(`wellhead-export-${today}.zip`);
       await writeCompanyArchive(services, actor, response).catch(error =>
-        services.logger.warn({ reason: String(error) }, 'Company export did not finish'),
+        request.log.warn({ reason: String(error) }, 'Company export did not finish'),
       );
     },
   };

@@ -11,7 +11,7 @@ export const runImportJob: BackgroundJob<{ actor: Actor; importId: string }> = {
   run: ({ actor, importId }, { database }) => runImport(database, actor, importId),
 };
 
-/** Deletes abandoned drafts, and fails the runs whose process stopped. */
+/** Deletes abandoned drafts, fails the runs whose process stopped, and drops their unsaved batches. */
 export async function expireImports(database: Database): Promise<void> {
   await database
     .deleteFrom('imports')
@@ -23,6 +23,14 @@ export async function expireImports(database: Database): Promise<void> {
     .set({ status: 'failed', content: null })
     .where('status', '=', 'running')
     .where('updatedAt', '<', sql<string>`now() - interval '5 minutes'`)
+    .execute();
+  await database
+    .deleteFrom('importBatches')
+    .using('imports')
+    .whereRef('imports.companyId', '=', 'importBatches.companyId')
+    .whereRef('imports.id', '=', 'importBatches.importId')
+    .where('imports.status', '=', 'failed')
+    .where('isSaved', '=', false)
     .execute();
 }
 

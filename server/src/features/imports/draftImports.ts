@@ -7,29 +7,33 @@ import { loadImport, loadImportSource } from './importQueries';
 import { planCompanyImport } from './planCompanyImport';
 import type { ImportSource } from './planning/planImport';
 import type { ImportSummary } from './schemas';
+import { buildPlanColumns, replaceBatches, replacePlan } from './storedPlans';
 
-/** Stores the file with its preview. Adds no record. */
+/** Stores the file with its plan. Adds no record. */
 export async function createImport(
   database: Database,
   actor: Actor,
   { fileName, ...source }: ImportSource & { fileName: string },
 ): Promise<ImportSummary> {
   const { companyId } = actor;
-  const { report, rowResults } = await planCompanyImport(database, actor, source);
+  const plan = await planCompanyImport(database, actor, source);
   const id = randomUUID();
-  await database
-    .insertInto('imports')
-    .values({
-      companyId,
-      id,
-      fileName,
-      kind: source.kind,
-      content: source.content,
-      status: 'draft',
-      report: JSON.stringify(report),
-      rowResults: JSON.stringify(rowResults),
-    })
-    .execute();
+  await database.transaction().execute(async transaction => {
+    const { kind, content } = source;
+    await transaction
+      .insertInto('imports')
+      .values({
+        companyId,
+        id,
+        fileName,
+        kind,
+        content,
+        status: 'draft',
+        ...buildPlanColumns(plan),
+      })
+      .execute();
+    await replaceBatches({ database: transaction, companyId }, id, plan.additions);
+  });
   return loadImport({ database, companyId }, id);
 }
 
@@ -44,14 +48,9 @@ export async function mapImportColumns(
   if (fields.length !== source.fields?.length) {
     throw new DomainError('invalid_input', [{ field: 'fields', code: 'invalid' }]);
   }
-  const { report, rowResults } = await planCompanyImport(database, actor, { ...source, fields });
-  await database
-    .updateTable('imports')
-    .set({ report: JSON.stringify(report), rowResults: JSON.stringify(rowResults) })
-    .where('companyId', '=', scope.companyId)
-    .where('id', '=', id)
-    .where('status', '=', 'draft')
-    .returning('id')
-    .executeTakeFirstOrThrow(() => new DomainError('import_already_started'));
+  const plan = await planCompanyImport(database, actor, { ...source, fields });
+  if (!(await replacePlan(scope, { id, status: 'draft' }, plan))) {
+    throw new DomainError('import_already_started');
+  }
   return loadImport(scope, id);
 }

@@ -3,8 +3,13 @@ import { isReminderDue } from '@domain/billing/reminders';
 import { addDays } from '@domain/calendar';
 import { stringify } from 'csv-stringify/sync';
 import { describe, expect, test } from 'vitest';
-import { buildCustomerFile } from '../../../test/importBenchmark';
-import { finishImport, importFile, readSample, uploadFile } from '../../../test/imports';
+import {
+  buildCustomerFile,
+  finishImport,
+  importFile,
+  readSample,
+  uploadFile,
+} from '../../../test/imports';
 import { createOwner } from '../../../test/members';
 import { createCustomer, postRecord } from '../../../test/records';
 import { pullRecords } from '../../../test/sync';
@@ -251,7 +256,7 @@ describe('undo', () => {
   test('removes the records of every batch, and no others', async () => {
     const owner = await createOwner(server);
     const customer = await createCustomer(owner);
-    const { id } = await importFile(server, owner, buildCustomerFile(300));
+    const { id } = await importFile(server, owner, buildCustomerFile(1100));
 
     await owner.api.post(`/imports/${id}/undo`).expect(200);
 

@@ -1,7 +1,5 @@
 import { DomainError } from '@domain/errors';
-import { importedTypes } from '@domain/imports/fields';
 import type { Actor } from '@domain/permissions';
-import type { RecordChange } from '@domain/records';
 import type { Updateable } from 'kysely';
 import type { Database } from '../../db/database';
 import type { Imports } from '../../db/schema';
@@ -9,10 +7,8 @@ import { analyzeGrownTables } from '../../db/statistics';
 import { runCompanyWrite } from '../../records/companyWrite';
 import type { CompanyScope } from '../../records/recordQueries';
 import { loadImport, loadImportSource } from './importQueries';
-import { planCompanyImport } from './planCompanyImport';
-
-/** The records of one transaction. The company's other writers wait for at most one batch. */
-const batchSize = 1000;
+import { isPlanStale, planCompanyImport } from './planCompanyImport';
+import { listBatchIndexes, loadBatch, replacePlan } from './storedPlans';
 
 /** Marks a draft as running. Returns false when it has been started before. */
 export async function claimImport(scope: CompanyScope, id: string): Promise<boolean> {
@@ -54,52 +50,42 @@ async function updateRunningImport(
   return numUpdatedRows > 0;
 }
 
-/** Neighbors of one type are written in one statement. */
-function groupByType(changes: RecordChange[]): RecordChange[] {
-  return importedTypes.flatMap(type => changes.filter(change => change.type === type));
-}
-
-async function saveAdditions(
-  { database, companyId }: CompanyScope,
-  importId: string,
-  additions: RecordChange[],
-): Promise<void> {
-  for (let offset = 0; offset < additions.length; offset += batchSize) {
-    const changes = groupByType(additions.slice(offset, offset + batchSize));
+async function saveBatches(scope: CompanyScope, importId: string): Promise<void> {
+  const { database, companyId } = scope;
+  const batchIndexes = await listBatchIndexes(scope, importId, { isSaved: false });
+  for (const batchIndex of batchIndexes) {
+    const changes = await loadBatch(scope, importId, batchIndex);
     await runCompanyWrite(database, companyId, async write => {
-      const progress = (offset + changes.length) / additions.length;
+      const progress = (batchIndex + 1) / batchIndexes.length;
       if (!(await updateRunningImport(write, importId, { progress }))) {
         throw new Error(`Import ${importId} expired while it was running`);
       }
       await write.saveChanges(changes);
       await write.database
-        .insertInto('importBatches')
-        .values({
-          companyId,
-          importId,
-          batchIndex: offset / batchSize,
-          changes: JSON.stringify(changes),
-        })
+        .updateTable('importBatches')
+        .set({ isSaved: true })
+        .where('companyId', '=', companyId)
+        .where('importId', '=', importId)
+        .where('batchIndex', '=', batchIndex)
         .execute();
     });
     await analyzeGrownTables(database);
   }
 }
 
-/** Plans a claimed import again, because records can have changed since its preview, and saves it. */
+async function refreshPlan(scope: CompanyScope, actor: Actor, id: string): Promise<void> {
+  const plan = await planCompanyImport(scope.database, actor, await loadImportSource(scope, id));
+  await replacePlan(scope, { id, status: 'running' }, plan);
+}
+
+/** Saves the plan of a claimed import. It plans again first if records changed since the preview. */
 export async function runImport(database: Database, actor: Actor, id: string): Promise<void> {
   const scope = { database, companyId: actor.companyId };
   try {
-    const { report, rowResults, additions } = await planCompanyImport(
-      database,
-      actor,
-      await loadImportSource(scope, id),
-    );
-    await updateRunningImport(scope, id, {
-      report: JSON.stringify(report),
-      rowResults: JSON.stringify(rowResults),
-    });
-    await saveAdditions(scope, id, additions);
+    if (await isPlanStale(scope, id)) {
+      await refreshPlan(scope, actor, id);
+    }
+    await saveBatches(scope, id);
     await updateRunningImport(scope, id, { status: 'done', progress: 1, content: null });
   } catch (error) {
     await updateRunningImport(scope, id, { status: 'failed', content: null });

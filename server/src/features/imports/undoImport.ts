@@ -6,6 +6,7 @@ import { isRejectedData } from '../../db/database';
 import type { CompanyWrite } from '../../records/companyWrite';
 import { loadRecordsByIds } from '../../records/recordQueries';
 import { loadImport } from './importQueries';
+import { listBatchIndexes, loadBatch, replaceBatches } from './storedPlans';
 
 /** Deletes what is left of one batch, children first. Throws if a record differs from `changes`. */
 async function deleteBatch(write: CompanyWrite, changes: RecordChange[]): Promise<void> {
@@ -31,26 +32,11 @@ export async function undoImport(write: CompanyWrite, id: string): Promise<void>
   if (status === 'draft' || status === 'running') {
     throw new DomainError('import_not_finished');
   }
-  const batches = database
-    .selectFrom('importBatches')
-    .where('companyId', '=', companyId)
-    .where('importId', '=', id);
-  for (const { batchIndex } of await batches
-    .select('batchIndex')
-    .orderBy('batchIndex', 'desc')
-    .execute()) {
-    const { changes } = await batches
-      .select('changes')
-      .where('batchIndex', '=', batchIndex)
-      .$castTo<{ changes: RecordChange[] }>()
-      .executeTakeFirstOrThrow();
-    await deleteBatch(write, changes);
+  const batchIndexes = await listBatchIndexes(write, id, { isSaved: true });
+  for (const batchIndex of batchIndexes.toReversed()) {
+    await deleteBatch(write, await loadBatch(write, id, batchIndex));
   }
-  await database
-    .deleteFrom('importBatches')
-    .where('companyId', '=', companyId)
-    .where('importId', '=', id)
-    .execute();
+  await replaceBatches(write, id, []);
   await database
     .updateTable('imports')
     .set({ status: 'undone' })

@@ -61,7 +61,7 @@ export class Workspace {
     const parentField = parentFields[type];
     if (parentField && !recordsById.has(id)) {
       const parentId = getFieldValue(record, parentField);
-      idsByParentId.set(parentId, (idsByParentId.get(parentId) ?? []).concat(id));
+      idsByParentId.set(parentId, [...(idsByParentId.get(parentId) ?? []), id]);
     }
     // The rules build records by spreading, for which V8 allocates a hidden class per record.
     recordsById.set(id, Object.assign({}, record) as AnyRecord);

@@ -46,7 +46,7 @@ export function readRowCells(row: SheetRow, columns: Column[]): RowCells {
   columns.forEach(({ field, title, siteNumber }, index) => {
     const text = field ? cleanCell(row.cells[index] ?? '') : '';
     if (field && text !== '' && !placeholderPattern.test(text)) {
-      cellsByField.set(field, (cellsByField.get(field) ?? []).concat({ title, text, siteNumber }));
+      cellsByField.set(field, [...(cellsByField.get(field) ?? []), { title, text, siteNumber }]);
     }
   });
 
