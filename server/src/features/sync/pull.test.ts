@@ -1,12 +1,27 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { seedDemoCompany } from '../../../dev/demo/demoCompany';
+import { demoLogins } from '../../../dev/demo/logins';
 import { createMember, createOwner } from '../../../test/members';
 import { createCustomer, postRecord, priceItemFields } from '../../../test/records';
 import { buildMutation, pullPage, pullRecords, pushMutations } from '../../../test/sync';
 import { startTestServer } from '../../../test/testServer';
 import { runCompanyWrite } from '../../records/companyWrite';
+import { createSession } from '../auth/sessions';
+import { pullPageSchema } from './schemas';
 
 const server = await startTestServer();
+
+async function createOwnerWithCustomers(customerCount) {
+  const owner = await createOwner(server);
+  for (let createdCount = 0; createdCount < customerCount; createdCount += 500) {
+    const mutations = Array.from({ length: 500 }, () =>
+      buildMutation('createCustomer', { id: randomUUID(), name: 'Dana' }),
+    );
+    await pushMutations(owner, mutations);
+  }
+  return owner;
+}
 
 test('a new company holds only itself and its owner', async () => {
   const owner = await createOwner(server);
@@ -37,14 +52,44 @@ test('a deleted record arrives as a tombstone', async () => {
   expect(changes).toEqual([{ type: 'priceItem', id, record: null }]);
 });
 
+test('the records of a pull have exactly their declared fields', async () => {
+  await seedDemoCompany(server.services);
+  const { id } = await server.database
+    .selectFrom('users')
+    .select('id')
+    .where('email', '=', demoLogins.owner.email)
+    .executeTakeFirstOrThrow();
+  const api = server.createClient(await createSession(server.database, id, 'Test phone'));
+
+  const page = await pullPage({ api });
+
+  expect(page.hasMore).toBe(false);
+  expect(page).toEqual(pullPageSchema.parse(page));
+});
+
+test('a page names the cursors that the following full pages return', async () => {
+  const owner = await createOwnerWithCustomers(3000);
+
+  const firstPage = await pullPage(owner);
+  const secondPage = await pullPage(owner, firstPage.cursor);
+  const thirdPage = await pullPage(owner, secondPage.cursor);
+
+  expect(firstPage.laterCursors).toEqual([secondPage.cursor, thirdPage.cursor]);
+});
+
+test('after a commit, a page no longer returns the cursor that was named for it', async () => {
+  const owner = await createOwnerWithCustomers(2000);
+  const firstPage = await pullPage(owner);
+  await createCustomer(owner);
+
+  const secondPage = await pullPage(owner, firstPage.cursor);
+
+  expect(firstPage.laterCursors).toHaveLength(1);
+  expect(firstPage.laterCursors).not.toContain(secondPage.cursor);
+});
+
 test('a first sync arrives in pages of 1,000 records', async () => {
-  const owner = await createOwner(server);
-  for (let batchIndex = 0; batchIndex < 2; batchIndex++) {
-    const mutations = Array.from({ length: 500 }, () =>
-      buildMutation('createCustomer', { id: randomUUID(), name: 'Dana' }),
-    );
-    await pushMutations(owner, mutations);
-  }
+  const owner = await createOwnerWithCustomers(1000);
 
   const firstPage = await pullPage(owner);
   const secondPage = await pullPage(owner, firstPage.cursor);

@@ -1,10 +1,10 @@
 import { maxMutationsPerPush } from '@domain/mutations';
 import type { RecordChange } from '@domain/records';
 import { z } from 'zod';
-import { errorBodySchema, idSchema, instantSchema } from '../../http/schemas';
+import { errorBodySchema, idSchema, instantSchema, rawTextSchema } from '../../http/schemas';
 import { recordTables } from '../../records/recordTables';
 
-export const cursorTextSchema = z.string().max(200);
+export const cursorTextSchema = rawTextSchema.max(200);
 
 const changeSchemas = Object.entries(recordTables).map(([type, { schema }]) =>
   z.object({ type: z.literal(type), id: z.string(), record: z.union([schema, z.null()]) }),
