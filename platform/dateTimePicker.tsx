@@ -1,5 +1,6 @@
-import NativePicker from '@react-native-community/datetimepicker';
-import type { ComponentType, ReactElement } from 'react';
+import NativePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, type ComponentType, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
 export interface PickerProps {
@@ -17,21 +18,44 @@ export interface DateTimePicker {
   Picker: ComponentType<PickerProps>;
 }
 
-function Picker({ mode, value, theme, onChange, onDismiss }: PickerProps): ReactElement {
-  const iosDisplay = mode === 'date' ? 'inline' : 'spinner';
+function InlinePicker({ mode, value, theme, onChange }: PickerProps): ReactElement {
+  const { i18n } = useTranslation();
   return (
     <NativePicker
       mode={mode}
       value={value}
-      display={Platform.OS === 'ios' ? iosDisplay : 'default'}
+      display={mode === 'date' ? 'inline' : 'spinner'}
+      locale={`${i18n.language}-US`}
       themeVariant={theme}
       onValueChange={(_event, date) => onChange(date)}
-      onDismiss={onDismiss}
     />
   );
 }
 
-export const nativeDateTimePicker: DateTimePicker = {
-  presentation: Platform.OS === 'android' ? 'dialog' : 'inline',
-  Picker,
-};
+/** Opens once. The library's component resets the user's selection whenever its parent renders. */
+function DialogPicker({ mode, value, onChange, onDismiss }: PickerProps): null {
+  const { t } = useTranslation();
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      mode,
+      value,
+      positiveButton: { label: t('common.done') },
+      negativeButton: { label: t('common.cancel') },
+      onValueChange: (_event, date) => onChange(date),
+      onDismiss,
+    }),
+  );
+  useEffect(() => {
+    openDialog();
+    return () => {
+      DateTimePickerAndroid.dismiss(mode);
+    };
+  }, [mode]);
+  return null;
+}
+
+export function createNativeDateTimePicker(): DateTimePicker {
+  return Platform.OS === 'android'
+    ? { presentation: 'dialog', Picker: DialogPicker }
+    : { presentation: 'inline', Picker: InlinePicker };
+}

@@ -12,6 +12,11 @@ export interface DocumentPicker {
   pickDocument(): Promise<PickedDocument | null>;
 }
 
+/** On Android `name` ends a content URI: `primary:wells.csv`, or only an ID such as `msf:1042`. */
+function toDisplayName(name: string): string {
+  return /\.\w+$/.test(name) ? name.replace(/^[\w-]+:/, '') : 'import.csv';
+}
+
 export const nativeDocumentPicker: DocumentPicker = {
   async pickDocument() {
     // No filter by type, because Android's providers give CSV files many different MIME types.
@@ -22,6 +27,10 @@ export const nativeDocumentPicker: DocumentPicker = {
     const { uri, name, size } = result;
     // React Native's FormData streams a file from a descriptor of this shape.
     const descriptor = { uri, name: 'upload', type: 'application/octet-stream' };
-    return { name, sizeBytes: size, uploadPart: descriptor as unknown as Blob };
+    return {
+      name: toDisplayName(name),
+      sizeBytes: size,
+      uploadPart: descriptor as unknown as Blob,
+    };
   },
 };

@@ -12,9 +12,17 @@ export interface FileSharer {
   shareFile(file: SharedFile): Promise<void>;
 }
 
+/** Drops accents, so that "Muñoz" stays readable, and replaces what a path or a URI reserves. */
+function toSafeFileName(fileName: string): string {
+  return fileName
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[^\w .-]/g, '_');
+}
+
 export const nativeFileSharer: FileSharer = {
   async shareFile({ fileName, mimeType, content }) {
-    const file = new File(Paths.cache, fileName.replace(/[^\w .-]/g, '_'));
+    const file = new File(Paths.cache, toSafeFileName(fileName));
     file.create({ overwrite: true });
     file.write(content);
     await Share.open({ url: file.uri, type: mimeType, failOnCancel: false });

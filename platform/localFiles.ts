@@ -11,6 +11,7 @@ export interface LocalFiles {
 }
 
 // Only IDs are persisted, because iOS moves the documents directory when the app is updated.
+// AppDelegate.swift excludes this directory from backups by its name.
 function getDirectory(): Directory {
   return new Directory(Paths.document, 'images');
 }

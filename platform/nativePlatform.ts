@@ -6,7 +6,7 @@ import { nativeBarcodeScanner } from './barcodeScanner';
 import { nativeBiometrics } from './biometrics';
 import { createNetInfoConnectivity } from './connectivity';
 import { createCrashReporter } from './crashReporter';
-import { nativeDateTimePicker } from './dateTimePicker';
+import { createNativeDateTimePicker } from './dateTimePicker';
 import { nativeDocumentPicker } from './documentPicker';
 import { nativeEntitlements } from './entitlements';
 import { nativeFileSharer } from './fileSharer';
@@ -38,7 +38,7 @@ export function createNativePlatform(settings: {
     connectivity: createNetInfoConnectivity(),
     localFiles: nativeLocalFiles,
     imagePicker: nativeImagePicker,
-    dateTimePicker: nativeDateTimePicker,
+    dateTimePicker: createNativeDateTimePicker(),
     fileSharer: nativeFileSharer,
     documentPicker: nativeDocumentPicker,
     locator: nativeLocator,

@@ -22,7 +22,7 @@ export const openEncryptedStorage: OpenStorage = async name => {
   const secretName = `storage-key.${name}`;
   let encryptionKey = await nativeKeychain.getSecret(secretName);
   if (encryptionKey === null) {
-    // A file restored from another phone's backup has no key here, and cannot be decrypted.
+    // A file that has outlived its key cannot be decrypted. Its records are downloaded again.
     deleteMMKV(name);
     encryptionKey = generateEncryptionKey();
     await nativeKeychain.setSecret(secretName, encryptionKey);

@@ -1,6 +1,7 @@
-import { scrubEvent } from '../../platform/crashReporter';
+import * as Sentry from '@sentry/react-native';
+import { createCrashReporter, scrubEvent } from '../../platform/crashReporter';
 
-jest.mock('@sentry/react-native', () => ({}));
+jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn() }));
 
 const stacktrace = { frames: [{ function: 'saveWell', lineno: 12 }] };
 const event = {
@@ -23,4 +24,17 @@ test('an event keeps the error type, stack trace and release', () => {
     release: 'wellhead@1.0',
     exception: { values: [{ type: 'TypeError', stacktrace }] },
   });
+});
+
+test('with a DSN, a reported error is scrubbed before it is sent', () => {
+  const sentEvents = [];
+  Sentry.init.mockImplementationOnce(({ beforeSend }) =>
+    Sentry.captureException.mockImplementationOnce(({ name, message }) =>
+      sentEvents.push(beforeSend({ exception: { values: [{ type: name, value: message }] } })),
+    ),
+  );
+
+  createCrashReporter('https://key@sentry.example/1').reportError(new TypeError('Dana Whitfield'));
+
+  expect(sentEvents.map(({ exception }) => exception.values)).toEqual([[{ type: 'TypeError' }]]);
 });

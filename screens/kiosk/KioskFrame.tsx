@@ -1,5 +1,11 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
 import { toCalendarDate } from '../../domain/calendar';
@@ -44,22 +50,20 @@ export function KioskFrame({ action, children }: KioskFrameProps): ReactElement 
   const styles = useThemedStyles(createStyles);
   const roster = useAppSelector(state => state.kiosk.roster);
   return (
-    <SafeAreaView style={styles.screen}>
-      <View style={[layout.spreadRow, styles.top]}>
-        <AppText variant="secondary" numberOfLines={1} style={layout.fill}>
-          {roster?.companyName}
-        </AppText>
-        {action}
-      </View>
-      <ScrollView
-        automaticallyAdjustKeyboardInsets
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      >
-        {roster && <WallClock timeZone={roster.timeZone} />}
-        {children}
-      </ScrollView>
-    </SafeAreaView>
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <SafeAreaView style={layout.fill}>
+        <View style={[layout.spreadRow, styles.top]}>
+          <AppText variant="secondary" numberOfLines={1} style={layout.fill}>
+            {roster?.companyName}
+          </AppText>
+          {action}
+        </View>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {roster && <WallClock timeZone={roster.timeZone} />}
+          {children}
+        </ScrollView>
+      </SafeAreaView>
+    </KeyboardAvoidingView>
   );
 }
 
