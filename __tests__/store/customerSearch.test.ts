@@ -45,14 +45,20 @@ test.each([
   expect(searchIds(query)).toEqual([expectedId]);
 });
 
-test.each(['whitfeild', 'witfield', 'dana qaurry'])(
-  'the misspelling %j finds the customer',
-  query => {
-    expect(searchIds(query)).toEqual(['dana']);
-  },
-);
+test.each([
+  'whitfeild',
+  'witfield',
+  'hwitfield',
+  'qhitfield',
+  'wihtfield',
+  'dana qaurry',
+  'whitfeild qaurry',
+  '4182 qaurry',
+])('the misspelling %j finds the customer', query => {
+  expect(searchIds(query)).toEqual(['dana']);
+});
 
-test.each(['zebra', '5125550143'])('%j finds nobody', query => {
+test.each(['zebra', '5125550143', '[*+?\\', 'иванов'])('%j finds nobody', query => {
   expect(searchIds(query)).toEqual([]);
 });
 
@@ -85,4 +91,13 @@ test('an archived customer is left out', () => {
   });
 
   expect(searchIds('dana whitfield', selectDirectoryWith(archived))).toEqual([]);
+});
+
+test('a misspelling finds its customer among more similar words than Fuse is given', () => {
+  const letters = [...'abcdeghjklmnopqrsuvxyz'];
+  const neighbors = letters.flatMap(first =>
+    letters.map(second => buildCustomer(first + second, `Aaron Wh${first}${second}${first}ston`)),
+  );
+
+  expect(searchIds('whitfeild', selectDirectoryWith(...neighbors))[0]).toBe('dana');
 });

@@ -32,10 +32,16 @@ export function calculateMonthlyIncome(
   today: CalendarDate,
   timeZone: string,
 ): MonthlyIncome[] {
+  const monthStarts = Array.from({ length: incomeMonthCount }, (_, index) =>
+    getMonthStart(today, index + 1 - incomeMonthCount),
+  );
+  const [firstDate = today] = monthStarts;
   const centsByMonth = new Map<string, number>();
   function addIncome(date: CalendarDate, cents: number): void {
-    const monthStart = `${date.slice(0, 7)}-01`;
-    centsByMonth.set(monthStart, (centsByMonth.get(monthStart) ?? 0) + cents);
+    if (date >= firstDate) {
+      const monthStart = `${date.slice(0, 7)}-01`;
+      centsByMonth.set(monthStart, (centsByMonth.get(monthStart) ?? 0) + cents);
+    }
   }
   for (const { status, method, date, cents, refunds } of payments) {
     if (status === 'succeeded' && method !== 'credit') {
@@ -45,8 +51,5 @@ export function calculateMonthlyIncome(
       );
     }
   }
-  return Array.from({ length: incomeMonthCount }, (_, index) => {
-    const monthStart = getMonthStart(today, index + 1 - incomeMonthCount);
-    return { monthStart, cents: centsByMonth.get(monthStart) ?? 0 };
-  });
+  return monthStarts.map(monthStart => ({ monthStart, cents: centsByMonth.get(monthStart) ?? 0 }));
 }

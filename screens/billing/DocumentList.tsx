@@ -6,11 +6,11 @@ import type { DocumentType } from '../../domain/billing/records';
 import { useToday } from '../../hooks/useToday';
 import {
   filterDocuments,
+  selectDirectoryForQuery,
   selectSortedDocuments,
   type DocumentFilter,
   type StatusFilter,
 } from '../../store/billing/documentList';
-import { selectDirectory } from '../../store/customers/directory';
 import { useAppSelector } from '../../store/hooks';
 import { DocumentRow } from './DocumentRow';
 import { blankFilter, MoneyList, type MoneyListHeader } from './MoneyList';
@@ -28,10 +28,10 @@ interface DocumentListProps extends MoneyListHeader {
 export function DocumentList({ type, onAdd, ...header }: DocumentListProps): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const directory = useAppSelector(selectDirectory);
   const documents = useAppSelector(state => selectSortedDocuments(state, type));
   const [filter, setFilter] = useState<DocumentFilter>(blankFilter);
   const deferredFilter = useDeferredValue(filter);
+  const directory = useAppSelector(state => selectDirectoryForQuery(state, deferredFilter.query));
   const matches = useMemo(
     () => filterDocuments(documents, deferredFilter, { directory, today }),
     [documents, deferredFilter, directory, today],

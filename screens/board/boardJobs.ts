@@ -1,18 +1,33 @@
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import type { CalendarDate } from '../../domain/calendar';
 import { computeOrderAtIndex, sortByBoardOrder } from '../../domain/crews/boardOrder';
 import { canMoveJob } from '../../domain/crews/rules';
 import type { Job } from '../../domain/jobs/records';
 import { submitMutations } from '../../store/outbox/actions';
+import {
+  createIncrementalSelector,
+  diffRecords,
+  updateSubset,
+} from '../../store/records/incremental';
 import { listRecordsBy } from '../../store/records/queries';
 import type { AppThunk, RootState } from '../../store/types';
 import type { Destination } from './dropTarget';
 
-/** Reads through the date index. `null` selects the open jobs that have no date. */
+const getDateSelector = weakMapMemoize((date: CalendarDate | null) => {
+  const isShown = (job: Job): boolean =>
+    job.date === date && (date === null ? canMoveJob(job) : job.status !== 'cancelled');
+  const selectUnsortedJobs = createIncrementalSelector({
+    types: ['job'],
+    build: tables => listRecordsBy(tables, 'job', 'date', date).filter(isShown),
+    update: (jobs, previousTables, tables) =>
+      updateSubset(jobs, diffRecords(previousTables, tables, 'job'), isShown),
+  });
+  return createSelector([selectUnsortedJobs], sortByBoardOrder);
+});
+
+/** In Board order. `null` selects the open jobs that have no date. */
 export function selectJobsOnDate(state: RootState, date: CalendarDate | null): Job[] {
-  const jobs = listRecordsBy(state.replica.tables, 'job', 'date', date);
-  return sortByBoardOrder(
-    jobs.filter(job => (date === null ? canMoveJob(job) : job.status !== 'cancelled')),
-  );
+  return getDateSelector(date)(state);
 }
 
 /** The jobs at `destination`, in Board order. Undated jobs share one list, whatever their crew. */

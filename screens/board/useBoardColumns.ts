@@ -18,7 +18,7 @@ export function useBoardColumns(view: BoardView, date: CalendarDate): BoardColum
     state => dates.flatMap(day => selectJobsOnDate(state, day)),
     shallowEqual,
   );
-  const undatedJobs = useAppSelector(state => selectJobsOnDate(state, null), shallowEqual);
+  const undatedJobs = useAppSelector(state => selectJobsOnDate(state, null));
   return useMemo(() => {
     const rowHeights = { card: getCardRowHeight(fontScale), dayHeader: sizes.touchTarget };
     return buildColumns({ dates, datedJobs, undatedJobs, crews, rowHeights });

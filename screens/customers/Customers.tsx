@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
 import { IconAction } from '../../components/IconAction';
@@ -6,7 +6,11 @@ import { ListPlaceholder } from '../../components/ListPlaceholder';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { formatNumber, joinDetails } from '../../domain/format';
 import { useAppNavigation } from '../../navigation/routes';
-import { selectActiveDirectory, selectArchivedDirectory } from '../../store/customers/directory';
+import {
+  selectActiveDirectory,
+  selectArchivedDirectory,
+  selectDirectory,
+} from '../../store/customers/directory';
 import { useAppSelector } from '../../store/hooks';
 import { usePermission } from '../../store/session/hooks';
 import { ImportButton } from '../imports/ImportButton';
@@ -18,10 +22,7 @@ export function Customers(): ReactElement {
   const canEdit = usePermission('customers.edit');
   const directory = useAppSelector(selectActiveDirectory);
   const archivedCount = useAppSelector(state => selectArchivedDirectory(state).length);
-  const wellCount = useMemo(
-    () => directory.reduce((sum, entry) => sum + entry.wellCount, 0),
-    [directory],
-  );
+  const wellCount = useAppSelector(state => selectDirectory(state).activeWellCount);
   const isEmpty = directory.length === 0;
   const handleAdd = (): void => navigation.navigate('NewCustomer');
 

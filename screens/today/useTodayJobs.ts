@@ -7,7 +7,7 @@ import {
 } from '../../domain/jobs/dayPlan';
 import type { Job } from '../../domain/jobs/records';
 import { useAppSelector } from '../../store/hooks';
-import { selectOpenJobs } from '../../store/jobs/statusSelectors';
+import { selectDueJobs } from '../../store/jobs/statusSelectors';
 import { useRecord, useRecordsBy } from '../../store/records/hooks';
 import { useActor } from '../../store/session/hooks';
 import { sortNewestFirst } from '../../utils/sorting';
@@ -23,16 +23,16 @@ export function useTodayJobs(today: CalendarDate): TodayJobs {
   const { memberId, role } = useActor();
   const crewId = useRecord('member', memberId)?.crewId ?? null;
   const viewer = { crewId, role };
-  const openJobs = useAppSelector(selectOpenJobs);
+  const dueJobs = useAppSelector(state => selectDueJobs(state, today));
   return {
     crewId,
     plan: buildDayPlan(useRecordsBy('job', 'date', today), viewer),
     unfinishedJobs: sortNewestFirst(
-      listUnfinishedJobs(openJobs, viewer, today),
+      listUnfinishedJobs(dueJobs, viewer, today),
       job => job.date ?? job.createdAt,
     ),
     unscheduledJobs: sortNewestFirst(
-      listUnscheduledJobs(openJobs, viewer, today),
+      listUnscheduledJobs(dueJobs, viewer, today),
       job => job.createdAt,
     ),
   };

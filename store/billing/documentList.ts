@@ -1,22 +1,41 @@
-import { createSelector } from '@reduxjs/toolkit';
 import type { BillingDocument, DocumentType } from '../../domain/billing/records';
 import { getDisplayStatus, type DisplayStatus } from '../../domain/billing/status';
 import type { CalendarDate } from '../../domain/calendar';
 import { normalizeText } from '../../domain/customers/searchText';
-import { sortNewestFirst } from '../../utils/sorting';
-import type { DirectoryEntry } from '../customers/directory';
+import { compareText, sortNewestFirst } from '../../utils/sorting';
+import { selectDirectory, type Directory } from '../customers/directory';
+import { filterByTerms } from '../customers/search';
+import { createIncrementalSelector, diffRecords } from '../records/incremental';
 import { listRecords } from '../records/queries';
+import { buildSortedList, updateSortedList, type SortedList } from '../records/sortedList';
 import type { RootState } from '../types';
 
 export function sortDocuments<Item extends BillingDocument>(documents: readonly Item[]): Item[] {
   return sortNewestFirst(documents, document => document.createdAt);
 }
 
-/** Newest first. It sorts again only when the table of `type` has changed. */
-export const selectSortedDocuments = createSelector(
-  [(state: RootState, type: DocumentType) => listRecords(state.replica.tables, type)],
-  sortDocuments,
-);
+function compareDocuments(first: BillingDocument, second: BillingDocument): number {
+  return compareText(second.createdAt, first.createdAt) || compareText(first.id, second.id);
+}
+
+function createListSelector(type: DocumentType): (state: RootState) => SortedList<BillingDocument> {
+  return createIncrementalSelector({
+    types: [type],
+    build: tables => buildSortedList<BillingDocument>(listRecords(tables, type), compareDocuments),
+    update: (list, previousTables, tables) =>
+      updateSortedList(list, diffRecords(previousTables, tables, type)),
+  });
+}
+
+const listSelectors = {
+  quote: createListSelector('quote'),
+  invoice: createListSelector('invoice'),
+};
+
+/** Newest first. */
+export function selectSortedDocuments(state: RootState, type: DocumentType): BillingDocument[] {
+  return listSelectors[type](state).items;
+}
 
 export type StatusFilter = DisplayStatus | 'all';
 
@@ -27,14 +46,12 @@ export interface DocumentFilter {
 
 function searchDocuments(
   documents: BillingDocument[],
-  directory: DirectoryEntry[],
+  { active, archived }: Directory,
   query: string,
 ): BillingDocument[] {
   const terms = normalizeText(query).split(' ');
   const customerIds = new Set(
-    directory
-      .filter(entry => terms.every(term => entry.searchText.includes(term)))
-      .map(entry => entry.customer.id),
+    filterByTerms(active.items.concat(archived.items), terms).map(entry => entry.customer.id),
   );
   const numberTerms = terms.map(term => term.toUpperCase());
   return documents.filter(
@@ -43,13 +60,18 @@ function searchDocuments(
   );
 }
 
+/** `null` while `query` is blank, so that the list opens without building the directory. */
+export function selectDirectoryForQuery(state: RootState, query: string): Directory | null {
+  return query.trim() === '' ? null : selectDirectory(state);
+}
+
 /** `query` matches a document's number, or its customer's name or addresses. */
 export function filterDocuments(
   documents: BillingDocument[],
   { status, query }: DocumentFilter,
-  { directory, today }: { directory: DirectoryEntry[]; today: CalendarDate },
+  { directory, today }: { directory: Directory | null; today: CalendarDate },
 ): BillingDocument[] {
-  const matches = query.trim() === '' ? documents : searchDocuments(documents, directory, query);
+  const matches = directory ? searchDocuments(documents, directory, query) : documents;
   return status === 'all'
     ? matches
     : matches.filter(document => getDisplayStatus(document, today) === status);

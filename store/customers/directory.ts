@@ -1,9 +1,11 @@
-import { createSelector } from '@reduxjs/toolkit';
 import type { Customer } from '../../domain/customers/records';
 import { normalizePhone, normalizeText } from '../../domain/customers/searchText';
+import type { RecordMap, RecordType } from '../../domain/records';
 import { compareText } from '../../utils/sorting';
-import { getRecord, listRecordsBy } from '../records/queries';
-import { getTable, type RecordTable, type RecordTables } from '../records/tables';
+import { createIncrementalSelector, diffRecords } from '../records/incremental';
+import { getRecord, listRecords, listRecordsBy } from '../records/queries';
+import { buildSortedList, updateSortedList, type SortedList } from '../records/sortedList';
+import type { RecordTables } from '../records/tables';
 import type { RootState } from '../types';
 
 /** A customer with what the list shows and searches. */
@@ -32,78 +34,93 @@ function buildEntry(tables: RecordTables, customer: Customer): DirectoryEntry {
   };
 }
 
-function buildSortedEntries(tables: RecordTables, customers: Customer[]): DirectoryEntry[] {
-  return customers
-    .map(customer => buildEntry(tables, customer))
-    .sort((first, second) => compareText(first.sortKey, second.sortKey));
+/** The customers in order of name. */
+export interface Directory {
+  active: SortedList<DirectoryEntry>;
+  archived: SortedList<DirectoryEntry>;
+  activeWellCount: number;
 }
 
-function mergeSortedEntries(many: DirectoryEntry[], few: DirectoryEntry[]): DirectoryEntry[] {
-  const merged: DirectoryEntry[] = [];
-  let fewIndex = 0;
-  many.forEach(entry => {
-    for (let next = few[fewIndex]; next && next.sortKey < entry.sortKey; next = few[++fewIndex]) {
-      merged.push(next);
-    }
-    merged.push(entry);
-  });
-  return merged.concat(few.slice(fewIndex));
+function compareEntries(first: DirectoryEntry, second: DirectoryEntry): number {
+  return (
+    compareText(first.sortKey, second.sortKey) || compareText(first.customer.id, second.customer.id)
+  );
 }
 
-function listChangedRecords<Item>({ recent, pending }: RecordTable<Item>): Item[] {
-  return [...recent.values(), ...pending.values()].filter(record => record !== null);
+function isActive(entry: DirectoryEntry): boolean {
+  return !entry.customer.archived;
 }
 
-function listChangedCustomerIds(tables: RecordTables): Set<string> {
-  const sitesOfChangedWells = listChangedRecords(getTable(tables, 'well')).flatMap(
+function isArchived(entry: DirectoryEntry): boolean {
+  return entry.customer.archived;
+}
+
+function countActiveWells(entries: DirectoryEntry[]): number {
+  return entries.filter(isActive).reduce((sum, entry) => sum + entry.wellCount, 0);
+}
+
+function buildDirectory(tables: RecordTables): Directory {
+  const entries = listRecords(tables, 'customer').map(customer => buildEntry(tables, customer));
+  return {
+    active: buildSortedList(entries.filter(isActive), compareEntries),
+    archived: buildSortedList(entries.filter(isArchived), compareEntries),
+    activeWellCount: countActiveWells(entries),
+  };
+}
+
+function listChangedCustomerIds(previousTables: RecordTables, tables: RecordTables): string[] {
+  function listVersions<T extends RecordType>(type: T): RecordMap[T][] {
+    const { removed, added } = diffRecords(previousTables, tables, type);
+    return [...removed, ...added];
+  }
+  const sitesOfChangedWells = listVersions('well').flatMap(
     well => getRecord(tables, 'site', well.siteId) ?? [],
   );
-  const changedSites = [...listChangedRecords(getTable(tables, 'site')), ...sitesOfChangedWells];
-  return new Set([
-    ...listChangedRecords(getTable(tables, 'customer')).map(customer => customer.id),
-    ...changedSites.map(site => site.customerId),
-  ]);
-}
-
-function wrapSnapshot<Item>(snapshot: ReadonlyMap<string, Item>): RecordTable<Item> {
-  return { snapshot, recent: new Map(), pending: new Map() };
-}
-
-const selectSnapshotEntries = createSelector(
-  [
-    (state: RootState) => getTable(state.replica.tables, 'customer').snapshot,
-    state => getTable(state.replica.tables, 'site').snapshot,
-    state => getTable(state.replica.tables, 'well').snapshot,
-  ],
-  (customers, sites, wells) =>
-    buildSortedEntries({ site: wrapSnapshot(sites), well: wrapSnapshot(wells) }, [
-      ...customers.values(),
+  return [
+    ...new Set([
+      ...listVersions('customer').map(customer => customer.id),
+      ...[...listVersions('site'), ...sitesOfChangedWells].map(site => site.customerId),
     ]),
-);
+  ];
+}
 
-/** Every customer, sorted by name. After an edit only the changed customers are rebuilt. */
-export const selectDirectory = createSelector(
-  [
-    selectSnapshotEntries,
-    state => getTable(state.replica.tables, 'customer'),
-    state => getTable(state.replica.tables, 'site'),
-    state => getTable(state.replica.tables, 'well'),
-  ],
-  (snapshotEntries, customer, site, well) => {
-    const tables = { customer, site, well };
-    const changedIds = listChangedCustomerIds(tables);
-    const changedCustomers = [...changedIds].flatMap(id => getRecord(tables, 'customer', id) ?? []);
-    return mergeSortedEntries(
-      snapshotEntries.filter(entry => !changedIds.has(entry.customer.id)),
-      buildSortedEntries(tables, changedCustomers),
-    );
-  },
-);
+function buildEntries(tables: RecordTables, customerIds: string[]): DirectoryEntry[] {
+  return customerIds
+    .flatMap(id => getRecord(tables, 'customer', id) ?? [])
+    .map(customer => buildEntry(tables, customer));
+}
 
-export const selectActiveDirectory = createSelector([selectDirectory], entries =>
-  entries.filter(entry => !entry.customer.archived),
-);
+function updateDirectory(
+  { active, archived, activeWellCount }: Directory,
+  previousTables: RecordTables,
+  tables: RecordTables,
+): Directory {
+  const changedIds = listChangedCustomerIds(previousTables, tables);
+  const removed = buildEntries(previousTables, changedIds);
+  const added = buildEntries(tables, changedIds);
+  return {
+    active: updateSortedList(active, {
+      removed: removed.filter(isActive),
+      added: added.filter(isActive),
+    }),
+    archived: updateSortedList(archived, {
+      removed: removed.filter(isArchived),
+      added: added.filter(isArchived),
+    }),
+    activeWellCount: activeWellCount - countActiveWells(removed) + countActiveWells(added),
+  };
+}
 
-export const selectArchivedDirectory = createSelector([selectDirectory], entries =>
-  entries.filter(entry => entry.customer.archived),
-);
+export const selectDirectory = createIncrementalSelector({
+  types: ['customer', 'site', 'well'],
+  build: buildDirectory,
+  update: updateDirectory,
+});
+
+export function selectActiveDirectory(state: RootState): DirectoryEntry[] {
+  return selectDirectory(state).active.items;
+}
+
+export function selectArchivedDirectory(state: RootState): DirectoryEntry[] {
+  return selectDirectory(state).archived.items;
+}

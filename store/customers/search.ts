@@ -1,6 +1,7 @@
-import Fuse from 'fuse.js';
 import { normalizePhone, normalizeText } from '../../domain/customers/searchText';
+import { buildTextIndex, searchTextIndex } from '../../utils/textIndex';
 import type { DirectoryEntry } from './directory';
+import { listCorrections } from './spelling';
 
 export interface SearchResult {
   entries: DirectoryEntry[];
@@ -10,38 +11,18 @@ export interface SearchResult {
 
 const minPhoneDigitCount = 3;
 const minCorrectableLength = 4;
-const maxCorrectionCount = 5;
-const maxLengthDifference = 2;
-
-const wordsByDirectory = new WeakMap<DirectoryEntry[], string[]>();
-
-function getDistinctWords(directory: DirectoryEntry[]): string[] {
-  const words = wordsByDirectory.get(directory) ?? [
-    ...new Set(
-      directory
-        .map(entry => entry.searchText)
-        .join(' ')
-        .match(/[a-z]{3,}/g),
-    ),
-  ];
-  wordsByDirectory.set(directory, words);
-  return words;
-}
-
-/** Fuse compares distinct words, because over whole customers it takes seconds on Hermes. */
-function listCorrections(directory: DirectoryEntry[], term: string): string[] {
-  const candidates = getDistinctWords(directory).filter(
-    word =>
-      Math.abs(word.length - term.length) <= maxLengthDifference &&
-      (word[0] === term[0] || word[1] === term[1] || word[1] === term[0] || word[0] === term[1]),
-  );
-  return new Fuse(candidates, { threshold: 0.4, ignoreLocation: true })
-    .search(term, { limit: maxCorrectionCount })
-    .map(result => result.item);
-}
 
 function filterByTerm(entries: DirectoryEntry[], term: string): DirectoryEntry[] {
   return entries.filter(entry => entry.searchText.includes(term));
+}
+
+/** The entries that contain every one of the normalized `terms`. */
+export function filterByTerms(entries: DirectoryEntry[], terms: string[]): DirectoryEntry[] {
+  return terms.reduce(filterByTerm, entries);
+}
+
+function hasEveryTerm(entry: DirectoryEntry, terms: string[]): boolean {
+  return terms.every(term => entry.searchText.includes(term));
 }
 
 function searchExactly(
@@ -49,24 +30,39 @@ function searchExactly(
   query: string,
   terms: string[],
 ): DirectoryEntry[] {
-  const textMatches = terms.reduce(filterByTerm, directory);
   const digits = /^[\d\s()+.-]+$/.test(query) ? normalizePhone(query) : '';
   if (digits.length < minPhoneDigitCount) {
-    return textMatches;
+    return filterByTerms(directory, terms);
   }
-  const textMatchSet = new Set(textMatches);
-  return directory.filter(entry => entry.phoneDigits.includes(digits) || textMatchSet.has(entry));
+  // Testing the first term directly avoids the slower call for most entries.
+  const [firstTerm = ''] = terms;
+  return directory.filter(
+    entry =>
+      entry.phoneDigits.includes(digits) ||
+      (entry.searchText.includes(firstTerm) && hasEveryTerm(entry, terms)),
+  );
+}
+
+function isCorrectable(term: string): boolean {
+  return term.length >= minCorrectableLength && !/\d/.test(term);
+}
+
+function filterByTermOrCorrections(entries: DirectoryEntry[], term: string): DirectoryEntry[] {
+  const index = buildTextIndex(entries, entry => entry.searchText);
+  if (index.text.includes(term)) {
+    return filterByTerm(entries, term);
+  }
+  const corrections = listCorrections(index.text, term);
+  return [...new Set(corrections.flatMap(word => [...searchTextIndex(index, word)]))];
 }
 
 function searchApproximately(directory: DirectoryEntry[], terms: string[]): DirectoryEntry[] {
-  return terms.reduce((entries, term) => {
-    const matches = filterByTerm(entries, term);
-    if (matches.length > 0 || term.length < minCorrectableLength || /\d/.test(term)) {
-      return matches;
-    }
-    const corrections = listCorrections(directory, term);
-    return [...new Set(corrections.flatMap(word => filterByTerm(entries, word)))];
-  }, directory);
+  const correctableTerms = terms.filter(isCorrectable);
+  if (correctableTerms.length === 0) {
+    return [];
+  }
+  const literalTerms = terms.filter(term => !isCorrectable(term));
+  return correctableTerms.reduce(filterByTermOrCorrections, filterByTerms(directory, literalTerms));
 }
 
 /** Finds customers by name, address or phone. Every word of `query` must match, in any order. */

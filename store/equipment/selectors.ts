@@ -2,9 +2,10 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { Equipment, EquipmentType } from '../../domain/equipment/records';
 import { normalizeSerial } from '../../domain/equipment/serial';
 import { buildMakeIndex } from '../../domain/equipment/suggestions';
-import { listRecords, listRecordsBy } from '../records/queries';
+import { listRecordsBy } from '../records/queries';
 import { getTable, type RecordTable } from '../records/tables';
 import type { RootState } from '../types';
+import { getSerialIndex, searchSerials } from './serialSearch';
 
 const minSerialQueryLength = 3;
 const maxSerialMatchCount = 5;
@@ -22,19 +23,16 @@ export const selectMakeIndex = createSelector(
 
 /** The first items whose serial contains `query`, with the exact matches first. */
 export const selectSerialMatches = createSelector(
-  [selectEquipmentTable, (_state: RootState, query: string) => normalizeSerial(query)],
-  (equipment, serialKey): Equipment[] => {
-    if (serialKey.length < minSerialQueryLength) {
-      return [];
-    }
-    const matches = listRecords({ equipment }, 'equipment').filter(item =>
-      item.serialKey.includes(serialKey),
-    );
-    return [
-      ...matches.filter(item => item.serialKey === serialKey),
-      ...matches.filter(item => item.serialKey !== serialKey),
-    ].slice(0, maxSerialMatchCount);
-  },
+  [
+    selectEquipmentTable,
+    (_state: RootState, query: string) => normalizeSerial(query),
+    // Indexes the snapshot when the search field mounts, so that no keystroke has to.
+    (state: RootState) => getSerialIndex(selectEquipmentTable(state).snapshot),
+  ],
+  (equipment, serialKey): Equipment[] =>
+    serialKey.length < minSerialQueryLength
+      ? []
+      : searchSerials(equipment, serialKey, maxSerialMatchCount),
 );
 
 /** An item with `serial` that is installed in a well other than `wellId`. */

@@ -1,24 +1,38 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import type { CalendarDate } from '../../domain/calendar';
 import type { Job } from '../../domain/jobs/records';
-import { openJobStatuses } from '../../domain/jobs/status';
+import { isJobOpen } from '../../domain/jobs/status';
 import { sortNewestFirst } from '../../utils/sorting';
-import { listRecordsBy } from '../records/queries';
-import { getTable, type RecordTable } from '../records/tables';
+import { createIncrementalSelector, diffRecords, updateSubset } from '../records/incremental';
+import { filterRecords } from '../records/queries';
 import type { RootState } from '../types';
 
-/** The lists below can hold thousands of jobs, so they are rebuilt only when this table changes. */
-function selectJobTable(state: RootState): RecordTable<Job> {
-  return getTable(state.replica.tables, 'job');
+function createJobsSelector(isIncluded: (job: Job) => boolean): (state: RootState) => Job[] {
+  return createIncrementalSelector({
+    types: ['job'],
+    build: tables => filterRecords(tables, 'job', isIncluded),
+    update: (jobs, previousTables, tables) =>
+      updateSubset(jobs, diffRecords(previousTables, tables, 'job'), isIncluded),
+  });
 }
 
-export const selectOpenJobs = createSelector([selectJobTable], job =>
-  openJobStatuses.flatMap(status => listRecordsBy({ job }, 'job', 'status', status)),
+/** In no particular order. */
+export const selectOpenJobs = createJobsSelector(isJobOpen);
+
+const getDueJobsSelector = lruMemoize((today: CalendarDate) =>
+  createJobsSelector(
+    job =>
+      isJobOpen(job) && (job.date === null || job.date <= today || job.status === 'in_progress'),
+  ),
 );
 
+/** The open jobs, without those that are booked after `today` and not started. */
+export function selectDueJobs(state: RootState, today: CalendarDate): Job[] {
+  return getDueJobsSelector(today)(state);
+}
+
 /** The jobs that are done and not invoiced, most recently completed first. */
-export const selectUninvoicedJobs = createSelector([selectJobTable], job =>
-  sortNewestFirst(
-    listRecordsBy({ job }, 'job', 'status', 'done'),
-    ({ completedAt, createdAt }) => completedAt ?? createdAt,
-  ),
+export const selectUninvoicedJobs = createSelector(
+  [createJobsSelector(job => job.status === 'done')],
+  jobs => sortNewestFirst(jobs, ({ completedAt, createdAt }) => completedAt ?? createdAt),
 );

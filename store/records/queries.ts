@@ -2,43 +2,74 @@ import type { LookupField, RecordMap, RecordType } from '../../domain/records';
 import type { RuleSteps } from '../../domain/rule';
 import { getTable, type Layer, type RecordTable, type RecordTables } from './tables';
 
-type FieldIndex = Map<unknown, string[]>;
+type FieldIndex<Item> = Map<unknown, Item[]>;
 
-// Layers are immutable, so an index is built on first use and lives as long as its layer.
-const indexesByLayer = new WeakMap<Layer<unknown>, Map<string, FieldIndex>>();
+// Layers are immutable, so a list or an index is built on first use and lives as long as its layer.
+const recordListsByLayer = new WeakMap<Layer<unknown>, readonly unknown[]>();
+const indexesByLayer = new WeakMap<Layer<unknown>, Record<string, FieldIndex<unknown>>>();
 const recordListsByTable = new WeakMap<RecordTable<unknown>, readonly unknown[]>();
 
-function buildIndex<Item>(layer: Layer<Item>, field: keyof Item): FieldIndex {
-  const index: FieldIndex = new Map();
-  layer.forEach((record, id) => {
-    if (record) {
-      const ids = index.get(record[field]);
-      if (ids) {
-        ids.push(id);
-      } else {
-        index.set(record[field], [id]);
-      }
+export function listLayerRecords<Item>(layer: Layer<Item>): readonly Item[] {
+  if (!recordListsByLayer.has(layer)) {
+    const records: Item[] = [];
+    layer.forEach(record => record && records.push(record));
+    recordListsByLayer.set(layer, records);
+  }
+  return recordListsByLayer.get(layer) as readonly Item[];
+}
+
+function buildIndex<Item>(layer: Layer<Item>, field: keyof Item): FieldIndex<Item> {
+  const index: FieldIndex<Item> = new Map();
+  listLayerRecords(layer).forEach(record => {
+    const records = index.get(record[field]);
+    if (records) {
+      records.push(record);
+    } else {
+      index.set(record[field], [record]);
     }
   });
   return index;
 }
 
-function getIndex<Item>(layer: Layer<Item>, field: keyof Item & string): FieldIndex {
-  const indexes = indexesByLayer.get(layer) ?? new Map<string, FieldIndex>();
-  const index = indexes.get(field) ?? buildIndex(layer, field);
-  indexesByLayer.set(layer, indexes.set(field, index));
-  return index;
+function getIndex<Item>(layer: Layer<Item>, field: keyof Item & string): FieldIndex<Item> {
+  const indexes = indexesByLayer.get(layer) ?? {};
+  if (!indexes[field]) {
+    indexes[field] = buildIndex(layer, field);
+    indexesByLayer.set(layer, indexes);
+  }
+  return indexes[field] as FieldIndex<Item>;
 }
 
-function readRecord<Item>(table: RecordTable<Item>, id: string): Item | undefined {
+export function readRecord<Item>(table: RecordTable<Item>, id: string): Item | undefined {
   if (table.pending.has(id)) {
     return table.pending.get(id) ?? undefined;
   }
   return table.recent.has(id) ? (table.recent.get(id) ?? undefined) : table.snapshot.get(id);
 }
 
-function readRecords<Item>(table: RecordTable<Item>, ids: string[]): Item[] {
-  return [...new Set(ids)].map(id => readRecord(table, id)).filter(record => record !== undefined);
+/** The current records for which `isMatch` holds, given the matches within each layer. */
+function findInLayers<Item extends { id: string }>(
+  table: RecordTable<Item>,
+  findInLayer: (layer: Layer<Item>) => Item[],
+  isMatch: (record: Item) => boolean,
+): Item[] {
+  const { snapshot, recent, pending } = table;
+  if (recent.size + pending.size === 0) {
+    return findInLayer(snapshot).concat();
+  }
+  const ids = new Set<string>();
+  findInLayer(snapshot)
+    .concat(findInLayer(recent), findInLayer(pending))
+    .forEach(({ id }) => ids.add(id));
+  const records: Item[] = [];
+  ids.forEach(id => {
+    const record = readRecord(table, id);
+    // An upper layer can have changed or deleted a record that matches in a lower one.
+    if (record && isMatch(record)) {
+      records.push(record);
+    }
+  });
+  return records;
 }
 
 export function getRecord<T extends RecordType>(
@@ -56,18 +87,34 @@ export function listRecordsBy<T extends RecordType>(
   field: LookupField<T>,
   value: string | null,
 ): RecordMap[T][] {
-  const table = getTable(tables, type);
-  const findIds = (layer: Layer<RecordMap[T]>): string[] =>
-    layer.size > 0 ? (getIndex(layer, field).get(value) ?? []) : [];
-  if (table.recent.size + table.pending.size === 0) {
-    return findIds(table.snapshot).map(id => table.snapshot.get(id) as RecordMap[T]);
-  }
-  const candidateIds = findIds(table.snapshot).concat(
-    findIds(table.recent),
-    findIds(table.pending),
+  return findInLayers(
+    getTable(tables, type),
+    layer => getIndex(layer, field).get(value) ?? [],
+    record => record[field] === value,
   );
-  // An upper layer can have changed the field of a record that a lower layer's index lists.
-  return readRecords(table, candidateIds).filter(record => record[field] === value);
+}
+
+/** Scans the table. Faster than filtering `listRecords` when few records match. */
+export function filterRecords<T extends RecordType>(
+  tables: RecordTables,
+  type: T,
+  isMatch: (record: RecordMap[T]) => boolean,
+): RecordMap[T][] {
+  const table = getTable(tables, type);
+  return findInLayers(table, layer => listLayerRecords(layer).filter(isMatch), isMatch);
+}
+
+function readAllRecords<Item extends { id: string }>(table: RecordTable<Item>): readonly Item[] {
+  const { snapshot, recent, pending } = table;
+  if (recent.size + pending.size === 0) {
+    return listLayerRecords(snapshot);
+  }
+  const changes = new Map([...recent, ...pending]);
+  const createdRecords = listLayerRecords(changes).filter(({ id }) => !snapshot.has(id));
+  return listLayerRecords(snapshot)
+    .map(record => (changes.has(record.id) ? changes.get(record.id) : record))
+    .filter(record => record !== null && record !== undefined)
+    .concat(createdRecords);
 }
 
 /** Reads the whole table each time it changes. Use `listRecordsBy` for a table that grows. */
@@ -76,9 +123,7 @@ export function listRecords<T extends RecordType>(
   type: T,
 ): readonly RecordMap[T][] {
   const table = getTable(tables, type);
-  const records =
-    recordListsByTable.get(table) ??
-    readRecords(table, [...table.snapshot.keys(), ...table.recent.keys(), ...table.pending.keys()]);
+  const records = recordListsByTable.get(table) ?? readAllRecords(table);
   recordListsByTable.set(table, records);
   return records as readonly RecordMap[T][];
 }
@@ -96,7 +141,7 @@ export function runRuleSteps<Result>(tables: RecordTables, steps: RuleSteps<Resu
     const { type, field, value } = step.value;
     step = steps.next(
       field === 'id'
-        ? readRecords(getTable(tables, type), [value])
+        ? [getRecord(tables, type, value)].filter(record => record !== undefined)
         : listRecordsBy(tables, type, field as 'id', value),
     );
   }
