@@ -45,7 +45,7 @@ export const billing: Translation['billing'] = {
     },
     add: 'Nueva cotización o factura',
     owed: 'Por cobrar',
-    paidIn: 'Cobrado en {{month}}',
+    paidIn: 'Cobros {{month}}',
     search: 'Nombre, dirección o número',
     emptyTitles: { quote: 'Aún no hay cotizaciones', invoice: 'Aún no hay facturas' },
     emptyMessages: {

@@ -2,7 +2,7 @@ import type { Translation } from '../en';
 
 export const brands: Translation['brands'] = {
   title: 'Marcas de bombas',
-  subtitle: 'Las curvas desbloqueadas funcionan sin señal',
+  subtitle: 'Sus curvas funcionan sin señal',
   emptyTitle: 'Aún no hay marcas',
   emptyMessage: 'La lista de marcas se descarga cuando haya señal.',
   modelCount_one: '{{count}} bomba',

@@ -2,7 +2,7 @@ import type { Translation } from '../en';
 
 export const crews: Translation['crews'] = {
   title: 'Cuadrillas',
-  subtitle: 'Cada una tiene su columna en la Agenda',
+  subtitle: 'Una columna de la Agenda por cuadrilla',
   jobAssigned: 'Trabajo para su cuadrilla: {{job}}',
   emergencyAssigned: 'Urgencia para su cuadrilla: {{job}}',
   add: 'Agregar cuadrilla',

@@ -9,7 +9,7 @@ export const dates: Translation['dates'] = {
   weekday: 'dddd',
   weekdayDay: 'ddd D',
   shortWeekdayDate: 'ddd D MMM',
-  weekdayDate: 'dddd D [de] MMM',
+  weekdayDate: 'dddd D MMM',
   longDate: 'dddd D [de] MMMM',
   time: 'h:mm a',
   rangeStartInMonth: 'D',

@@ -91,7 +91,7 @@ export const equipment: Translation['equipment'] = {
     photoCount_other: '{{count}} fotos',
     itemIn: 'entró {{type}}',
     itemOut: 'salió {{type}}',
-    depth: 'Profundidad',
+    depth: 'Prof.',
     pumpSet: 'Bomba a',
   },
   job: {

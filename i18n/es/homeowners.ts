@@ -56,9 +56,9 @@ export const homeowners: Translation['homeowners'] = {
   checkups: {
     title: 'Revisiones pendientes',
     badge: 'Toca revisión',
-    count_zero: 'Nada pendiente en los próximos {{dayCount}} días',
-    count_one: '1 pozo, atrasado o a menos de {{dayCount}} días',
-    count_other: '{{formattedCount}} pozos, atrasados o a menos de {{dayCount}} días',
+    count_zero: 'Nada pendiente en {{dayCount}} días',
+    count_one: '1 pozo, en {{dayCount}} días o antes',
+    count_other: '{{formattedCount}} pozos, en {{dayCount}} días o antes',
     dueOn: 'Pendiente · {{day}}',
     overdueSince: 'Atrasada · {{day}}',
     reminders: 'Avisar a los clientes',

@@ -66,7 +66,7 @@ export const sizing: Translation['sizing'] = {
   tdh: {
     title: 'Carga dinámica total',
     atFlow: 'ft a {{flow}} gpm',
-    lift: 'Elevación',
+    lift: 'Altura',
     rise: 'Desnivel',
     pressure: 'Presión',
     friction: 'Fricción',

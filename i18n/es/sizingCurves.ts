@@ -2,7 +2,7 @@ import type { Translation } from '../en';
 
 export const sizingCurves: Translation['sizing']['curves'] = {
   title: 'Curvas propias',
-  subtitle: 'Todos pueden usarlas, sin desbloquear nada',
+  subtitle: 'Para todos, sin desbloquear',
   badge: 'Curva propia',
   description: '{{diameter}} in · Curva propia',
   summary: '{{diameter}} in · {{minFlow}}–{{maxFlow}} gpm',

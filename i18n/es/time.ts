@@ -22,7 +22,7 @@ export const time: Translation['time'] = {
   clock: {
     clockIn: 'Entrada',
     clockOut: 'Salida',
-    since: 'En turno desde {{time}}',
+    since: 'Entró {{time}}',
     offTheClock: 'Fuera de turno',
     today: 'hoy',
     longShift:
@@ -66,7 +66,7 @@ export const time: Translation['time'] = {
       'Esta semana tiene horas extra y bono por destajo. El bono sube la tarifa de las horas extra, así que avise a quien lleva la nómina.',
   },
   timesheets: {
-    title: 'Horas del personal',
+    title: 'Horas',
     onTheClock: 'En turno ahora',
     nobodyOnTheClock: 'No hay nadie en turno.',
     since: 'Desde {{time}}',

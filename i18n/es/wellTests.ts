@@ -89,7 +89,7 @@ export const wellTests: Translation['wellTests'] = {
   results: {
     averageFlow: 'Caudal promedio',
     drawdown: 'Abatimiento',
-    specificCapacity: 'Capacidad específica',
+    specificCapacity: 'Cap. específica',
     pumpingTime: 'Tiempo de bombeo',
     gallonsPumped: 'Agua bombeada',
     recovery: 'Recuperación',
