@@ -81,6 +81,8 @@ const styles = StyleSheet.create({
 export const Tabs = createBottomTabNavigator({
   screenOptions: ({ theme }) => ({
     headerShown: false,
+    // Five enlarged labels do not fit. iOS shows a label large while its tab is held.
+    tabBarAllowFontScaling: false,
     tabBarLabelStyle: styles.label,
     tabBarInactiveTintColor: theme.colors.text,
   }),

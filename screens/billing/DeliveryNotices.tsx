@@ -7,7 +7,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { cancelQueuedEntry } from '../../store/outbox/actions';
 import { getTargetId } from '../../store/outbox/entries';
 import { selectSyncProblem } from '../../store/sync/slice';
-import { formatDeliveryFailure } from '../../utils/errorText';
+import { formatDeliveryFailure, formatError } from '../../utils/errorText';
 import { showErrorToast } from '../../utils/toasts';
 
 function QueuedDeliveryNotice({ delivery }: { delivery: Delivery }): ReactElement {
@@ -20,8 +20,12 @@ function QueuedDeliveryNotice({ delivery }: { delivery: Delivery }): ReactElemen
   );
 
   function handleCancel(entryId: string): void {
-    if (!dispatch(cancelQueuedEntry(entryId))) {
-      showErrorToast(t('billing.send.tooLateToCancel'));
+    try {
+      if (!dispatch(cancelQueuedEntry(entryId))) {
+        showErrorToast(t('billing.send.tooLateToCancel'));
+      }
+    } catch (error) {
+      showErrorToast(formatError(error));
     }
   }
 
