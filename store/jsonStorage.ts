@@ -8,6 +8,19 @@ export function readJson<Value>(storage: KeyValueStorage, key: string): Value | 
 /** The phone could not store a value, usually because it is full. */
 export class StorageWriteError extends Error {}
 
+/** Runs `write`, and returns `false` in place of throwing when the phone is full. */
+export function writeUnlessFull(write: () => void): boolean {
+  try {
+    write();
+    return true;
+  } catch (error) {
+    if (!(error instanceof StorageWriteError)) {
+      throw error;
+    }
+    return false;
+  }
+}
+
 export function writeJson(storage: KeyValueStorage, key: string, value: unknown): void {
   const text = JSON.stringify(value);
   try {

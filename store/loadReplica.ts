@@ -1,7 +1,7 @@
 import type { KeyValueStorage } from '../platform/storage';
 import { catalogReplaced } from './catalog/slice';
 import { readCatalog } from './catalog/actions';
-import { StorageWriteError } from './jsonStorage';
+import { writeUnlessFull } from './jsonStorage';
 import { replayOutbox } from './outbox/entries';
 import { pruneHistory, readOutbox } from './outbox/outboxStorage';
 import { preferencesChanged, readPreferences } from './preferences/slice';
@@ -16,14 +16,8 @@ import { uploadsReplaced } from './uploads/slice';
 
 function reclaimSpace(storage: KeyValueStorage, tables: RecordTables): void {
   pruneHistory(storage);
-  try {
-    compactLog(storage, tables);
-  } catch (error) {
-    // A full phone must still open its records. The old log stays valid.
-    if (!(error instanceof StorageWriteError)) {
-      throw error;
-    }
-  }
+  // A full phone must still open its records. The old log stays valid.
+  writeUnlessFull(() => compactLog(storage, tables));
 }
 
 /** Fills the store from the member's storage. */

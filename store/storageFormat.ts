@@ -1,5 +1,5 @@
 import type { KeyValueStorage } from '../platform/storage';
-import { readJson, writeJson } from './jsonStorage';
+import { readJson, writeJson, writeUnlessFull } from './jsonStorage';
 
 /** Raise this, and migrate in `checkStorageFormat`, when a stored shape changes incompatibly. */
 const formatVersion = 1;
@@ -8,7 +8,7 @@ const formatVersion = 1;
 export function checkStorageFormat(storage: KeyValueStorage): void {
   const storedVersion = readJson<number>(storage, 'formatVersion');
   if (storedVersion === undefined) {
-    writeJson(storage, 'formatVersion', formatVersion);
+    writeUnlessFull(() => writeJson(storage, 'formatVersion', formatVersion));
   } else if (storedVersion > formatVersion) {
     throw new Error(`Stored formatVersion ${storedVersion} is newer than ${formatVersion}`);
   }

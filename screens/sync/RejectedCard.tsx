@@ -30,12 +30,12 @@ export function RejectedCard({
 }: RejectedCardProps): ReactElement {
   const { t } = useTranslation();
   const discardSheet = useToggle();
-  const fix = useRequest(onFix);
+  const choice = useRequest((action: () => void) => action());
   return (
     <Card>
       <AppText variant="rowTitle">{title}</AppText>
       {children}
-      <ErrorNotice text={fix.errorText ?? (error && formatErrorBody(error))} />
+      <ErrorNotice text={choice.errorText ?? (error && formatErrorBody(error))} />
       <ButtonRow>
         <ActionButton
           title={t('common.discard')}
@@ -43,7 +43,7 @@ export function RejectedCard({
           isCompact
           onPress={discardSheet.open}
         />
-        <ActionButton title={fixTitle} isCompact onPress={fix.run} />
+        <ActionButton title={fixTitle} isCompact onPress={() => choice.run(onFix)} />
       </ButtonRow>
       <ConfirmSheet
         title={t('sync.discardTitle')}
@@ -52,7 +52,7 @@ export function RejectedCard({
         isDestructive
         isOpen={discardSheet.isOpen}
         onClose={discardSheet.close}
-        onConfirm={onDiscard}
+        onConfirm={() => choice.run(onDiscard)}
       />
     </Card>
   );

@@ -2,7 +2,7 @@ import type { ErrorBody } from '../../domain/errors';
 import type { Keychain } from '../../platform/keychain';
 import type { KeyValueStorage } from '../../platform/storage';
 import type { ApiSchemas } from '../../services/apiClient';
-import { readJson, writeJson } from '../jsonStorage';
+import { readJson, writeJson, writeUnlessFull } from '../jsonStorage';
 
 export type Account = ApiSchemas['Account'];
 
@@ -51,6 +51,7 @@ export async function clearSession(
   keychain: Keychain,
   endReason: ErrorBody | null,
 ): Promise<void> {
+  deviceStorage.remove(sessionKey);
+  writeUnlessFull(() => writeJson(deviceStorage, sessionKey, { account: null, endReason }));
   await keychain.deleteSecret(tokenSecretName);
-  writeJson(deviceStorage, sessionKey, { account: null, endReason });
 }

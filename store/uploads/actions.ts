@@ -37,7 +37,12 @@ export function queueUpload(sourceUri: string): AppThunk<Promise<string>> {
     const fileId = platform.generateId();
     await platform.localFiles.importFile(fileId, sourceUri);
     const upload: Upload = { fileId, status: 'queued', updatedAt: new Date().toISOString() };
-    dispatch(updateUploads(uploads => [...uploads, upload]));
+    try {
+      dispatch(updateUploads(uploads => [...uploads, upload]));
+    } catch (error) {
+      platform.localFiles.deleteFile(fileId);
+      throw error;
+    }
     dispatch(syncRequested());
     return fileId;
   };
