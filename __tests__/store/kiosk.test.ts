@@ -3,7 +3,10 @@ import { waitFor } from '@testing-library/react-native';
 import { DomainError } from '../../domain/errors';
 import { hashPin } from '../../store/appLock/hashes';
 import { leaveKiosk, queueClockEvent, startKiosk } from '../../store/kiosk/actions';
+import { readEvents } from '../../store/kiosk/eventQueue';
 import { verifyKioskPin } from '../../store/kiosk/pins';
+import { historyRetentionMs } from '../../store/outbox/outboxStorage';
+import { startSession } from '../../store/session/actions';
 import { selectAppStage } from '../../store/session/selectors';
 import { listOnServer, openPhone, seedWell, startApiServer } from '../../test/testPhone';
 
@@ -112,6 +115,71 @@ describe('a running kiosk', () => {
 
     await phone.sync();
     await phone.restart();
+
+    expect(selectAppStage(phone.getState())).toBe('kiosk');
+  });
+});
+
+describe('a kiosk that a restored backup has revoked', () => {
+  beforeEach(async () => {
+    await phone.store.dispatch(startKiosk('Shop'));
+    await phone.restart();
+    server.handlers.recoverKioskEvents = ({ body }) => {
+      receivedEvents.push(...body.events);
+      return { recordedIds: body.events.map(event => event.id) };
+    };
+  });
+
+  afterEach(() => jest.restoreAllMocks());
+
+  async function sendEvent() {
+    const event = phone.store.dispatch(queueClockEvent(owner));
+    await phone.waitUntilIdle();
+    return event;
+  }
+
+  async function revokeKiosk() {
+    server.fault = 'kiosk_revoked';
+    await phone.sync();
+    await phone.restart();
+    server.fault = null;
+    receivedEvents = [];
+  }
+
+  async function signInAsOwner() {
+    await phone.store.dispatch(startSession(phone.member));
+    await phone.restart();
+    await waitFor(() => expect(phone.store.dispatch(readEvents())).toEqual([]));
+  }
+
+  test('resends its sent events before its unsent ones', async () => {
+    const sentEvent = await sendEvent();
+    server.fault = 'unreachable';
+    const unsentEvent = await sendEvent();
+
+    await revokeKiosk();
+    await signInAsOwner();
+
+    expect(receivedEvents).toEqual([sentEvent, unsentEvent]);
+  });
+
+  test('does not resend an event that is older than a week', async () => {
+    await sendEvent();
+    const laterMs = Date.now() + historyRetentionMs + 1;
+    jest.spyOn(Date, 'now').mockReturnValue(laterMs);
+    const recentEvent = await sendEvent();
+
+    await revokeKiosk();
+    await signInAsOwner();
+
+    expect(receivedEvents).toEqual([recentEvent]);
+  });
+
+  test('stays a kiosk while it cannot store its sent events', async () => {
+    await sendEvent();
+    phone.platform.getStorage('device').isFull = true;
+
+    await revokeKiosk();
 
     expect(selectAppStage(phone.getState())).toBe('kiosk');
   });

@@ -34,6 +34,19 @@ test('after a 401 the same member signs in and the outbox is sent', async () => 
   expect(listOnServer(server, 'customer')).toMatchObject([{ name: 'Dana' }]);
 });
 
+test('after a restore has revoked its session, a member resends confirmed work in order', async () => {
+  const restoreBackup = server.company.createBackup();
+  phone.submit('createCustomer', { id: randomUUID(), name: 'Tom' });
+  await phone.waitUntilIdle();
+  restoreBackup();
+  await expireSessionWithUnsentChange();
+
+  await signIn(phone.member);
+
+  expect(listOnServer(server, 'customer')).toMatchObject([{ name: 'Tom' }, { name: 'Dana' }]);
+  expect(phone.getState().replica.outbox).toEqual([]);
+});
+
 test("after a 401 another member neither sees nor sends the first one's outbox", async () => {
   await expireSessionWithUnsentChange();
 
@@ -48,6 +61,14 @@ test("signing out erases the member's storage, also offline", async () => {
   server.fault = 'unreachable';
 
   await phone.store.dispatch(signOut());
+
+  expect(phone.storage.getAllKeys()).toEqual([]);
+});
+
+test('a sign-out that is interrupted in the keychain leaves no records', async () => {
+  phone.platform.keychain.deleteSecret = () => Promise.reject(new Error('Interrupted'));
+
+  await expect(phone.store.dispatch(signOut())).rejects.toThrow('Interrupted');
 
   expect(phone.storage.getAllKeys()).toEqual([]);
 });

@@ -7,7 +7,7 @@ import { trackSync } from '../sync/runSync';
 import { syncRequested } from '../sync/slice';
 import type { AppThunk } from '../types';
 import { waitUntil } from '../waitUntil';
-import { readEvents, removeEvents, splitIntoBatches } from './eventQueue';
+import { appendSentEvents, readEvents, removeEvents, splitIntoBatches } from './eventQueue';
 import { kioskChanged } from './slice';
 
 const rosterKey = 'roster';
@@ -26,8 +26,12 @@ export function syncKiosk(): AppThunk<Promise<boolean>> {
     const batches = splitIntoBatches(dispatch(readEvents()));
     for (const events of batches.length > 0 ? batches : [[]]) {
       const { recordedIds, roster } = await api.post('/kiosk/sync', { body: { events } });
-      // The roster is stored first, so that a crash leaves an event in both and never in neither.
+      // The queue is written last, so that a crash can repeat an event and never lose it.
       writeJson(storage, rosterKey, roster);
+      appendSentEvents(
+        storage,
+        events.filter(event => recordedIds.includes(event.id)),
+      );
       dispatch(kioskChanged({ roster, events: dispatch(removeEvents(recordedIds)) }));
     }
   });

@@ -1,5 +1,7 @@
 import type { ErrorBody } from '../../domain/errors';
 import { getPermanentRefusal } from '../../services/apiError';
+import { writeUnlessFull } from '../jsonStorage';
+import { requeueSentEvents } from '../kiosk/eventQueue';
 import type { AppThunk } from '../types';
 import { sendFinalClockEvents } from './finalClockEvents';
 import { clearSession, writeSession, type Account, type Session } from './sessionStorage';
@@ -65,13 +67,25 @@ function endDeactivatedSession(reason: ErrorBody): AppThunk<Promise<void>> {
   };
 }
 
+/**
+ * Restoring a backup revokes every kiosk, so its recent events are queued again. While a full
+ * device cannot store them, nothing is erased, and the next refused sync tries again.
+ */
+function endRevokedKioskSession(reason: ErrorBody): AppThunk<Promise<void>> {
+  return async dispatch => {
+    if (writeUnlessFull(() => dispatch(requeueSentEvents()))) {
+      await dispatch(eraseSession(reason));
+    }
+  };
+}
+
 /** Returns to sign-in. Unless they were deactivated, the member's records and outbox stay. */
 export function expireSession(reason: ErrorBody | null): AppThunk<Promise<void>> {
   return async (dispatch, getState, { deviceStorage, platform, restart }) => {
     if (reason?.code === 'member_deactivated') {
       await dispatch(endDeactivatedSession(reason));
     } else if (reason?.code === 'kiosk_revoked') {
-      await dispatch(eraseSession(reason));
+      await dispatch(endRevokedKioskSession(reason));
     } else if (!getState().session.kioskCompanyId) {
       // Any other 401, such as a captive portal's, must not unlock a kiosk.
       await restart(() => clearSession(deviceStorage, platform.keychain, reason));
@@ -81,9 +95,10 @@ export function expireSession(reason: ErrorBody | null): AppThunk<Promise<void>>
 
 function eraseSessionData(reason: ErrorBody | null): AppThunk<Promise<void>> {
   return async (_dispatch, getState, { deviceStorage, storage, platform }) => {
-    await clearSession(deviceStorage, platform.keychain, reason);
+    // The session goes last, so that a crash cannot leave records on a phone that is signed out.
     getState().uploads.items.forEach(upload => platform.localFiles.deleteFile(upload.fileId));
     storage.clearAll();
+    await clearSession(deviceStorage, platform.keychain, reason);
   };
 }
 
