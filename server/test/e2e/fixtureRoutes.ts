@@ -5,6 +5,8 @@ import { demoPassword } from '../../dev/demo/logins';
 import { createSession, loadAccount } from '../../src/features/auth/sessions';
 import { addMember, createCompany } from '../../src/features/company/membership';
 import { runCompanyWrite } from '../../src/records/companyWrite';
+import { selectRecords } from '../../src/records/recordQueries';
+import { recordTables } from '../../src/records/recordTables';
 
 /** Lets the end-to-end tests arrange members and read PostgreSQL without going through the app. */
 export function createFixtureRouter(services) {
@@ -49,6 +51,19 @@ export function createFixtureRouter(services) {
         .where('email', '=', request.body.email)
         .executeTakeFirstOrThrow();
       response.json(await openSession(user.id));
+    })
+    .get('/companies/:companyId/records', async (request, response) => {
+      const scope = { database, companyId: request.params.companyId };
+      const recordsByType = {};
+      for (const type of Object.keys(recordTables)) {
+        recordsByType[type] = await selectRecords(scope, type).execute();
+      }
+      response.json(recordsByType);
+    })
+    .post('/companies/:companyId/records', async (request, response) => {
+      const { companyId } = request.params;
+      await runCompanyWrite(database, companyId, write => write.saveChanges(request.body));
+      response.sendStatus(204);
     })
     .post('/query', async (request, response) => {
       response.json((await pool.query(request.body.sql, request.body.values)).rows);
