@@ -1,18 +1,34 @@
 import { test as base, expect } from '@playwright/test';
+import { writeAuditReport } from './audit';
 import { createBackend } from './backend';
+import { captureScreen } from './capture';
+import { enlargeText } from './largeText';
 import { createPhone } from './phone';
 
+const getVariant = testInfo => testInfo.project.name.replace('screenshots-', '');
+
+async function prepareContext(context, testInfo) {
+  if (getVariant(testInfo) === 'large-text') {
+    await context.addInitScript(enlargeText);
+  }
+  return context;
+}
+
 export const test = base.extend({
+  async context({ context }, provide, testInfo) {
+    await provide(await prepareContext(context, testInfo));
+  },
   async backend({ playwright, baseURL }, provide) {
     const request = await playwright.request.newContext({ baseURL });
     await provide(createBackend(request));
     await request.dispose();
   },
   /** Opens another phone with its own storage. An uncaught error in any phone fails the test. */
-  async openPhone({ browser }, provide) {
+  async openPhone({ browser }, provide, testInfo) {
     const phones = [];
     await provide(async () => {
-      phones.push(await createPhone(await browser.newContext()));
+      const context = await prepareContext(await browser.newContext(), testInfo);
+      phones.push(await createPhone(context));
       return phones.at(-1);
     });
     await Promise.all(phones.map(phone => phone.page.context().close()));
@@ -23,18 +39,12 @@ export const test = base.extend({
     await provide(phone);
     expect(phone.pageErrors).toEqual([]);
   },
-  /** Saves `build/screenshots/<variant>/<name>.png`. */
+  /** Saves and audits a screen in `build/screenshots/<variant>/`. */
   async capture({ phone }, provide, testInfo) {
-    const variant = testInfo.project.name.replace('screenshots-', '');
-    const animationMs = 450;
-    await provide(async (name, page = phone.page) => {
-      await page.waitForTimeout(animationMs);
-      // Playwright scrolls the document to reach a sheet that is still sliding in, which a user cannot.
-      await page.evaluate(() =>
-        [document.documentElement, document.body].forEach(node => node.scrollTo(0, 0)),
-      );
-      await page.screenshot({ path: `build/screenshots/${variant}/${name}.png` });
-    });
+    const variant = getVariant(testInfo);
+    const directory = `build/screenshots/${variant}`;
+    await provide((name, page = phone.page) => captureScreen(page, { name, variant, directory }));
+    writeAuditReport(directory);
   },
 });
 
