@@ -4,7 +4,7 @@ const lightPalette = {
   primary: '#0B4F6C',
   onPrimary: '#FFFFFF',
   primaryTint: '#E2EEF3',
-  link: '#15749D',
+  link: '#126C93',
   background: '#FAF9F6',
   surface: '#FFFFFF',
   inputFill: '#EFEDE7',
@@ -18,8 +18,8 @@ const lightPalette = {
   error: '#AE321C',
   errorTint: '#FBE6E1',
   chartGreen: '#6B8F71',
-  chartBlue: '#4FA8CF',
-  chartAmber: '#DC9A28',
+  chartBlue: '#3A94BD',
+  chartAmber: '#C07F12',
 };
 
 export type Palette = typeof lightPalette;

@@ -2,7 +2,7 @@ import { Button } from '@rneui/themed';
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../hooks/useThemedStyles';
-import { radii, sizes, spacing, textStyles } from '../styles/tokens';
+import { maxFontScales, radii, sizes, spacing, textStyles } from '../styles/tokens';
 import type { ColorName } from '../theme';
 import { Icon, type IconName } from './Icon';
 
@@ -45,6 +45,7 @@ export function ActionButton(props: ActionButtonProps): ReactElement {
       radius={radii.control}
       buttonStyle={[styles.button, isCompact && styles.compact, fillStyle]}
       disabledStyle={[fillStyle, styles.disabled]}
+      titleProps={{ maxFontSizeMultiplier: maxFontScales.body }}
       titleStyle={textStyle}
       disabledTitleStyle={textStyle}
     />

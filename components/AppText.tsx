@@ -1,11 +1,20 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { usePalette } from '../hooks/useThemedStyles';
-import { textStyles } from '../styles/tokens';
+import { maxFontScales, textStyles } from '../styles/tokens';
 import type { ColorName } from '../theme';
 
+type TextVariant = keyof typeof textStyles;
+
+const maxScaleByVariant: Partial<Record<TextVariant, number>> = {
+  screenTitle: maxFontScales.title,
+  pushedTitle: maxFontScales.title,
+  metric: maxFontScales.title,
+  headline: maxFontScales.headline,
+};
+
 interface AppTextProps extends TextProps {
-  variant?: keyof typeof textStyles;
+  variant?: TextVariant;
   color?: ColorName;
 }
 
@@ -18,6 +27,10 @@ export function AppText({
   const palette = usePalette();
   const colorName = color ?? (variant === 'secondary' ? 'muted' : 'text');
   return (
-    <Text {...textProps} style={[textStyles[variant], { color: palette[colorName] }, style]} />
+    <Text
+      maxFontSizeMultiplier={maxScaleByVariant[variant] ?? maxFontScales.body}
+      {...textProps}
+      style={[textStyles[variant], { color: palette[colorName] }, style]}
+    />
   );
 }

@@ -14,7 +14,7 @@ export function DetailText({
     return null;
   }
   return (
-    <View>
+    <View accessible>
       <AppText variant="secondary">{label}</AppText>
       <AppText selectable>{value}</AppText>
     </View>

@@ -35,7 +35,6 @@ export function MenuSheet({ title, items, isOpen, onClose }: MenuProps & SheetPr
 
   return (
     <>
-      {' '}
       <ModalSheet title={title} isOpen={isOpen} onClose={onClose} onHidden={onHidden}>
         <View>
           {shownItems.map(item => (

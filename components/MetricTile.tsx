@@ -16,10 +16,10 @@ interface MetricTileProps {
 export function MetricTile({ label, value, unit, color }: MetricTileProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View style={styles.tile}>
+    <View accessible style={styles.tile}>
       <AppText variant="secondary">{label}</AppText>
       {value === null ? (
-        <AppText variant="metric" color="muted" aria-label={t('common.unknown')}>
+        <AppText variant="metric" color="muted" role="img" aria-label={t('common.unknown')}>
           –
         </AppText>
       ) : (
@@ -38,5 +38,5 @@ export function MetricRow({ children }: { children: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
-  tile: { flexGrow: 1, minWidth: '28%' },
+  tile: { flexGrow: 1, minWidth: '28%', maxWidth: '100%' },
 });

@@ -1,10 +1,12 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsContentHidden } from '../hooks/useIsContentHidden';
 import { useThemedStyles } from '../hooks/useThemedStyles';
+import { getHiddenCallbackProps } from '../platform/modalCallbacks';
 import { layout } from '../styles/layout';
 import { radii, sizes, spacing } from '../styles/tokens';
 import type { Palette } from '../theme';
@@ -33,6 +35,7 @@ export function ModalSheet(props: ModalSheetProps): ReactElement {
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
   const isContentHidden = useIsContentHidden();
+  const isMotionReduced = useReducedMotion();
 
   // A sheet that opened now would be drawn above the app lock, so `isOpen` waits for the unlock.
   const [isVisible, setIsVisible] = useState(false);
@@ -43,9 +46,14 @@ export function ModalSheet(props: ModalSheetProps): ReactElement {
   return (
     <Modal
       isVisible={isVisible}
-      onBackdropPress={onClose}
+      // The default backdrop is a button without a name to a screen reader.
+      customBackdrop={
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
+      }
       onBackButtonPress={onClose}
-      onModalHide={() => onHidden?.()}
+      {...getHiddenCallbackProps(() => onHidden?.())}
+      animationIn={isMotionReduced ? 'fadeIn' : 'slideInUp'}
+      animationOut={isMotionReduced ? 'fadeOut' : 'slideOutDown'}
       animationInTiming={220}
       animationOutTiming={160}
       backdropOpacity={0.5}
@@ -63,7 +71,11 @@ export function ModalSheet(props: ModalSheetProps): ReactElement {
           { marginTop: insets.top + spacing.large },
         ]}
       >
-        <View style={[styles.sheet, { paddingBottom: insets.bottom + spacing.page }]}>
+        <View
+          accessibilityViewIsModal
+          onAccessibilityEscape={onClose}
+          style={[styles.sheet, { paddingBottom: insets.bottom + spacing.page }]}
+        >
           <View style={styles.handle} />
           <View style={styles.titleRow}>
             <AppText role="heading" variant="pushedTitle" color="primary" style={layout.fill}>
@@ -91,6 +103,7 @@ export function ModalSheet(props: ModalSheetProps): ReactElement {
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
     modal: { margin: 0, justifyContent: 'flex-end' },
+    backdrop: { flex: 1, backgroundColor: 'black' },
     frame: {
       flexShrink: 1,
       width: '100%',

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { usePalette } from '../hooks/useThemedStyles';
 import { layout } from '../styles/layout';
 import { radii, sizes, spacing, tones, type Tone } from '../styles/tokens';
@@ -29,19 +30,21 @@ export function Notice({ text, tone, icon, trailingText, onPress }: NoticeProps)
   const content = (
     <>
       <Icon name={icon ?? defaultIcons[tone]} color={foreground} />
-      <AppText variant="label" color={foreground} style={layout.fill}>
-        {text}
-      </AppText>
-      {trailingText ? (
-        <AppText variant="sectionTitle" color={foreground}>
-          {trailingText}
+      <View style={styles.texts}>
+        <AppText variant="label" color={foreground} style={styles.text}>
+          {text}
         </AppText>
-      ) : null}
+        {trailingText ? (
+          <AppText variant="sectionTitle" color={foreground}>
+            {trailingText}
+          </AppText>
+        ) : null}
+      </View>
     </>
   );
   if (!onPress) {
     return (
-      <View role={tone === 'error' ? 'alert' : undefined} style={noticeStyle}>
+      <View accessible role={tone === 'error' ? 'alert' : undefined} style={noticeStyle}>
         {content}
       </View>
     );
@@ -57,8 +60,9 @@ export function Notice({ text, tone, icon, trailingText, onPress }: NoticeProps)
   );
 }
 
-/** Renders nothing without `text`. */
+/** Shows and announces a failure. Renders nothing without `text`. */
 export function ErrorNotice({ text }: { text: string | null | undefined }): ReactElement | null {
+  useAnnouncement(text);
   return text ? <Notice tone="error" text={text} /> : null;
 }
 
@@ -72,4 +76,12 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.small,
     borderRadius: radii.control,
   },
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.small,
+  },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: '60%' },
 });

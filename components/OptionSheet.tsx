@@ -60,6 +60,7 @@ export function OptionSheet<Value>(props: OptionSheetProps<Value>): ReactElement
             title={label}
             subtitle={detail}
             trailing={value === selectedValue && <Icon name="checkmark" />}
+            isSelected={value === selectedValue}
             hasChevron={false}
             onPress={() => handleSelect(value)}
           />

@@ -6,6 +6,7 @@ import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSheetChoice } from '../hooks/useSheetChoice';
 import { useThemedStyles } from '../hooks/useThemedStyles';
+import { getHiddenCallbackProps } from '../platform/modalCallbacks';
 import { layout } from '../styles/layout';
 import { spacing } from '../styles/tokens';
 import type { Palette } from '../theme';
@@ -54,7 +55,7 @@ export function PhotoViewer(props: PhotoViewerProps): ReactElement {
     <Modal
       isVisible={isOpen}
       onBackButtonPress={onClose}
-      onModalHide={handleHidden}
+      {...getHiddenCallbackProps(handleHidden)}
       animationIn="fadeIn"
       animationOut="fadeOut"
       hasBackdrop={false}
@@ -63,7 +64,7 @@ export function PhotoViewer(props: PhotoViewerProps): ReactElement {
       style={styles.modal}
     >
       {/* On Android a modal is outside the app's gesture root. */}
-      <GestureHandlerRootView style={[styles.viewer, insetStyle]}>
+      <GestureHandlerRootView onAccessibilityEscape={onClose} style={[styles.viewer, insetStyle]}>
         <View style={styles.bar}>
           <AppText role="heading" variant="pushedTitle" color="primary" style={layout.fill}>
             {title}

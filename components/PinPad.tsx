@@ -2,6 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { isValidPin, maxPinLength, minPinLength } from '../domain/pin';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useThemedStyles } from '../hooks/useThemedStyles';
 import { layout } from '../styles/layout';
 import { fonts, radii, spacing } from '../styles/tokens';
@@ -55,7 +56,6 @@ function PinDots({ digitCount }: { digitCount: number }): ReactElement {
     <View
       accessible
       role="img"
-      aria-live="polite"
       aria-label={t('appLock.pinPad.digitCount', { count: digitCount })}
       style={styles.dots}
     >
@@ -82,6 +82,8 @@ export function PinPad({ title, hint, errorText, isBusy, onSubmit }: PinPadProps
   const styles = useThemedStyles(createStyles);
   const [pin, setPin] = useState('');
   const shownError = pin === '' && !isBusy ? errorText : null;
+  const progressText = pin === '' ? title : t('appLock.pinPad.digitCount', { count: pin.length });
+  useAnnouncement(shownError ?? progressText);
 
   function handleSubmit(): void {
     setPin('');

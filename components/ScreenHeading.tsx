@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../styles/layout';
-import { spacing } from '../styles/tokens';
+import { maxFontScales, spacing } from '../styles/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconAction } from './IconAction';
@@ -43,14 +43,18 @@ export function ScreenHeading({
             role="heading"
             variant={icon ? 'screenTitle' : 'pushedTitle'}
             color="primary"
-            numberOfLines={2}
+            numberOfLines={3}
             style={layout.shrink}
           >
             {title}
           </AppText>
         </View>
         {subtitle ? (
-          <AppText variant="secondary" numberOfLines={1}>
+          <AppText
+            variant="secondary"
+            numberOfLines={2}
+            maxFontSizeMultiplier={maxFontScales.title}
+          >
             {subtitle}
           </AppText>
         ) : null}

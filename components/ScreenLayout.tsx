@@ -40,6 +40,7 @@ export function ScreenLayout({
         ) : (
           <ScrollView
             keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="interactive"
             refreshControl={body === 'refresh' ? refreshControl : undefined}
             contentContainerStyle={[
               column,

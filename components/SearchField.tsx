@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { usePalette, useThemedStyles } from '../hooks/useThemedStyles';
-import { radii, spacing, textStyles } from '../styles/tokens';
+import { maxFontScales, radii, spacing, textStyles } from '../styles/tokens';
 import type { Palette } from '../theme';
 import { Icon } from './Icon';
 import { IconAction } from './IconAction';
@@ -33,6 +33,7 @@ export function SearchField({
         onChangeText={onChange}
         placeholder={placeholder}
         placeholderTextColor={usePalette().muted}
+        maxFontSizeMultiplier={maxFontScales.body}
         maxLength={100}
         autoCapitalize="none"
         autoCorrect={false}

@@ -14,13 +14,13 @@ interface SectionProps {
 
 export function Section({ title, note, onNotePress, children }: SectionProps): ReactElement {
   const noteText = note ? (
-    <AppText variant="label" color={onNotePress ? 'link' : 'muted'}>
+    <AppText variant="label" color={onNotePress ? 'link' : 'muted'} style={styles.note}>
       {note}
     </AppText>
   ) : null;
   return (
     <View style={styles.section}>
-      <View style={layout.spreadRow}>
+      <View style={styles.heading}>
         <AppText role="heading" variant="sectionTitle" color="primary" style={layout.shrink}>
           {title}
         </AppText>
@@ -43,10 +43,13 @@ export function Section({ title, note, onNotePress, children }: SectionProps): R
 
 const styles = StyleSheet.create({
   section: { gap: spacing.small, marginTop: spacing.tiny },
+  heading: { ...layout.spreadRow, flexWrap: 'wrap' },
+  note: { maxWidth: '100%' },
   // The negative margin keeps the heading's height while the target stays large enough.
   noteButton: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
+    maxWidth: '100%',
     marginVertical: -spacing.medium,
     alignItems: 'flex-end',
     justifyContent: 'center',

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useThemedStyles } from '../hooks/useThemedStyles';
 import { layout } from '../styles/layout';
-import { radii, sizes } from '../styles/tokens';
+import { radii, sizes, spacing } from '../styles/tokens';
 import type { Palette } from '../theme';
 import { AppText } from './AppText';
 import type { RadioGroupProps } from './radioGroup';
@@ -47,11 +47,15 @@ const createStyles = (palette: Palette) =>
   StyleSheet.create({
     track: {
       flexDirection: 'row',
+      flexWrap: 'wrap',
       borderRadius: radii.control,
       backgroundColor: palette.inputFill,
     },
     segment: {
-      flex: 1,
+      // A segment is as wide as its label, so long labels wrap as whole segments.
+      flexGrow: 1,
+      maxWidth: '100%',
+      paddingHorizontal: spacing.tiny,
       minHeight: sizes.touchTarget,
       justifyContent: 'center',
       borderRadius: radii.control,

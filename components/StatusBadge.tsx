@@ -22,5 +22,5 @@ export function StatusBadge({
 }
 
 const styles = StyleSheet.create({
-  badge: { paddingHorizontal: 9, paddingVertical: 3, borderRadius: radii.pill },
+  badge: { maxWidth: '100%', paddingHorizontal: 9, paddingVertical: 3, borderRadius: radii.pill },
 });

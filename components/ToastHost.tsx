@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig } from 'react-native-toast-message';
+import Toast, { type ToastAnimationConfig, type ToastConfig } from 'react-native-toast-message';
 import { sizes, spacing, type Tone } from '../styles/tokens';
 import type { IconName } from './Icon';
 import { Notice } from './Notice';
 
 function renderToast(tone: Tone, text = '', icon?: IconName): ReactElement {
   return (
-    <View aria-live="polite" style={styles.toast}>
+    <View style={styles.toast}>
       <Notice tone={tone} text={text} icon={icon} />
     </View>
   );
@@ -23,10 +24,13 @@ const toastConfig: ToastConfig = {
 /** High enough to clear the tab bar and a pinned button. */
 const bottomBarHeight = 84;
 
+const instantAnimation: ToastAnimationConfig = { type: 'timing', duration: 0 };
+
 export function ToastHost(): ReactElement {
   return (
     <Toast
       config={toastConfig}
+      animationConfig={useReducedMotion() ? instantAnimation : undefined}
       position="bottom"
       bottomOffset={useSafeAreaInsets().bottom + bottomBarHeight}
     />

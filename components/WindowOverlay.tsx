@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, Platform } from 'react-native';
+import { BackHandler, Modal, Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
 /** Draws `children` above the whole window, including any sheet that is already open. */
@@ -11,7 +11,7 @@ export function WindowOverlay({ children }: { children: ReactNode }): ReactEleme
     );
   }
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={() => undefined}>
+    <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={BackHandler.exitApp}>
       {children}
     </Modal>
   );

@@ -47,6 +47,9 @@ export const textStyles = {
   badge: { fontFamily: fonts.semiBold, fontSize: 12, lineHeight: 16 },
 } satisfies Record<string, TextStyle>;
 
+/** How far text follows the phone's text size. Large styles grow less, and so do chart labels. */
+export const maxFontScales = { body: 2, title: 1.5, headline: 1.3, compact: 1.3 };
+
 /** The foreground and background of a badge, notice or icon tile. */
 export const tones = {
   neutral: { foreground: 'muted', background: 'inputFill' },

@@ -4,7 +4,7 @@ import { fillFields, openTab, pressButton, renderApp } from '../../test/renderAp
 import { startApiServer } from '../../test/testPhone';
 
 async function setSwitch(label, value) {
-  fireEvent(await screen.findByLabelText(label), 'valueChange', value);
+  fireEvent.press(await screen.findByRole('switch', { name: label, checked: !value }));
 }
 
 async function turnOnLock() {
@@ -88,5 +88,5 @@ test('the current PIN turns the lock off', async () => {
 
   await enterPin('4829');
 
-  expect(await screen.findByLabelText('Require a PIN')).toHaveProp('value', false);
+  expect(await screen.findByRole('switch', { name: 'Require a PIN' })).not.toBeChecked();
 });

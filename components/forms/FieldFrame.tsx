@@ -1,5 +1,7 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { layout } from '../../styles/layout';
 import { radii, spacing } from '../../styles/tokens';
 import type { Palette } from '../../theme';
@@ -15,6 +17,7 @@ interface FieldFrameProps {
 
 /** The label above a control, and its error or hint below. */
 export function FieldFrame({ label, hint, errorText, children }: FieldFrameProps): ReactElement {
+  useAnnouncement(errorText);
   return (
     <View style={styles.frame}>
       <AppText variant="label" color="primary">
@@ -34,11 +37,15 @@ export function FieldFrame({ label, hint, errorText, children }: FieldFrameProps
   );
 }
 
-/** Fields of equal width on one line. */
+/** Fields of equal width on one line, or one above the other with large text. */
 export function FieldRow({ children }: { children: ReactNode }): ReactElement {
+  const { isLargeText } = useWindowLayout();
   return (
-    <View style={styles.row}>
-      {Children.map(children, child => child && <View style={layout.fill}>{child}</View>)}
+    <View style={isLargeText ? layout.stack : styles.row}>
+      {Children.map(
+        children,
+        child => child && <View style={!isLargeText && layout.fill}>{child}</View>,
+      )}
     </View>
   );
 }

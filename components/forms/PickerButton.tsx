@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Pressable, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { layout } from '../../styles/layout';
+import { spacing } from '../../styles/tokens';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { createFieldBoxStyles, FieldFrame } from './FieldFrame';
@@ -36,6 +37,7 @@ export function PickerButton(props: PickerButtonProps): ReactElement {
         <Pressable
           role="button"
           aria-label={`${label}: ${shownText}`}
+          accessibilityHint={errorText ?? hint}
           onPress={handlePress}
           style={({ pressed }) => [
             boxStyles.box,
@@ -44,12 +46,7 @@ export function PickerButton(props: PickerButtonProps): ReactElement {
             pressed && layout.pressed,
           ]}
         >
-          <AppText
-            variant="input"
-            color={valueText ? 'text' : 'muted'}
-            numberOfLines={1}
-            style={layout.fill}
-          >
+          <AppText variant="input" color={valueText ? 'text' : 'muted'} style={styles.value}>
             {shownText}
           </AppText>
           <Icon name="chevron-down" size={16} color="muted" />
@@ -59,3 +56,5 @@ export function PickerButton(props: PickerButtonProps): ReactElement {
     </FieldFrame>
   );
 }
+
+const styles = StyleSheet.create({ value: { flex: 1, paddingVertical: spacing.tiny } });

@@ -1,7 +1,9 @@
 import { Switch } from '@rneui/themed';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { usePalette } from '../../hooks/useThemedStyles';
+import { layout } from '../../styles/layout';
 import { ListRow } from '../ListRow';
 
 interface SwitchRowProps {
@@ -11,23 +13,33 @@ interface SwitchRowProps {
   onChange(value: boolean): void;
 }
 
+/** The whole row is the switch, because the native control is smaller than a touch target. */
 export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps): ReactElement {
   const { link, muted, border, surface } = usePalette();
   return (
-    <ListRow
-      title={label}
-      subtitle={hint}
-      trailing={
-        <Switch
-          aria-label={label}
-          value={value}
-          onValueChange={onChange}
-          color={link}
-          trackColor={{ false: border, true: link }}
-          thumbColor={value ? surface : muted}
-        />
-      }
-    />
+    <Pressable
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      accessibilityHint={hint}
+      onPress={() => onChange(!value)}
+      style={({ pressed }) => pressed && layout.pressed}
+    >
+      <ListRow
+        title={label}
+        subtitle={hint}
+        trailing={
+          <View aria-hidden style={styles.indicator}>
+            <Switch
+              value={value}
+              color={link}
+              trackColor={{ false: border, true: link }}
+              thumbColor={value ? surface : muted}
+            />
+          </View>
+        }
+      />
+    </Pressable>
   );
 }
 
@@ -42,3 +54,5 @@ export function SwitchField({
   const { field } = useController({ name });
   return <SwitchRow {...text} value={field.value} onChange={field.onChange} />;
 }
+
+const styles = StyleSheet.create({ indicator: { pointerEvents: 'none' } });

@@ -1,9 +1,11 @@
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { joinDetails } from '../../domain/format';
 import { usePalette, useThemedStyles } from '../../hooks/useThemedStyles';
 import { layout } from '../../styles/layout';
-import { textStyles } from '../../styles/tokens';
+import { maxFontScales, textStyles } from '../../styles/tokens';
+import { normalizeDecimalInput } from '../../utils/decimalInput';
 import { AppText } from '../AppText';
 import { createFieldBoxStyles, FieldFrame } from './FieldFrame';
 import { useFocusOrder } from './Form';
@@ -54,6 +56,10 @@ export function TextField(props: TextFieldProps): ReactElement {
     field.ref(input);
   }
 
+  function handleChangeText(text: string): void {
+    field.onChange(kind === 'decimal' ? normalizeDecimalInput(text) : text);
+  }
+
   function handleBlur(): void {
     setIsFocused(false);
     field.onBlur();
@@ -73,8 +79,10 @@ export function TextField(props: TextFieldProps): ReactElement {
           <TextInput
             ref={handleRef}
             aria-label={label}
+            accessibilityHint={joinDetails(unit, shownError ?? hint)}
+            maxFontSizeMultiplier={maxFontScales.body}
             value={field.value}
-            onChangeText={field.onChange}
+            onChangeText={handleChangeText}
             onFocus={() => setIsFocused(true)}
             onBlur={handleBlur}
             returnKeyType="next"

@@ -12,6 +12,7 @@ import {
 import { formatNumber } from '../../domain/format';
 import { usePalette } from '../../hooks/useThemedStyles';
 import { layout } from '../../styles/layout';
+import { maxFontScales } from '../../styles/tokens';
 
 const drawingWidth = 132;
 const narrowDrawingWidth = 96;
@@ -120,7 +121,7 @@ function CrossSection({ geometry, height, width }: CrossSectionProps): ReactElem
 export function WellDrawing({ levels }: { levels: WellLevels }): ReactElement {
   const { t } = useTranslation();
   const window = useWindowDimensions();
-  const fontScale = Math.max(1, window.fontScale);
+  const fontScale = Math.min(Math.max(1, window.fontScale), maxFontScales.compact);
   const height = 216 * fontScale;
   const labelHeight = 24 * fontScale;
   const geometry = layOutWellDrawing(levels, { height, labelHeight });
@@ -144,10 +145,15 @@ export function WellDrawing({ levels }: { levels: WellLevels }): ReactElement {
               { top: labelY - labelHeight / 2, height: labelHeight },
             ]}
           >
-            <AppText variant="secondary" numberOfLines={1} style={layout.shrink}>
+            <AppText
+              variant="secondary"
+              numberOfLines={1}
+              maxFontSizeMultiplier={maxFontScales.compact}
+              style={layout.shrink}
+            >
               {t(`customers.fields.${name}`)}
             </AppText>
-            <AppText variant="sectionTitle">
+            <AppText variant="sectionTitle" maxFontSizeMultiplier={maxFontScales.compact}>
               {t('common.feet', { value: formatNumber(feet) })}
             </AppText>
           </View>

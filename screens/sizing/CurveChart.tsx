@@ -58,19 +58,34 @@ export function CurveChart({ pump, comparedPumps = [], design }: CurveChartProps
         ]
       : []),
   ];
-  const legendEntries: LegendEntry[] =
+
+  function listReadings(gpm: number): LegendEntry[] {
+    return series.map(({ label, lineStyle, getHead }) => {
+      const headFt = getHead(gpm);
+      return {
+        lineStyle,
+        label:
+          headFt === null
+            ? t('sizing.pump.readingOffCurve', { label })
+            : t('sizing.pump.reading', { label, head: formatNumber(headFt, 0) }),
+      };
+    });
+  }
+
+  function formatReadings(gpm: number): string {
+    const readings = listReadings(gpm).map(reading => reading.label);
+    return `${t('sizing.pump.touchedFlow', { flow: formatTenths(gpm) })}: ${readings.join(', ')}.`;
+  }
+
+  const { minGpm, maxGpm } = pump;
+  const textAlternative = [
+    t('sizing.pump.chartLabel', { model: pump.model, minFlow: minGpm, maxFlow: maxGpm }),
+    ...[minGpm, system?.duty.gpm ?? (minGpm + maxGpm) / 2, maxGpm].map(formatReadings),
+  ].join(' ');
+  const legendEntries =
     touchedGpm === null
       ? [...series, { label: t('sizing.pump.flowRange'), lineStyle: flowRangeStyle }]
-      : series.map(({ label, lineStyle, getHead }) => {
-          const headFt = getHead(touchedGpm);
-          return {
-            lineStyle,
-            label:
-              headFt === null
-                ? t('sizing.pump.readingOffCurve', { label })
-                : t('sizing.pump.reading', { label, head: formatNumber(headFt, 0) }),
-          };
-        });
+      : listReadings(touchedGpm);
   const touchedX =
     touchedGpm === null ? null : geometry.toChartPoint({ gpm: touchedGpm, headFt: 0 }).x;
 
@@ -100,11 +115,7 @@ export function CurveChart({ pump, comparedPumps = [], design }: CurveChartProps
       <View
         accessible
         role="img"
-        aria-label={t('sizing.pump.chartLabel', {
-          model: pump.model,
-          minFlow: pump.minGpm,
-          maxFlow: pump.maxGpm,
-        })}
+        aria-label={textAlternative}
         style={styles.plot}
         onLayout={handleLayout}
         onStartShouldSetResponder={() => true}

@@ -33,7 +33,7 @@
   --primary: #0b4f6c;
   --on-primary: #ffffff;
   --primary-tint: #e2eef3;
-  --link: #15749d;
+  --link: #126c93;
   --background: #faf9f6;
   --surface: #ffffff;
   --input-fill: #efede7;
