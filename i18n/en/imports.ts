@@ -1,3 +1,5 @@
+import { importMessageTexts } from '../../domain/imports/messageTexts';
+
 export const imports = {
   title: 'Import a spreadsheet',
   kinds: { customers: 'Customers', items: 'Price items' },
@@ -97,6 +99,7 @@ export const imports = {
     empty: 'Empty',
     ignored: 'Not imported',
   },
+  messages: importMessageTexts,
   fields: {
     name: 'Customer name',
     firstName: 'First name',

@@ -1,4 +1,5 @@
 import type { Translation } from '../en';
+import { importMessages } from './importMessages';
 
 export const imports: Translation['imports'] = {
   title: 'Importar hoja de cálculo',
@@ -100,6 +101,7 @@ export const imports: Translation['imports'] = {
     empty: 'Vacía',
     ignored: 'No se importa',
   },
+  messages: importMessages,
   fields: {
     name: 'Nombre del cliente',
     firstName: 'Nombre',

@@ -13,6 +13,7 @@ import { useApi } from '../../store/hooks';
 import { layout } from '../../styles/layout';
 import { ColumnMapping } from './ColumnMapping';
 import { importTimeoutMs, type ImportSummary } from './importApi';
+import { translateImportMessage } from './messageText';
 import { RecordCounts } from './RecordCounts';
 import { RowResults } from './RowResults';
 
@@ -54,7 +55,7 @@ function PreviewNotices({
           {...reviewProps}
         />
       )}
-      {report.notices.map(notice => (
+      {report.notices.map(translateImportMessage).map(notice => (
         <Notice key={notice} tone="neutral" text={notice} />
       ))}
     </>

@@ -14,6 +14,7 @@ import { rowFilters, type RowFilter } from '../../domain/imports/fields';
 import { useApi } from '../../store/hooks';
 import { formatError } from '../../utils/errorText';
 import type { ImportRow, ImportSummary } from './importApi';
+import { translateImportMessage } from './messageText';
 
 const tonesByOutcome = { added: 'success', matched: 'neutral', skipped: 'error' } as const;
 
@@ -40,7 +41,7 @@ function ResultRow({ row }: { row: ImportRow }): ReactElement {
           variant="secondary"
           color={outcome === 'skipped' ? 'error' : 'warning'}
         >
-          {message}
+          {translateImportMessage(message)}
         </AppText>
       ))}
     </ListRow>

@@ -1,5 +1,6 @@
 import type { Company } from '@domain/company/records';
 import type { ImportKind } from '@domain/imports/fields';
+import { formatImportMessage, type ImportMessage } from '@domain/imports/messages';
 import { putRecord, type RecordChange } from '@domain/records';
 import { planImport } from './planning/planImport';
 import type { RowResult } from './schemas';
@@ -46,6 +47,10 @@ function nestCustomers(additions: RecordChange[]): object[] {
     }));
 }
 
+function formatMessages(messages: ImportMessage[]): string[] {
+  return messages.map(message => formatImportMessage(message));
+}
+
 export interface FilePreview {
   records: object[];
   errors: { row: number; messages: string[] }[];
@@ -68,7 +73,7 @@ export async function previewFile(kind: ImportKind, content: Buffer): Promise<Fi
   const listMessages = (results: RowResult[]): FilePreview['errors'] =>
     results
       .filter(result => result.messages.length > 0)
-      .map(({ rowNumber, messages }) => ({ row: rowNumber, messages }));
+      .map(({ rowNumber, messages }) => ({ row: rowNumber, messages: formatMessages(messages) }));
   return {
     records:
       kind === 'customers'
@@ -76,7 +81,7 @@ export async function previewFile(kind: ImportKind, content: Buffer): Promise<Fi
         : additions.map(item => omitGeneratedFields(item.record)),
     errors: listMessages(rowResults.filter(result => result.outcome === 'skipped')),
     warnings: listMessages(rowResults.filter(result => result.outcome !== 'skipped')),
-    notices: report.notices,
+    notices: formatMessages(report.notices),
     ignoredColumns: report.columns
       .filter(({ field, example }) => !field && example && !report.isWellheadExport)
       .map(column => column.title),

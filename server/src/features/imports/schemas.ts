@@ -1,4 +1,5 @@
 import { importedTypes, importFields, importKinds, rowFilters } from '@domain/imports/fields';
+import { importMessageCodes } from '@domain/imports/messages';
 import { z } from 'zod';
 import { idSchema, instantSchema } from '../../http/schemas';
 
@@ -11,12 +12,29 @@ function buildCountsSchema<Key extends string>(
   return z.object(Object.fromEntries(keys.map(key => [key, z.int()])) as Record<Key, z.ZodInt>);
 }
 
+const messageSchema = z
+  .object({
+    code: z.enum(importMessageCodes),
+    values: z.record(z.string(), z.string()).optional(),
+    fields: z
+      .array(
+        z.object({
+          field: z.string(),
+          value: z.union([z.string(), z.boolean()]),
+          errorCode: z.string().optional(),
+          limit: z.number().optional(),
+        }),
+      )
+      .optional(),
+  })
+  .meta({ id: 'ImportMessage' });
+
 const reportSchema = z.object({
   headerRowNumber: z.int(),
   columns: z.array(z.object({ title: z.string(), example: z.string(), field: columnFieldSchema })),
   isWellheadExport: z.boolean().meta({ description: 'Its columns have a fixed meaning' }),
   hasNameColumn: z.boolean(),
-  notices: z.array(z.string()),
+  notices: z.array(messageSchema),
   rowCounts: buildCountsSchema(rowFilters),
   recordCounts: buildCountsSchema(importedTypes),
   openingBalanceCents: z.int(),
@@ -40,7 +58,7 @@ export const rowResultSchema = z
     label: z.string(),
     outcome: z.enum(['added', 'matched', 'skipped']),
     addedTypes: z.array(z.enum(importedTypes)),
-    messages: z.array(z.string()),
+    messages: z.array(messageSchema),
   })
   .meta({ id: 'ImportRow' });
 

@@ -1,4 +1,5 @@
 import { normalizePhone, normalizeText } from '@domain/customers/searchText';
+import type { ImportFieldValue, ImportMessage } from '@domain/imports/messages';
 import { describeValue } from './valueText';
 
 function isBlank(value: unknown): boolean {
@@ -21,9 +22,9 @@ export function compareFields<Fields extends object>(
   fields: Fields,
   record: Fields,
   isFillable: boolean,
-): { patch: Partial<Fields>; messages: string[] } {
+): { patch: Partial<Fields>; messages: ImportMessage[] } {
   const patch: Record<string, unknown> = {};
-  const unusedValues: string[] = [];
+  const unusedValues: ImportFieldValue[] = [];
   for (const [field, value] of Object.entries(fields)) {
     const storedValue = record[field as keyof Fields];
     if (isBlank(value) || isContained(field, value, storedValue)) {
@@ -37,6 +38,6 @@ export function compareFields<Fields extends object>(
       unusedValues.push(describeValue(field, value));
     }
   }
-  const message = `The matching record is kept as it is. Not copied: ${unusedValues.join(', ')}.`;
+  const message: ImportMessage = { code: 'record_kept', fields: unusedValues };
   return { patch: patch as Partial<Fields>, messages: unusedValues.length > 0 ? [message] : [] };
 }

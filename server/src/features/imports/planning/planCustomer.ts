@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { formatCents } from '@domain/format';
 import { findMatchingSite, findMatchingWell, isSameEquipment } from '@domain/imports/matching';
+import type { ImportMessage } from '@domain/imports/messages';
 import { addOpeningBalance } from '@domain/imports/openingBalance';
 import type { CustomerDraft, EquipmentDraft, SiteDraft, WellDraft } from '../reading/drafts';
 import { deriveCustomerId, type CustomerIndex } from './customerIndex';
@@ -10,7 +11,7 @@ import type { Workspace } from './workspace';
 // Each function finds or adds one record, and appends what the user should know to `messages`.
 interface RowScope {
   workspace: Workspace;
-  messages: string[];
+  messages: ImportMessage[];
 }
 
 function planEquipment({ workspace }: RowScope, wellId: string, draft: EquipmentDraft): void {
@@ -78,9 +79,10 @@ function planBalance({ workspace, messages }: RowScope, customerId: string, cent
     const steps = addOpeningBalance({ id: randomUUID(), customerId, cents }, workspace.context);
     workspace.runSteps(steps, { unitCents: cents });
   } else if (invoice.total !== cents) {
-    messages.push(
-      `The opening balance stays ${formatCents(invoice.total)}. Not copied: ${formatCents(cents)}.`,
-    );
+    messages.push({
+      code: 'balance_kept',
+      values: { storedAmount: formatCents(invoice.total), amount: formatCents(cents) },
+    });
   }
 }
 
@@ -98,7 +100,7 @@ function planContact(
     );
     messages.push(...comparison.messages);
     if (customer.archived && !draft.archived) {
-      messages.push('The matching customer is archived. Restore them to see them in the list.');
+      messages.push({ code: 'customer_archived' });
     }
     workspace.applyMutation({
       type: 'updateCustomer',
@@ -122,7 +124,7 @@ export function planCustomer(
   workspace: Workspace,
   index: CustomerIndex,
   draft: CustomerDraft,
-): string[] {
+): ImportMessage[] {
   const scope = { workspace, messages: [...draft.messages] };
   const customerId = planContact(scope, index, draft);
   for (const site of draft.sites) {

@@ -5,6 +5,7 @@ import {
   type ImportField,
   type ImportKind,
 } from '@domain/imports/fields';
+import type { ImportMessage } from '@domain/imports/messages';
 import type { RecordChange } from '@domain/records';
 import type { RuleContext } from '@domain/rule';
 import { cleanCell } from '../reading/cells';
@@ -98,7 +99,7 @@ function planRow(
       label,
       outcome: 'skipped',
       addedTypes: [],
-      messages: [error.message],
+      messages: [error.reason],
     };
   }
 }
@@ -114,7 +115,7 @@ function describeColumns({ columns, rows }: Table): ImportReport['columns'] {
 
 function buildReport(
   table: Table,
-  notices: string[],
+  notices: ImportMessage[],
   rowResults: RowResult[],
   additions: RecordChange[],
 ): ImportReport {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { PriceItem } from '@domain/company/records';
 import type { ImportKind } from '@domain/imports/fields';
 import { getPriceItemKey } from '@domain/imports/matching';
+import type { ImportMessage } from '@domain/imports/messages';
 import type { RecordChange } from '@domain/records';
 import { readRowCells } from '../reading/cells';
 import { detectDateOrder } from '../reading/dates';
@@ -16,20 +17,17 @@ import { planCustomer } from './planCustomer';
 import type { Workspace } from './workspace';
 
 export interface RowPlanner {
-  notices: string[];
+  notices: ImportMessage[];
   /** Makes an existing record of the workspace available for matching. */
   indexRecord(change: RecordChange): void;
   /** Adds the row's new records to the workspace and returns its messages, or throws a `RowError`. */
-  planRow(row: SheetRow): string[];
+  planRow(row: SheetRow): ImportMessage[];
 }
 
-function listNumericSerialNotices({ columns, numericColumnIndexes }: Table): string[] {
+function listNumericSerialNotices({ columns, numericColumnIndexes }: Table): ImportMessage[] {
   return columns
     .filter((column, index) => column.field?.endsWith('Serial') && numericColumnIndexes.has(index))
-    .map(
-      ({ title }) =>
-        `The workbook stores “${title}” as numbers, which have no leading zeros. If it shows any, save it as CSV and import that.`,
-    );
+    .map(({ title }) => ({ code: 'numeric_serials', values: { title } }));
 }
 
 function createCustomerPlanner(workspace: Workspace, table: Table): RowPlanner {

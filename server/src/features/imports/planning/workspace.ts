@@ -1,4 +1,4 @@
-import { DomainError, toErrorBody } from '@domain/errors';
+import { DomainError } from '@domain/errors';
 import { applyMutation, type Mutation } from '@domain/mutations';
 import {
   putRecord,
@@ -115,10 +115,16 @@ export class Workspace {
       if (!(error instanceof DomainError)) {
         throw error;
       }
-      const reasons = toErrorBody(error).fieldErrors.map(
-        ({ field, message }) => `${describeValue(field, getFieldValue(input, field))}: ${message}`,
+      const fields = error.fieldErrors.map(({ field, code, limit }) => ({
+        ...describeValue(field, getFieldValue(input, field)),
+        errorCode: code,
+        limit,
+      }));
+      throw new RowError(
+        fields.length > 0
+          ? { code: 'invalid_fields', fields }
+          : { code: 'refused', values: { error: error.code } },
       );
-      throw new RowError(reasons.join(' ') || error.message);
     }
   }
 

@@ -1,4 +1,5 @@
 import type { ImportField } from '@domain/imports/fields';
+import type { ImportMessage, ImportMessageCode } from '@domain/imports/messages';
 import { unescapeFormula } from '../wellheadLayout';
 import type { Column } from './columns';
 import { quoteValue, RowError } from './rowError';
@@ -37,8 +38,12 @@ export function cleanCell(rawText: string): string {
   return unescapeFormula(text).normalize().toWellFormed();
 }
 
-export function buildCellError({ title, text }: Cell, problem: string): RowError {
-  return new RowError(`${title || 'The value'} ${quoteValue(text)} ${problem}`);
+export function buildCellError(
+  { title, text }: Cell,
+  code: ImportMessageCode,
+  values?: ImportMessage['values'],
+): RowError {
+  return new RowError({ code, values: { title, text: quoteValue(text), ...values } });
 }
 
 export function readRowCells(row: SheetRow, columns: Column[]): RowCells {
@@ -60,10 +65,7 @@ export function readRowCells(row: SheetRow, columns: Column[]): RowCells {
     const first = cells[0];
     const rival = cells.find(cell => cell.text !== first?.text);
     if (first && rival) {
-      throw buildCellError(
-        rival,
-        `conflicts with ${first.title}. Import only one of the two columns.`,
-      );
+      throw buildCellError(rival, 'conflicting_columns', { otherTitle: first.title });
     }
     return first;
   }
@@ -81,16 +83,13 @@ export function readBoolean(cell: Cell | undefined): boolean | null {
   if (/^(n|no|f|false|0|non|non-?taxable|exempt)$/i.test(cell.text)) {
     return false;
   }
-  throw buildCellError(cell, 'is not a yes or a no. Write Yes or No.');
+  throw buildCellError(cell, 'not_boolean');
 }
 
 /** Reads a serial, a phone number or the like, which a spreadsheet may have treated as a quantity. */
 export function readIdentifier(cell: Cell | undefined): string {
   if (cell && /^\d([.,]\d+)?e\+\d+$/i.test(cell.text)) {
-    throw buildCellError(
-      cell,
-      'was shortened by a spreadsheet. Format the column as text and enter it again.',
-    );
+    throw buildCellError(cell, 'shortened_number');
   }
   const text = cell?.text ?? '';
   return /^(\d+|\d{1,3}(,\d{3})+)(\.0)?$/.test(text) ? text.replace(/,|\.0$/g, '') : text;

@@ -1,7 +1,8 @@
 import { addDays, type CalendarDate } from '@domain/calendar';
-import { formatFullDate } from '@domain/format';
+import type { ImportMessage } from '@domain/imports/messages';
 import { buildCellError, cleanCell, type Cell } from './cells';
 import type { Table } from './readTable';
+import { quoteValue } from './rowError';
 
 /** How a column writes a date such as 8/3/2019. `mixed` columns have dates in both orders. */
 export type DateOrder = 'monthFirst' | 'dayFirst' | 'mixed';
@@ -76,22 +77,27 @@ export function readDate(cell: Cell | undefined, order: DateOrder): CalendarDate
   if (monthFirst && dayFirst && monthFirst !== dayFirst) {
     // Dots are not the US spelling, so they give no reason to assume the US order.
     if (order === 'mixed' || (order === 'monthFirst' && text.includes('.'))) {
-      throw buildCellError(
-        cell,
-        `could be ${formatFullDate(monthFirst)} or ${formatFullDate(dayFirst)}. Write ${monthFirst} or ${dayFirst}.`,
-      );
+      throw buildCellError(cell, 'ambiguous_date', {
+        firstDate: monthFirst,
+        secondDate: dayFirst,
+        first: monthFirst,
+        second: dayFirst,
+      });
     }
     return order === 'dayFirst' ? dayFirst : monthFirst;
   }
   const date = monthFirst ?? dayFirst ?? parseUnambiguousDate(text);
   if (!date) {
-    throw buildCellError(cell, 'is not a full date. Write it like 2019-08-03.');
+    throw buildCellError(cell, 'not_date');
   }
   return date;
 }
 
 /** Infers the order from the dates that have one reading. `notice` shows its effect on one that has two. */
-export function detectDateOrder({ columns, rows }: Table): { order: DateOrder; notice?: string } {
+export function detectDateOrder({ columns, rows }: Table): {
+  order: DateOrder;
+  notice?: ImportMessage;
+} {
   const columnIndex = columns.findIndex(column => column.field === 'installedAt');
   // Each distinct text is parsed once, with the number of its first row.
   const rowNumbersByText = new Map<string, number>();
@@ -122,6 +128,14 @@ export function detectDateOrder({ columns, rows }: Table): { order: DateOrder; n
   }
   return {
     order,
-    notice: `“${example.text}” in row ${example.number} is read as ${formatFullDate(reading)}, and the other dates likewise. If that is wrong, write them like ${reading}.`,
+    notice: {
+      code: 'date_order',
+      values: {
+        text: quoteValue(example.text),
+        rowNumber: String(example.number),
+        readDate: reading,
+        example: reading,
+      },
+    },
   };
 }

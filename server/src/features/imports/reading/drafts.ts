@@ -1,6 +1,7 @@
 import type { PriceItem } from '@domain/company/records';
 import type { CustomerFields, SiteFields, WellFields } from '@domain/customers/records';
 import type { Equipment, EquipmentRatings } from '@domain/equipment/records';
+import type { ImportMessage } from '@domain/imports/messages';
 
 // A draft is what one row says, before it is validated and matched against existing records.
 
@@ -28,7 +29,7 @@ export interface CustomerDraft extends Draft<CustomerFields> {
   createdAt?: string;
   balanceCents: number;
   sites: SiteDraft[];
-  messages: string[];
+  messages: ImportMessage[];
 }
 
 export type PriceItemDraft = Omit<PriceItem, 'id'>;

@@ -40,10 +40,10 @@ function normalizeNumber(text: string): string {
 function assertUnambiguous(cell: Cell, text: string): void {
   if (/^-?[1-9]\d{0,2}\.\d{3}$/.test(text)) {
     const whole = text.replace('.', '');
-    throw buildCellError(
-      cell,
-      `could mean ${whole} or about ${Math.round(Number(text))}. Write ${whole}, or use at most two decimals.`,
-    );
+    throw buildCellError(cell, 'ambiguous_number', {
+      whole,
+      rounded: String(Math.round(Number(text))),
+    });
   }
 }
 
@@ -52,7 +52,7 @@ export function readQuantity(cell: Cell | undefined, unit: Unit): number | null 
     return null;
   }
   if (unit === 'feet' && /\b(m|meters?|metres?)\b/i.test(cell.title)) {
-    throw buildCellError(cell, 'is in meters. Convert the column to feet.');
+    throw buildCellError(cell, 'in_meters');
   }
   const text =
     cell.text.length > maxNumberLength
@@ -63,7 +63,7 @@ export function readQuantity(cell: Cell | undefined, unit: Unit): number | null 
   }
   const value = parseInchesInput(text);
   if (value === null || Number.isNaN(value)) {
-    throw buildCellError(cell, `is not a number in ${unit}. Write one number, such as 12.5.`);
+    throw buildCellError(cell, 'not_quantity', { unit });
   }
   return value;
 }
@@ -79,7 +79,7 @@ export function readCents(cell: Cell | undefined): number | null {
   assertUnambiguous(cell, text);
   const cents = parseCentsInput(text);
   if (cents === null || Number.isNaN(cents)) {
-    throw buildCellError(cell, 'is not an amount in dollars and cents. Write it like 1250.00.');
+    throw buildCellError(cell, 'not_amount');
   }
   return cents;
 }
@@ -91,7 +91,7 @@ export function readYear(cell: Cell | undefined): number | null {
   }
   const year = /(?<!\d)\d{4}(?!\d)/.exec(cell.text)?.[0];
   if (!year) {
-    throw buildCellError(cell, 'is not a year. Write all four digits, such as 1998.');
+    throw buildCellError(cell, 'not_year');
   }
   return Number(year);
 }

@@ -1,6 +1,7 @@
 import { normalizePhone } from '@domain/customers/searchText';
 import { formatCents } from '@domain/format';
 import { isSameAddress } from '@domain/imports/matching';
+import type { ImportMessage } from '@domain/imports/messages';
 import { checkEmail, checkPhone } from '@domain/validation';
 import { buildCellError, readBoolean, readIdentifier, type Cell, type RowCells } from './cells';
 import type { DateOrder } from './dates';
@@ -12,7 +13,7 @@ import { quoteValue, RowError } from './rowError';
 /** Collects what a row holds beyond the fields of a customer, so that none of it is lost. */
 interface Remarks {
   noteLines: string[];
-  messages: string[];
+  messages: ImportMessage[];
 }
 
 export interface CustomerLayout {
@@ -22,13 +23,11 @@ export interface CustomerLayout {
 
 const contactFormats = {
   phone: {
-    label: 'phone number',
     separator: /[;,|\n]| \/ | or /,
     check: checkPhone,
     getKey: normalizePhone,
   },
   email: {
-    label: 'email address',
     separator: /[;,|\n]/,
     check: checkEmail,
     getKey: (email: string) => email.toLowerCase(),
@@ -44,7 +43,7 @@ function readName(cells: RowCells, { noteLines }: Remarks): string {
   const companyName = cells.getText('companyName');
   const name = cells.getText('name') || companyName || personName;
   if (!/[\p{L}\d]/u.test(name)) {
-    throw new RowError('This row has no customer name. Add one.');
+    throw new RowError({ code: 'no_customer_name' });
   }
   if (companyName && !name.includes(companyName)) {
     noteLines.push(`Company: ${companyName}`);
@@ -57,7 +56,7 @@ function readName(cells: RowCells, { noteLines }: Remarks): string {
 
 /** Returns the first valid value of `field`. The others go to the notes. */
 function readContact(cells: RowCells, field: 'phone' | 'email', remarks: Remarks): string {
-  const { label, separator, check, getKey } = contactFormats[field];
+  const { separator, check, getKey } = contactFormats[field];
   const validValuesByKey = new Map<string, string>();
   for (const cell of cells.list(field)) {
     for (const value of readIdentifier(cell)
@@ -65,9 +64,7 @@ function readContact(cells: RowCells, field: 'phone' | 'email', remarks: Remarks
       .map(part => part.trim())) {
       if (check(value)) {
         remarks.noteLines.push(`${cell.title}: ${value}`);
-        remarks.messages.push(
-          `${quoteValue(value)} is not a valid ${label}, so it goes in the notes.`,
-        );
+        remarks.messages.push({ code: `invalid_${field}`, values: { text: quoteValue(value) } });
       } else if (value && !validValuesByKey.has(getKey(value))) {
         validValuesByKey.set(getKey(value), value);
       }
@@ -106,9 +103,7 @@ function readSite(cells: RowCells, siteNumber: number, remarks: Remarks): SiteDr
   const details = joinFilled([town, lat === null ? '' : `${lat}, ${lng ?? ''}`, accessNotes], '; ');
   if (details) {
     remarks.noteLines.push(`Location: ${details}`);
-    remarks.messages.push(
-      `There is no street address, so ${quoteValue(details)} goes in the notes and no site is added.`,
-    );
+    remarks.messages.push({ code: 'no_street', values: { text: quoteValue(details) } });
   }
   return [];
 }
@@ -142,9 +137,7 @@ function readBalanceCents(cells: RowCells, remarks: Remarks): number {
   const cents = readCents(cells.find('openingBalance')) ?? 0;
   if (cents < 0) {
     remarks.noteLines.push(`Credit before the import: ${formatCents(-cents)}`);
-    remarks.messages.push(
-      `The balance is a credit of ${formatCents(-cents)}, so it goes in the notes. Take it off the next invoice.`,
-    );
+    remarks.messages.push({ code: 'credit_balance', values: { amount: formatCents(-cents) } });
   }
   return Math.max(0, cents);
 }
@@ -159,7 +152,7 @@ export function readCustomer(cells: RowCells, layout: CustomerLayout): CustomerD
   const remarks: Remarks = { noteLines: readNotes(cells, 'notes'), messages: [] };
   const nameCell = cells.find('name');
   if (nameCell && nameCell.text.split('\n').length > 2) {
-    throw buildCellError(nameCell, 'runs over several lines. Look for a stray quotation mark.');
+    throw buildCellError(nameCell, 'multiline_name');
   }
   const name = readName(cells, remarks);
   const phone = readContact(cells, 'phone', remarks);
@@ -168,7 +161,7 @@ export function readCustomer(cells: RowCells, layout: CustomerLayout): CustomerD
   const balanceCents = readBalanceCents(cells, remarks);
   const well = readWell(cells, layout.dateOrder);
   if (well && sites.length === 0) {
-    throw new RowError('This row has a well but no street address. Add the address of the well.');
+    throw new RowError({ code: 'no_well_address' });
   }
   return {
     sourceId: readSourceId(cells),

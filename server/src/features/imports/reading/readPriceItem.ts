@@ -33,10 +33,10 @@ export function readPriceItem(cells: RowCells, sharedKeys: Set<string>): PriceIt
   const name = (sharedKeys.has(getPriceItemKey(shortName)) ? fullName : shortName) || description;
   const priceCents = readCents(cells.find('price'));
   if (!name) {
-    throw new RowError('This row has no item name. Add one.');
+    throw new RowError({ code: 'no_item_name' });
   }
   if (priceCents === null) {
-    throw new RowError('This row has no price. Add one, or 0 if the price varies.');
+    throw new RowError({ code: 'no_price' });
   }
   return {
     name,

@@ -1,6 +1,7 @@
 import { DomainError } from '@domain/errors';
 import type { ImportKind } from '@domain/imports/fields';
 import { importLimits } from '@domain/imports/limits';
+import type { ImportMessage } from '@domain/imports/messages';
 import { cleanCell } from './cells';
 import { matchColumns, type Column } from './columns';
 import { readDelimitedText } from './readDelimitedText';
@@ -12,7 +13,7 @@ export interface Table extends Sheet {
   columns: Column[];
   headerRowNumber: number;
   /** What the user should know about the file as a whole. */
-  notices: string[];
+  notices: ImportMessage[];
 }
 
 interface HeaderCandidate {
@@ -50,15 +51,13 @@ function chooseHeader(candidates: HeaderCandidate[]): HeaderCandidate | undefine
   return candidates.toSorted((first, second) => scoreHeader(second) - scoreHeader(first))[0];
 }
 
-function listNotices({ sheet, row }: HeaderCandidate, sheets: Sheet[]): string[] {
-  const notices: string[] = [];
+function listNotices({ sheet, row }: HeaderCandidate, sheets: Sheet[]): ImportMessage[] {
+  const notices: ImportMessage[] = [];
   if (sheet.rows[0] !== row) {
-    notices.push(`The column titles are in row ${row.number}. The rows above it are left out.`);
+    notices.push({ code: 'header_row', values: { rowNumber: String(row.number) } });
   }
   if (sheets.length > 1) {
-    notices.push(
-      `Only the sheet “${sheet.name}” is read. Save each other sheet as a file of its own to import it.`,
-    );
+    notices.push({ code: 'one_sheet', values: { sheetName: sheet.name } });
   }
   return notices;
 }

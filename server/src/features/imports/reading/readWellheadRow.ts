@@ -14,7 +14,7 @@ export function isWellheadLayout(columns: Column[]): boolean {
 function readNumber(readText: TextReader, title: WellheadTitle): number | null {
   const text = readText(title).trim();
   if (Number.isNaN(Number(text))) {
-    throw buildCellError({ title, text }, 'is not a number. Write one number, such as 12.5.');
+    throw buildCellError({ title, text }, 'not_number');
   }
   return text === '' ? null : Number(text);
 }
@@ -24,7 +24,7 @@ function readId(readText: TextReader, title: WellheadTitle): string | undefined 
   const text = readText(title);
   const id = idSchema.safeParse(text).data;
   if (text && !id) {
-    throw buildCellError({ title, text }, 'was changed. Restore it, or leave it empty.');
+    throw buildCellError({ title, text }, 'changed_id');
   }
   return id;
 }

@@ -1,5 +1,14 @@
-/** Skips one row. `message` is shown to the user, and names the value and the fix. */
-export class RowError extends Error {}
+import type { ImportMessage } from '@domain/imports/messages';
+
+/** Skips one row. Its `reason` is shown to the user, and names the value and the fix. */
+export class RowError extends Error {
+  readonly reason: ImportMessage;
+
+  constructor(reason: ImportMessage) {
+    super(reason.code);
+    this.reason = reason;
+  }
+}
 
 const maxQuotedLength = 60;
 

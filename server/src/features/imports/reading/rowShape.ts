@@ -11,23 +11,19 @@ const footnotePattern =
 export function assertDataRow({ cells }: SheetRow, columns: Column[]): void {
   const [firstText = '', ...otherTexts] = cells.map(cell => cell.trim()).filter(Boolean);
   if (columns.every((column, index) => column.title === cleanCell(cells[index] ?? ''))) {
-    throw new RowError('This row repeats the column titles.');
+    throw new RowError({ code: 'repeated_titles' });
   }
   if (
     totalPattern.test(firstText) ||
     (otherTexts.length === 0 && footnotePattern.test(firstText))
   ) {
-    throw new RowError(`${quoteValue(firstText)} looks like a total or a footnote.`);
+    throw new RowError({ code: 'total_row', values: { text: quoteValue(firstText) } });
   }
   const extraText = cells.slice(columns.length).find(cell => cell.trim() !== '');
   if (extraText) {
-    throw new RowError(
-      `${quoteValue(extraText)} is past the last column. Put quotation marks around a value that contains the separator.`,
-    );
+    throw new RowError({ code: 'extra_cell', values: { text: quoteValue(extraText) } });
   }
   if (cells.length < columns.length && cells.some(cell => cell.includes('\n'))) {
-    throw new RowError(
-      'A quotation mark joins this row with the rows after it. Remove it or close it.',
-    );
+    throw new RowError({ code: 'joined_rows' });
   }
 }
