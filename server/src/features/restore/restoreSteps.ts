@@ -87,6 +87,9 @@ export async function finishRestore(
   for (const table of credentialTables) {
     await database.deleteFrom(table).execute();
   }
+  // Every cursor becomes unknown, so that a phone that pushed after the backup, and has not pulled
+  // since, also resends its work.
+  await database.deleteFrom('syncCommits').execute();
   const companies = await database.selectFrom('companies').select('id').execute();
   const unreconciledCompanyIds: string[] = [];
   for (const { id } of companies) {
