@@ -156,7 +156,7 @@ test('a delivery fails after its sixth attempt', async () => {
 
   expect(results.slice(-2)).toMatchObject([
     { status: 'queued' },
-    { status: 'failed', failureReason: expect.stringMatching(/several tries/) },
+    { status: 'failed', failureReason: 'retries_exhausted' },
   ]);
 });
 

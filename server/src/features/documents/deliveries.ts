@@ -23,7 +23,6 @@ interface DeliveryRequest {
 type DeliveryOutcome = Pick<Delivery, 'status' | 'failureReason'>;
 
 const retryDelaysMinutes = [1, 5, 15, 60, 180];
-const retriesExhaustedReason = 'It could not be delivered after several tries. Send it again.';
 
 async function transmitDelivery(
   services: Services,
@@ -36,7 +35,7 @@ async function transmitDelivery(
   const { document } = records;
   const today = toCalendarDate(new Date().toISOString(), company.timeZone);
   if (!isSendable(document, today)) {
-    throw new UndeliverableError(`The ${reference.type} was no longer open.`);
+    throw new UndeliverableError('document_closed');
   }
   // An invoice that was paid while its reminder waited goes out as a plain copy.
   const needsReminder = isReminder && !isQuote(document) && isOverdue(document, today);
@@ -72,7 +71,7 @@ async function attemptDelivery(
     );
     const delayMinutes = retryDelaysMinutes[retryCount];
     if (delayMinutes === undefined) {
-      return { status: 'failed', failureReason: retriesExhaustedReason };
+      return { status: 'failed', failureReason: 'retries_exhausted' };
     }
     const retry = { ...request, retryCount: retryCount + 1 };
     await enqueueJob(services.database, deliverDocumentJob, retry, { delayMinutes });
