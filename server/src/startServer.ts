@@ -10,6 +10,9 @@ import type { Services } from './services';
 import { stopOnSignal } from './shutdown';
 import { StartupError } from './startupError';
 
+/** Above the idle timeout of common proxies, so that no connection closes just as it is reused. */
+const keepAliveTimeoutMs = 75_000;
+
 export async function prepareDatabase(services: Services): Promise<void> {
   await assertDatabaseReachable(services.config.DATABASE_URL);
   await migrateDatabase(services.pool);
@@ -23,7 +26,7 @@ export async function startServer(
   host?: string,
 ): Promise<void> {
   const port = services.config.PORT;
-  const server = createServer(app).listen(port, host);
+  const server = createServer({ keepAliveTimeout: keepAliveTimeoutMs }, app).listen(port, host);
   await once(server, 'listening').catch((error: Error) => {
     throw new StartupError(`Cannot listen on port ${port}: ${error.message}. Set another PORT.`);
   });
