@@ -47,6 +47,10 @@ export function createErrorHandler(
       response.destroy();
       return;
     }
+    // The failed handler may already have described the file that it meant to send.
+    ['Cache-Control', 'Content-Disposition', 'Content-Type'].forEach(name =>
+      response.removeHeader(name),
+    );
     sendError(response.status(errorCatalog[reportedError.code].status), reportedError);
   };
 }

@@ -7,8 +7,13 @@ import { z } from 'zod';
 export const rawTextSchema = z.string().refine(text => !text.includes('\0') && text.isWellFormed());
 export const textSchema = rawTextSchema.trim();
 export const idSchema = z.uuid().overwrite(id => id.toLowerCase());
-export const instantSchema = z.iso.datetime();
-export const dateSchema = z.iso.date();
+/** Bounds a number that no rule gives a range, so that sums and products of it stay finite. */
+export const numberSchema = z.number().min(Number.MIN_SAFE_INTEGER).max(Number.MAX_SAFE_INTEGER);
+
+/** PostgreSQL has no year 0. */
+const hasStorableYear = (text: string): boolean => !text.startsWith('0000');
+export const instantSchema = z.iso.datetime().refine(hasStorableYear);
+export const dateSchema = z.iso.date().refine(hasStorableYear);
 export const idParamsSchema = z.strictObject({ id: idSchema });
 
 export const errorBodySchema = z

@@ -1,4 +1,5 @@
 import { manualPaymentMethods } from '@domain/billing/records';
+import { maxLengths } from '@domain/validation';
 import { z } from 'zod';
 import type { Operation } from '../../http/operation';
 import { dateSchema, idParamsSchema, idSchema, textSchema } from '../../http/schemas';
@@ -25,7 +26,7 @@ export const paymentOperations: Operation[] = [
       method: z.enum(manualPaymentMethods),
       cents: z.int(),
       date: dateSchema.optional(),
-      checkNumber: textSchema.optional(),
+      checkNumber: textSchema.max(maxLengths.notes).optional(),
       allowsRepeatedCheck: z.boolean().optional(),
     }),
   }),

@@ -6,7 +6,7 @@ import {
   type EquipmentRecords,
 } from '@domain/equipment/records';
 import { z } from 'zod';
-import { dateSchema, idSchema, textSchema } from '../../http/schemas';
+import { dateSchema, idSchema, numberSchema, textSchema } from '../../http/schemas';
 import type { RecordTables } from '../../records/recordTable';
 
 export const equipmentFieldsSchema = z.strictObject({
@@ -15,15 +15,15 @@ export const equipmentFieldsSchema = z.strictObject({
   model: textSchema,
   serial: textSchema,
   photoFileId: idSchema.nullable(),
-  flowGpm: z.number().nullable(),
-  hp: z.number().nullable(),
-  volts: z.number().nullable(),
+  flowGpm: numberSchema.nullable(),
+  hp: numberSchema.nullable(),
+  volts: numberSchema.nullable(),
   phase: z.enum(phases).nullable(),
-  settingDepthFt: z.number().nullable(),
-  gallons: z.number().nullable(),
+  settingDepthFt: numberSchema.nullable(),
+  gallons: numberSchema.nullable(),
   wireGauge: z.enum(wireGauges).nullable(),
-  pipeSizeIn: z.number().nullable(),
-  lengthFt: z.number().nullable(),
+  pipeSizeIn: numberSchema.nullable(),
+  lengthFt: numberSchema.nullable(),
 });
 
 export const equipmentHistorySchema = z.strictObject({

@@ -1,6 +1,6 @@
 import { jobStatuses, serviceRequestStatuses, type JobRecords } from '@domain/jobs/records';
 import { z } from 'zod';
-import { dateSchema, idSchema, instantSchema, textSchema } from '../../http/schemas';
+import { dateSchema, idSchema, instantSchema, numberSchema, textSchema } from '../../http/schemas';
 import type { RecordTables } from '../../records/recordTable';
 
 const timeOfDaySchema = z.iso.time({ precision: -1 });
@@ -17,7 +17,7 @@ export const jobFieldsSchema = z.strictObject({
 export const jobScheduleSchema = z.strictObject({
   crewId: idSchema.nullable(),
   date: dateSchema.nullable(),
-  order: z.number(),
+  order: numberSchema,
 });
 
 export const newJobSchema = jobFieldsSchema

@@ -43,8 +43,8 @@ export const pumpOperations: Operation[] = [
     path: '/catalog/locked-matches',
     access: 'sizing.read',
     query: z.strictObject({
-      flowGpm: z.coerce.number().positive(),
-      tdhFt: z.coerce.number().positive(),
+      flowGpm: z.coerce.number().positive().max(Number.MAX_SAFE_INTEGER),
+      tdhFt: z.coerce.number().positive().max(Number.MAX_SAFE_INTEGER),
     }),
     response: z.array(lockedMatchSchema),
     handle: ({ services, actor, query }) => matchLockedModels(services.database, actor, query),

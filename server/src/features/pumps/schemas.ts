@@ -3,7 +3,7 @@ import { powerSupplies } from '@domain/pumps/motorWire';
 import { unlockSources, type PumpRecords } from '@domain/pumps/records';
 import { maxLengths } from '@domain/validation';
 import { z } from 'zod';
-import { idSchema, instantSchema, textSchema } from '../../http/schemas';
+import { idSchema, instantSchema, numberSchema, textSchema } from '../../http/schemas';
 import type { RecordTables } from '../../records/recordTable';
 
 export const labelSchema = textSchema.max(maxLengths.name);
@@ -82,9 +82,9 @@ export const sizingRunInputSchema = z.strictObject({
       id: labelSchema,
       brand: labelSchema,
       model: labelSchema,
-      hp: z.number(),
-      headFt: z.number(),
-      deliveredGpm: z.number().positive().nullable().default(null),
+      hp: numberSchema,
+      headFt: numberSchema,
+      deliveredGpm: numberSchema.positive().nullable().default(null),
     })
     .nullable(),
 });

@@ -1,14 +1,14 @@
 import { storeNames } from '@domain/plans/storeProducts';
 import { z } from 'zod';
 import { defineOperation, type Operation } from '../../http/operation';
-import { errorBodySchema } from '../../http/schemas';
+import { errorBodySchema, rawTextSchema } from '../../http/schemas';
 import { redeemReceipt, restoreReceipts } from './storeUnlocks';
 
 const maxReceiptLength = 10_000;
 const maxReceiptCount = 50;
 
 const storeSchema = z.enum(storeNames);
-const receiptSchema = z.string().max(maxReceiptLength);
+const receiptSchema = rawTextSchema.max(maxReceiptLength);
 
 export const unlockOperations: Operation[] = [
   defineOperation({
