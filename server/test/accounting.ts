@@ -22,6 +22,7 @@ export async function attachLedger(server) {
   );
 
   return {
+    baseUrl,
     async connect(owner) {
       await owner.api.put('/accounting/connection').expect(204);
       await runDueJobs(server.services);

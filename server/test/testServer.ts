@@ -31,7 +31,7 @@ export async function startServerInstance(services) {
 }
 
 /** Starts the app on a database of its own, and removes both after the test file. */
-export async function startTestServer(gatewayOverrides = {}) {
+export async function startTestServer(gatewayOverrides = {}, logger?) {
   const databaseName = `${inject('templateName')}_${randomBytes(4).toString('hex')}`;
   await createDatabaseIfMissing(databaseName, inject('templateName'));
   const config = parseConfig({
@@ -45,12 +45,16 @@ export async function startTestServer(gatewayOverrides = {}) {
     LOG_LEVEL: 'error',
   });
   const sentMessages = [];
-  const services = createServices(config, {
-    ...createGateways(config),
-    mail: { sendMail: async message => void sentMessages.push(message) },
-    sms: { sendSms: async message => void sentMessages.push(message) },
-    ...gatewayOverrides,
-  });
+  const services = createServices(
+    config,
+    {
+      ...createGateways(config),
+      mail: { sendMail: async message => void sentMessages.push(message) },
+      sms: { sendSms: async message => void sentMessages.push(message) },
+      ...gatewayOverrides,
+    },
+    logger,
+  );
   const instance = await startServerInstance(services);
 
   afterAll(async () => {
