@@ -6,7 +6,7 @@ import type { CalendarDate } from '../../domain/calendar';
 import { formatCents, joinDetails } from '../../domain/format';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { layout } from '../../styles/layout';
-import { spacing } from '../../styles/tokens';
+import { maxFontScales, spacing } from '../../styles/tokens';
 import type { Palette } from '../../theme';
 import { formatDateHeading } from '../../utils/format';
 
@@ -40,7 +40,11 @@ export function IncomeChart({ months, selectedMonth, onSelect }: IncomeChartProp
               { height: Math.max(minBarHeight, (maxBarHeight * cents) / maxCents) },
             ]}
           />
-          <AppText variant="secondary" style={layout.centeredText}>
+          <AppText
+            variant="secondary"
+            style={layout.centeredText}
+            maxFontSizeMultiplier={maxFontScales.compact}
+          >
             {formatDateHeading(monthStart, 'shortMonth')}
           </AppText>
         </Pressable>

@@ -1,12 +1,12 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { MetricRow, MetricTile } from '../../components/MetricTile';
-import { calculateMonthlyIncome, calculateReceivables } from '../../domain/billing/summary';
 import { getMonthStart, type CalendarDate } from '../../domain/calendar';
 import { useToday } from '../../hooks/useToday';
-import { useRecords } from '../../store/records/hooks';
-import { useCompany, usePermission } from '../../store/session/hooks';
+import { selectMonthlyIncome, selectReceivables } from '../../store/billing/summary';
+import { useAppSelector } from '../../store/hooks';
+import { usePermission } from '../../store/session/hooks';
 import { formatDateAs } from '../../utils/format';
 import { formatDollars } from './billingText';
 import { IncomeChart } from './IncomeChart';
@@ -14,19 +14,9 @@ import { IncomeChart } from './IncomeChart';
 export function MoneySummary(): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const { timeZone } = useCompany();
   const canReadPayments = usePermission('payments.manage');
-  // These totals need whole tables, so each is computed only when its table changes.
-  const invoices = useRecords('invoice');
-  const payments = useRecords('payment');
-  const { owedCents, overdueCents } = useMemo(
-    () => calculateReceivables(invoices, today),
-    [invoices, today],
-  );
-  const months = useMemo(
-    () => calculateMonthlyIncome(payments, today, timeZone),
-    [payments, today, timeZone],
-  );
+  const { owedCents, overdueCents } = useAppSelector(state => selectReceivables(state, today));
+  const months = useAppSelector(state => selectMonthlyIncome(state, today));
   const [chosenMonth, setChosenMonth] = useState<CalendarDate>();
   const selectedMonth = chosenMonth ?? getMonthStart(today);
   const paidCents = months.find(month => month.monthStart === selectedMonth)?.cents ?? 0;

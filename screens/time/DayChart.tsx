@@ -6,7 +6,7 @@ import { joinDetails } from '../../domain/format';
 import type { DayTotal } from '../../domain/time/week';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { layout } from '../../styles/layout';
-import { spacing } from '../../styles/tokens';
+import { maxFontScales, spacing } from '../../styles/tokens';
 import type { Palette } from '../../theme';
 import { formatWeekdayInitial } from '../../utils/format';
 import { formatDuration, formatWorkDay } from './timeText';
@@ -35,6 +35,7 @@ export function DayChart({ days }: { days: DayTotal[] }): ReactElement {
         >
           {minutes > 0 && (
             <AppText
+              maxFontSizeMultiplier={maxFontScales.compact}
               variant="secondary"
               numberOfLines={1}
               adjustsFontSizeToFit
