@@ -5,6 +5,7 @@ export const deliveryFailureMessages = {
   incomplete_phone: 'That is not a full phone number. Check it and send again.',
   document_closed: 'It was no longer open.',
   retries_exhausted: 'It could not be delivered after several tries. Send it again.',
+  interrupted: 'It may not have been sent. Ask the customer, or send it again.',
 };
 
 export type DeliveryFailureCode = keyof typeof deliveryFailureMessages;

@@ -124,6 +124,7 @@ export const billing: Translation['billing'] = {
       incomplete_phone: 'El número de teléfono está incompleto. Revíselo y envíe de nuevo.',
       document_closed: 'Ya no estaba abierta.',
       retries_exhausted: 'No se entregó tras varios intentos. Envíela de nuevo.',
+      interrupted: 'Es posible que no se haya enviado. Pregunte al cliente o envíela de nuevo.',
     },
     tooLateToCancel: 'Ya se está enviando.',
   },
