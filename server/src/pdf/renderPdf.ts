@@ -2,7 +2,7 @@ import { buffer } from 'node:stream/consumers';
 import { joinDetails } from '@domain/format';
 import PDFDocument from 'pdfkit';
 import { drawLetterhead, type Letterhead } from './letterhead';
-import { applyTextStyle, fontPaths, page, spacing, type Pdf } from './theme';
+import { applyTextStyle, page, spacing, type Pdf } from './theme';
 
 export const pdfContentType = 'application/pdf';
 
@@ -43,7 +43,8 @@ export function renderPdf(frame: PdfFrame, drawBody: (pdf: Pdf) => void): Promis
       right: page.left,
       bottom: page.height - page.bottom,
     },
-    font: fontPaths.regular,
+    // No default font is loaded, because all text goes through `applyTextStyle`.
+    font: '',
     bufferPages: true,
     lang: 'en-US',
     info: { Title: name, Author: companyName },

@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+import * as fontkit from 'fontkit';
 import { resolveServerPath } from '../paths';
 
 export type Pdf = PDFKit.PDFDocument;
@@ -21,12 +23,21 @@ export const colors = {
 export type ColorName = keyof typeof colors;
 export type Tone = 'primary' | 'success' | 'warning' | 'error';
 
-/** Embedded, because the standard PDF fonts have no glyphs beyond Latin-1. */
-export const fontPaths = {
-  regular: resolveServerPath('assets/fonts/Inter-Regular.ttf'),
-  semiBold: resolveServerPath('assets/fonts/Inter-SemiBold.ttf'),
-  bold: resolveServerPath('assets/fonts/Manrope-Bold.ttf'),
-  extraBold: resolveServerPath('assets/fonts/Manrope-ExtraBold.ttf'),
+/** pdfkit takes a fontkit font as it is, although its type declarations omit that. */
+function openFont(name: string): PDFKit.Mixins.PDFFontSource {
+  const font: unknown = fontkit.create(readFileSync(resolveServerPath(`assets/fonts/${name}.ttf`)));
+  return font as PDFKit.Mixins.PDFFontSource;
+}
+
+/**
+ * Embedded, because the standard PDF fonts have no glyphs beyond Latin-1. All documents share
+ * them, because decoding their layout tables takes several times as long as drawing a page.
+ */
+const fonts = {
+  regular: openFont('Inter-Regular'),
+  semiBold: openFont('Inter-SemiBold'),
+  bold: openFont('Manrope-Bold'),
+  extraBold: openFont('Manrope-ExtraBold'),
 };
 
 const textStyles = {
@@ -46,7 +57,7 @@ export type TextStyle = keyof typeof textStyles;
 export function applyTextStyle(pdf: Pdf, style: TextStyle, color?: ColorName): Pdf {
   const { font, size, color: defaultColor } = textStyles[style];
   return pdf
-    .font(fontPaths[font], size)
+    .font(fonts[font], size)
     .fillColor(colors[color ?? defaultColor])
     .lineGap(2);
 }
