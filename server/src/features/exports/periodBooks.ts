@@ -6,6 +6,7 @@ import {
   type ExportRange,
 } from '@domain/accounting/books';
 import type { Invoice } from '@domain/billing/records';
+import type { Customer } from '@domain/customers/records';
 import { requireRecord } from '@domain/rule';
 import { assertValid } from '@domain/validation';
 import { sql } from 'kysely';
@@ -50,17 +51,26 @@ export async function loadPeriodBooks(
     .execute();
   const movements = await loadMovements(scope, range);
   const payments = movements.map(movement => movement.payment);
-  const customerIds = [...invoices, ...payments].map(record => record.customerId);
-  const customers = await loadRecordsByIds(scope, 'customer', customerIds);
-  const paidInvoiceIds = payments.flatMap(payment => payment.invoiceId ?? []);
-  const paidInvoices = await loadRecordsByIds(scope, 'invoice', paidInvoiceIds);
+  const customerIds = new Set([...invoices, ...payments].map(record => record.customerId));
+  const customers = await selectRecords(scope, 'customer')
+    .clearSelect()
+    .select(['id', 'name'])
+    .where(sql<boolean>`id = any(${[...customerIds]}::uuid[])`)
+    .$castTo<Pick<Customer, 'id' | 'name'>>()
+    .execute();
   const namesById = new Map(customers.map(({ id, name }) => [id, name]));
-  const paidInvoicesById = new Map(paidInvoices.map(invoice => [invoice.id, invoice]));
+  const invoicesById = new Map(invoices.map(invoice => [invoice.id, invoice]));
+  const otherInvoiceIds = payments
+    .flatMap(payment => payment.invoiceId ?? [])
+    .filter(id => !invoicesById.has(id));
+  for (const invoice of await loadRecordsByIds(scope, 'invoice', otherInvoiceIds)) {
+    invoicesById.set(invoice.id, invoice);
+  }
   return {
     invoices: invoices.filter(isIssuedSale),
     movements,
     getCustomerName: customerId => namesById.get(customerId) ?? '',
-    findPaidInvoice: invoiceId => paidInvoicesById.get(invoiceId ?? ''),
+    findPaidInvoice: invoiceId => invoicesById.get(invoiceId ?? ''),
   };
 }
 

@@ -6,6 +6,7 @@ import {
   selectPeriodTime,
   type DateRange,
   type PeriodTime,
+  type TimeEntries,
 } from '@domain/time/payroll';
 import { defaultWeekStartDay } from '@domain/time/records';
 import type { WorkWeek } from '@domain/timesheet';
@@ -31,29 +32,42 @@ async function loadWorkWeek(scope: CompanyScope): Promise<WorkWeek> {
   return { timeZone, weekStartDay: settings?.weekStartDay ?? defaultWeekStartDay };
 }
 
+/** The shifts reach back to the start of the range's first week, which decides its overtime. */
+async function loadTimeEntries(
+  scope: CompanyScope,
+  memberId: string,
+  range: DateRange,
+  workWeek: WorkWeek,
+): Promise<TimeEntries> {
+  const { startAt, endAt } = getRangeBounds(
+    { from: getWeekStart(range.from, workWeek.weekStartDay), to: range.to },
+    workWeek.timeZone,
+  );
+  return {
+    shifts: await selectRecords(scope, 'shift')
+      .where('memberId', '=', memberId)
+      .where('outAt', '>=', startAt)
+      .where('inAt', '<', endAt)
+      .execute(),
+    pieceEntries: await selectRecords(scope, 'pieceEntry')
+      .where('memberId', '=', memberId)
+      .where('date', '>=', range.from)
+      .where('date', '<=', range.to)
+      .execute(),
+  };
+}
+
+/** Reads one member at a time, so that a year of a large team does not block the event loop. */
 export async function loadPayroll(
   scope: CompanyScope,
   range: DateRange,
   includesUnapproved: boolean,
 ): Promise<Payroll> {
   const workWeek = await loadWorkWeek(scope);
-  const { startAt, endAt } = getRangeBounds(
-    { from: getWeekStart(range.from, workWeek.weekStartDay), to: range.to },
-    workWeek.timeZone,
-  );
-  const members = await selectRecords(scope, 'member').orderBy('name').execute();
-  const shifts = await selectRecords(scope, 'shift')
-    .where('outAt', '>=', startAt)
-    .where('inAt', '<', endAt)
-    .execute();
-  const pieceEntries = await selectRecords(scope, 'pieceEntry')
-    .where('date', '>=', range.from)
-    .where('date', '<=', range.to)
-    .execute();
 
-  function selectMemberTime(member: Member, isExported: boolean): PeriodTime {
-    const isSelected = (item: { memberId: string; approved: boolean }): boolean =>
-      item.memberId === member.id && (item.approved || includesUnapproved) === isExported;
+  function selectTime({ shifts, pieceEntries }: TimeEntries, isExported: boolean): PeriodTime {
+    const isSelected = (item: { approved: boolean }): boolean =>
+      (item.approved || includesUnapproved) === isExported;
     const time = {
       shifts: shifts.filter(isSelected),
       pieceEntries: pieceEntries.filter(isSelected),
@@ -61,12 +75,14 @@ export async function loadPayroll(
     return selectPeriodTime(time, range, workWeek);
   }
 
-  return {
-    workWeek,
-    members: members.map(member => ({
+  const members: MemberPayroll[] = [];
+  for (const member of await selectRecords(scope, 'member').orderBy('name').execute()) {
+    const entries = await loadTimeEntries(scope, member.id, range, workWeek);
+    members.push({
       member,
-      exported: selectMemberTime(member, true),
-      omitted: selectMemberTime(member, false),
-    })),
-  };
+      exported: selectTime(entries, true),
+      omitted: selectTime(entries, false),
+    });
+  }
+  return { workWeek, members };
 }
