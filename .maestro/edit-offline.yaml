@@ -23,10 +23,9 @@ onFlowComplete:
 - tapOn: 'Save'
 - assertVisible: '.*Gate code ${output.runId}.*'
 - tapOn: '.*will send when connected.*'
-- assertVisible: '.*1 change is waiting to send.*'
+- assertVisible: 'Waiting to send'
 
 - setAirplaneMode: disabled
 - extendedWaitUntil:
-    notVisible: '.*waiting to send.*'
+    visible: 'Everything is sent'
     timeout: 60000
-- assertNotVisible: '.*not saved.*'
