@@ -30,7 +30,7 @@ module.exports = {
   overrides: [
     {
       files: ['*.ts', '*.tsx'],
-      excludedFiles: ['__tests__/**', 'bench/**', 'dev/**', 'e2e/**', 'test/**'],
+      excludedFiles: ['__tests__/**', 'bench/**', 'dev/**', 'e2e/**', 'simulation/**', 'test/**'],
       rules: {
         'no-restricted-globals': ['error', ...missingGlobals.map(name => ({ name, message }))],
         'no-restricted-properties': [

@@ -39,7 +39,7 @@ function restrictImports(files, ...patterns) {
 
 module.exports = {
   root: true,
-  extends: '@react-native',
+  extends: ['@react-native', './.eslintrc.hermes.js'],
   ignorePatterns: ['server/', 'build/', 'test-results/', 'services/apiTypes.ts'],
   rules: { 'react/react-in-jsx-scope': 'off' },
   overrides: [
