@@ -17,15 +17,16 @@ function findMainScroller() {
       !element.closest('[aria-hidden="true"]'),
   );
   scrollers.sort((first, second) => getHiddenHeight(second) - getHiddenHeight(first));
-  return scrollers[0] ?? document.documentElement;
+  // A hosted page scrolls as a whole. The app's document overflows only by the hidden toast.
+  return window.location.pathname === '/' ? scrollers[0] : document.documentElement;
 }
 
 /** Grows the viewport for a second image, since `fullPage` does not unroll a scroll view. */
 async function saveFullHeightImage(page, imagePath) {
   const scroller = await page.evaluateHandle(findMainScroller);
   const { hiddenHeight, scrollTop } = await scroller.evaluate(element => ({
-    hiddenHeight: element.scrollHeight - element.clientHeight,
-    scrollTop: element.scrollTop,
+    hiddenHeight: element ? element.scrollHeight - element.clientHeight : 0,
+    scrollTop: element?.scrollTop,
   }));
   if (hiddenHeight < minHiddenHeight) {
     return;

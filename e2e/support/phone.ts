@@ -16,7 +16,7 @@ async function installPreview(context) {
 }
 
 /** Stores a session where the preview keeps it, which skips the sign-in screens. */
-async function storeSession(page, { token, account }) {
+export async function storeSession(page, { token, account }) {
   await page.goto('/dev/inbox/messages');
   await page.evaluate(
     session =>
