@@ -51,6 +51,7 @@ export function StoredImage({
       ) : (
         <Image
           source={source}
+          alt=""
           recyclingKey={fileId}
           contentFit={contentFit}
           onError={() => setFailedAttemptKey(attemptKey)}
