@@ -57,7 +57,8 @@ export function TextField(props: TextFieldProps): ReactElement {
   }
 
   function handleChangeText(text: string): void {
-    field.onChange(kind === 'decimal' ? normalizeDecimalInput(text) : text);
+    const isDecimal = kind === 'decimal' || kind === 'signedOrFraction';
+    field.onChange(isDecimal ? normalizeDecimalInput(text) : text);
   }
 
   function handleBlur(): void {
