@@ -40,12 +40,13 @@ export function ColumnScroller({
         onContentSizeChange={pager.onContentSizeChange}
         contentContainerStyle={styles.content}
       >
-        {columns.map(column => (
+        {columns.map((column, index) => (
           <ColumnView
             key={column.key}
             column={column}
             width={columnWidth}
             hasHeading={isSideBySide}
+            isInView={isSideBySide || index === visibleIndex}
             {...columnProps}
           />
         ))}

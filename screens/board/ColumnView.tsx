@@ -19,6 +19,9 @@ import { JobCard } from './JobCard';
 import type { BoardDrag } from './useBoardDrag';
 import { useColumnDrag } from './useColumnDrag';
 
+/** FlatList keeps its initial rows mounted, also when it has scrolled to a later date. */
+const initialRowCount = 4;
+
 export interface ColumnActions {
   onDrop(job: Job, target: DropTarget): void;
   onMove(job: Job): void;
@@ -29,11 +32,13 @@ interface ColumnViewProps extends ColumnActions {
   width: number;
   selectedDate: CalendarDate;
   hasHeading: boolean;
+  /** A column that is out of view renders only the rows that would show when it scrolls in. */
+  isInView: boolean;
   drag: BoardDrag;
 }
 
 export function ColumnView(props: ColumnViewProps): ReactElement {
-  const { column, width, selectedDate, hasHeading, drag, onDrop, onMove } = props;
+  const { column, width, selectedDate, hasHeading, isInView, drag, onDrop, onMove } = props;
   const { rows } = column;
   const { t } = useTranslation();
   const palette = usePalette();
@@ -97,7 +102,8 @@ export function ColumnView(props: ColumnViewProps): ReactElement {
               offset: rows[index]?.offset ?? 0,
               length: rows[index]?.height ?? 0,
             })}
-            windowSize={5}
+            initialNumToRender={initialRowCount}
+            windowSize={isInView ? 5 : 1}
             onScroll={onScroll}
             onLayout={() => setHasLayout(true)}
             contentContainerStyle={styles.content}
