@@ -52,8 +52,9 @@ function filterByTermOrCorrections(entries: DirectoryEntry[], term: string): Dir
   if (index.text.includes(term)) {
     return filterByTerm(entries, term);
   }
-  const corrections = listCorrections(index.text, term);
-  return [...new Set(corrections.flatMap(word => [...searchTextIndex(index, word)]))];
+  // A correction is a word, so it matches only at the start of one.
+  const patterns = listCorrections(index.text, term).flatMap(word => [`\n${word}`, ` ${word}`]);
+  return [...new Set(patterns.flatMap(pattern => [...searchTextIndex(index, pattern)]))];
 }
 
 function searchApproximately(directory: DirectoryEntry[], terms: string[]): DirectoryEntry[] {
