@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
 import { afterAll, expect, test } from 'vitest';
 import { maxQueuedWriters, runCompanyWrite } from '../../src/records/companyWrite';
 import { createOwner } from '../members';
@@ -51,4 +52,14 @@ test('a full write queue answers 503, and accepts writes again once it has drain
   await Promise.all(writes);
 
   expect([statusWhileFull, await postCustomer(owner.api)]).toEqual([503, 201]);
+});
+
+test('PostgreSQL is told to end a write that holds the lock and sends nothing for a minute', async () => {
+  const { companyId } = await createOwner(server);
+
+  const { rows } = await runCompanyWrite(server.database, companyId, ({ database }) =>
+    sql`select current_setting('idle_in_transaction_session_timeout') as timeout`.execute(database),
+  );
+
+  expect(rows).toEqual([{ timeout: '1min' }]);
 });

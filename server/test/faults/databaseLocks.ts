@@ -10,7 +10,8 @@ async function holdLock(deployment, statement, values = []) {
     // Without this, a transaction keeps seeing its first snapshot of pg_stat_activity.
     await client.query('select pg_stat_clear_snapshot()');
     const { rowCount } = await client.query(
-      "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
+      `select from pg_stat_activity
+      where datname = current_database() and wait_event_type = 'Lock' and query not like '%graphile%'`,
     );
     return rowCount;
   }

@@ -83,6 +83,7 @@ test('live updates resume after an outage', async () => {
     .get('/sync/wait')
     .query({ since: cursor })
     .then(response => response.body);
+  // The lock delays the commit, so that the poll is waiting for a notification by then.
   const lock = await holdCommitLock(deployment);
   const write = postCustomer();
   await lock.waitForWaiters();
