@@ -28,8 +28,6 @@ const credentialTables = [
   'homeownerCodes',
 ] as const;
 
-const interruptedDeliveryReason = 'It may not have been sent. Ask the customer, or send it again.';
-
 async function skipDocumentNumbers(write: CompanyWrite, skipCount: number): Promise<void> {
   const settings = await runRuleSteps(write, findBillingSettings(write.companyId));
   await write.saveChanges([
@@ -50,7 +48,7 @@ async function failQueuedDeliveries(write: CompanyWrite): Promise<void> {
       putRecord('delivery', {
         ...delivery,
         status: 'failed',
-        failureReason: interruptedDeliveryReason,
+        failureReason: 'interrupted',
       }),
     ),
   );
