@@ -140,14 +140,12 @@ function sendRequest({ api }, operation, { params, pathValue, query, body, file,
 
 /** Returns the label and status of each request whose status `isExpected` refuses. */
 async function listUnexpectedAnswers(caller, operation, requests, isExpected) {
-  const answers = [];
-  for (const request of requests) {
-    const { status } = await sendRequest(caller, operation, request);
-    if (!isExpected(status)) {
-      answers.push(`${request.label}: ${status}`);
-    }
-  }
-  return answers;
+  const responses = await Promise.all(
+    requests.map(request => sendRequest(caller, operation, request)),
+  );
+  return responses.flatMap(({ status }, index) =>
+    isExpected(status) ? [] : `${requests[index].label}: ${status}`,
+  );
 }
 
 test.each(operations)(
