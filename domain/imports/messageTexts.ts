@@ -44,7 +44,6 @@ export const importMessageTexts = {
       'The workbook stores “{{title}}” as numbers, which have no leading zeros. If it shows any, save it as CSV and import that.',
     date_order:
       '{{text}} in row {{rowNumber}} is read as {{readDate}}, and the other dates likewise. If that is wrong, write them like {{example}}.',
-    stored_text: '{{sentence}}',
   },
   untitledColumn: 'The value',
   yes: 'Yes',

@@ -47,7 +47,6 @@ export const importMessages: Translation['imports']['messages'] = {
       'El libro guarda “{{title}}” como números, que pierden los ceros iniciales. Si los tiene, guárdelo como CSV e importe ese archivo.',
     date_order:
       '{{text}} en la fila {{rowNumber}} se lee como {{readDate}}, y las demás fechas igual. Si no es así, escríbalas como {{example}}.',
-    stored_text: '{{sentence}}',
   },
   untitledColumn: 'El valor',
   yes: 'Sí',
