@@ -20,7 +20,7 @@ test.each([
 });
 
 test('an update leaves the earlier list usable', () => {
-  const list = buildSortedList([3, 1], compareNumbers);
+  const list = buildSortedList([1, 3], compareNumbers);
 
   updateSortedList(list, { removed: [1], added: [2] });
 

@@ -21,7 +21,11 @@ function compareDocuments(first: BillingDocument, second: BillingDocument): numb
 function createListSelector(type: DocumentType): (state: RootState) => SortedList<BillingDocument> {
   return createIncrementalSelector({
     types: [type],
-    build: tables => buildSortedList<BillingDocument>(listRecords(tables, type), compareDocuments),
+    build: tables =>
+      buildSortedList<BillingDocument>(
+        listRecords(tables, type).concat().sort(compareDocuments),
+        compareDocuments,
+      ),
     update: (list, previousTables, tables) =>
       updateSortedList(list, diffRecords(previousTables, tables, type)),
   });

@@ -18,12 +18,17 @@ export interface DirectoryEntry {
   phoneDigits: string;
 }
 
-function buildEntry(tables: RecordTables, customer: Customer): DirectoryEntry {
+type KeyedCustomer = Pick<DirectoryEntry, 'customer' | 'sortKey'>;
+
+function addSortKey(customer: Customer): KeyedCustomer {
+  return { customer, sortKey: normalizeText(customer.name) };
+}
+
+function buildEntry(tables: RecordTables, { customer, sortKey }: KeyedCustomer): DirectoryEntry {
   const sites = listRecordsBy(tables, 'site', 'customerId', customer.id).filter(
     site => !site.archived,
   );
   const wells = sites.flatMap(site => listRecordsBy(tables, 'well', 'siteId', site.id));
-  const sortKey = normalizeText(customer.name);
   return {
     customer,
     address: sites[0]?.address ?? '',
@@ -41,7 +46,7 @@ export interface Directory {
   activeWellCount: number;
 }
 
-function compareEntries(first: DirectoryEntry, second: DirectoryEntry): number {
+function compareEntries(first: KeyedCustomer, second: KeyedCustomer): number {
   return (
     compareText(first.sortKey, second.sortKey) || compareText(first.customer.id, second.customer.id)
   );
@@ -60,10 +65,14 @@ function countActiveWells(entries: DirectoryEntry[]): number {
 }
 
 function buildDirectory(tables: RecordTables): Directory {
-  const entries = listRecords(tables, 'customer').map(customer => buildEntry(tables, customer));
+  // Entries that are allocated in list order are adjacent in memory, which speeds up each search.
+  const entries = listRecords(tables, 'customer')
+    .map(addSortKey)
+    .sort(compareEntries)
+    .map(keyedCustomer => buildEntry(tables, keyedCustomer));
   return {
-    active: buildSortedList(entries.filter(isActive), compareEntries),
-    archived: buildSortedList(entries.filter(isArchived), compareEntries),
+    active: buildSortedList<DirectoryEntry>(entries.filter(isActive), compareEntries),
+    archived: buildSortedList<DirectoryEntry>(entries.filter(isArchived), compareEntries),
     activeWellCount: countActiveWells(entries),
   };
 }
@@ -87,7 +96,7 @@ function listChangedCustomerIds(previousTables: RecordTables, tables: RecordTabl
 function buildEntries(tables: RecordTables, customerIds: string[]): DirectoryEntry[] {
   return customerIds
     .flatMap(id => getRecord(tables, 'customer', id) ?? [])
-    .map(customer => buildEntry(tables, customer));
+    .map(customer => buildEntry(tables, addSortKey(customer)));
 }
 
 function updateDirectory(

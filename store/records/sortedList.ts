@@ -16,12 +16,8 @@ export interface SortedList<Item> {
 
 const initialBlockSize = 256;
 
-/** `compare` returns 0 only for two versions of the same item. */
-export function buildSortedList<Item>(
-  unsortedItems: readonly Item[],
-  compare: Comparator<Item>,
-): SortedList<Item> {
-  const items = unsortedItems.concat().sort(compare);
+/** `items` are sorted by `compare`, which returns 0 only for two versions of the same item. */
+export function buildSortedList<Item>(items: Item[], compare: Comparator<Item>): SortedList<Item> {
   const blocks = Array.from({ length: Math.ceil(items.length / initialBlockSize) }, (_, index) =>
     items.slice(index * initialBlockSize, (index + 1) * initialBlockSize),
   );
