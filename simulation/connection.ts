@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { AxiosError, CanceledError } from 'axios';
 
 /** Holds the requests of one phone until the simulation decides what happens to each. */
@@ -10,6 +11,8 @@ export class Connection {
     new Promise((resolve, reject) => {
       const request = { config, resolve, reject, response: null };
       const handleAbort = () => reject(new CanceledError());
+      // Pages that are read ahead can exceed the count at which Node warns of a leak.
+      setMaxListeners(0, config.signal);
       config.signal.addEventListener('abort', handleAbort);
       request.release = () => config.signal.removeEventListener('abort', handleAbort);
       this.requests.push(request);
