@@ -180,3 +180,11 @@ describe('summaries', () => {
     expect(months.map(month => month.cents)).toEqual([0, 0, 0, 0, 5_000, -1_000]);
   });
 });
+
+test("an invoice converted from a quote starts with the quote's terms", () => {
+  const id = company.createQuote(100, { terms: 'One year on parts and labor.' });
+
+  company.apply('convertQuote', { id, invoiceId: 'invoice' });
+
+  expect(getInvoice('invoice').terms).toBe('One year on parts and labor.');
+});

@@ -1,7 +1,7 @@
 import { addDays } from '../calendar';
 import { DomainError } from '../errors';
 import { putRecord, type RecordChange } from '../records';
-import { requireRecord, requireUnusedId, type Rule, type RuleSteps } from '../rule';
+import { findRecords, requireRecord, requireUnusedId, type Rule, type RuleSteps } from '../rule';
 import { assertValid, checkEmail, checkPhone } from '../validation';
 import { assertHasLines, findToday, type StepContext } from './documents';
 import { assertNotVoid } from './invoiceRules';
@@ -68,4 +68,20 @@ const handOverDocument: Rule<DocumentReference> = {
   },
 };
 
-export const deliveryRules = { sendDocument, handOverDocument };
+/** True when the recipient of `delivery` holds a working link, or is about to get one. */
+export function hasActiveLink({ status }: Delivery): boolean {
+  return status === 'queued' || status === 'sent';
+}
+
+/** Revokes every link to the document that went to `recipient`. Other recipients keep theirs. */
+const revokeDocumentLinks: Rule<DocumentReference & Pick<Delivery, 'recipient'>> = {
+  permission: 'documents.edit',
+  *apply({ type, documentId, recipient }) {
+    yield* requireRecord(type, documentId);
+    return (yield* findRecords('delivery', `${type}Id`, documentId))
+      .filter(delivery => delivery.recipient === recipient && hasActiveLink(delivery))
+      .map(delivery => putRecord('delivery', { ...delivery, status: 'revoked' }));
+  },
+};
+
+export const deliveryRules = { sendDocument, handOverDocument, revokeDocumentLinks };

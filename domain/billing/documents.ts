@@ -6,6 +6,7 @@ import { findRecords, requireRecord, type RuleContext, type RuleSteps } from '..
 import { assertValid, checkNumber, checkText, maxLengths, type Violation } from '../validation';
 import { findCustomerAccount } from './account';
 import type { DocumentBase, DocumentContent, Invoice } from './records';
+import { findBillingSettings } from './settingsRules';
 
 /** The context of a step that needs no member, such as one run by a webhook or a hosted page. */
 export type StepContext = Pick<RuleContext, 'companyId' | 'occurredAt'>;
@@ -49,10 +50,27 @@ export interface TaxBasis {
   taxRate?: number;
 }
 
-/** A sent document keeps its rate. A draft takes none, its quote's, or the company's. */
-export function* findTaxRate(companyId: string, basis: TaxBasis): RuleSteps<number> {
+function* isCompanyTaxRate(companyId: string, taxRate: number): RuleSteps<boolean> {
+  const company = yield* requireRecord('company', companyId);
+  const { formerTaxRates } = yield* findBillingSettings(companyId);
+  return [company.taxRate, ...formerTaxRates].includes(taxRate);
+}
+
+/**
+ * A sent document keeps its rate. A draft takes `shownTaxRate` if the company has ever had that
+ * rate, so that a change made offline keeps the total that the customer saw. Otherwise it takes
+ * none for an exempt customer, its quote's rate, or the company's.
+ */
+export function* findTaxRate(
+  companyId: string,
+  basis: TaxBasis,
+  shownTaxRate?: number,
+): RuleSteps<number> {
   if (basis.sentAt && basis.taxRate !== undefined) {
     return basis.taxRate;
+  }
+  if (shownTaxRate !== undefined && (yield* isCompanyTaxRate(companyId, shownTaxRate))) {
+    return shownTaxRate;
   }
   if ((yield* findCustomerAccount(basis.customerId)).isTaxExempt) {
     return 0;
@@ -65,6 +83,7 @@ export function* findTaxRate(companyId: string, basis: TaxBasis): RuleSteps<numb
 export function* priceDocument<Item extends DocumentContent & TaxBasis>(
   companyId: string,
   document: Item,
+  shownTaxRate?: number,
 ): RuleSteps<Item & Pick<DocumentBase, 'taxRate' | 'subtotal' | 'tax' | 'total'>> {
   const { lines, notes, terms, sentAt } = document;
   assertValid({
@@ -76,7 +95,7 @@ export function* priceDocument<Item extends DocumentContent & TaxBasis>(
     assertHasLines(document);
   }
   lines.forEach(line => validateLine(line));
-  const taxRate = yield* findTaxRate(companyId, document);
+  const taxRate = yield* findTaxRate(companyId, document, shownTaxRate);
   const totals = calculateTotals(lines, taxRate);
   const isTooLarge = Math.abs(totals.subtotal) + totals.tax > maxAmountCents;
   assertValid({ lines: isTooLarge ? { code: 'total_too_large' } : null });

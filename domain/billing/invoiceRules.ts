@@ -23,11 +23,11 @@ import {
   requireCustomerSite,
 } from './documents';
 import { recordQuoteAcceptance } from './quoteRules';
-import type { Invoice, InvoiceFields, Quote } from './records';
+import type { Invoice, InvoiceFields, Quote, ShownTaxRate } from './records';
 import { allocateNumber, findBillingSettings } from './settingsRules';
 import { isInvoiceEditable, isOpeningBalance } from './status';
 
-type NewInvoiceInput = Pick<Invoice, 'id' | 'customerId'> & Partial<InvoiceFields>;
+type NewInvoiceInput = Pick<Invoice, 'id' | 'customerId'> & Partial<InvoiceFields> & ShownTaxRate;
 
 export function* listJobLines(jobId: string): RuleSteps<LineFields[]> {
   return [...(yield* findRecords('jobLine', 'jobId', jobId))]
@@ -52,18 +52,19 @@ function listJobTransition(job: Job | undefined, event: 'invoice' | 'voidInvoice
 
 /** Creates an invoice, marks its finished job as invoiced, and moves its quote's deposits to it. */
 function* addInvoice(
-  input: NewInvoiceInput,
+  { shownTaxRate, ...input }: NewInvoiceInput,
   { job, quote }: { job?: Job; quote?: Quote },
   context: RuleContext,
 ): RuleSteps<RecordChange[]> {
   const { defaultDueDays } = yield* findBillingSettings(context.companyId);
   const issueDate = input.issueDate ?? (yield* findToday(context));
   const { number, changes } = yield* allocateNumber('invoice', context);
-  const invoice: Invoice = yield* priceDocument(context.companyId, {
+  const draft = {
     ...buildBlankDocument(context.occurredAt),
     siteId: job?.siteId ?? null,
     issueDate,
     dueDate: addDays(issueDate, defaultDueDays),
+    terms: quote?.terms ?? '',
     ...input,
     number,
     jobId: job?.id ?? null,
@@ -75,7 +76,8 @@ function* addInvoice(
     paymentIds: quote?.paymentIds ?? [],
     lastPaymentDate: null,
     voidedAt: null,
-  });
+  };
+  const invoice: Invoice = yield* priceDocument(context.companyId, draft, shownTaxRate);
   yield* validateInvoice(invoice);
   yield* requireUnusedId('invoice', invoice.id);
   const deposits = quote ? yield* findRecords('payment', 'quoteId', quote.id) : [];
@@ -128,9 +130,9 @@ export function assertNotVoid(invoice: Invoice): void {
   }
 }
 
-const updateInvoice: Rule<Patch<InvoiceFields>> = {
+const updateInvoice: Rule<Patch<InvoiceFields> & ShownTaxRate> = {
   permission: 'documents.edit',
-  *apply(patch, context) {
+  *apply({ shownTaxRate, ...patch }, context) {
     const current = yield* requireRecord('invoice', patch.id);
     assertNotVoid(current);
     if (isOpeningBalance(current)) {
@@ -139,7 +141,7 @@ const updateInvoice: Rule<Patch<InvoiceFields>> = {
     if (!isInvoiceEditable(current)) {
       throw new DomainError('invoice_has_payments');
     }
-    const invoice = yield* priceDocument(context.companyId, { ...current, ...patch });
+    const invoice = yield* priceDocument(context.companyId, { ...current, ...patch }, shownTaxRate);
     yield* validateInvoice(invoice);
     return yield* saveInvoice(invoice, context);
   },

@@ -14,7 +14,7 @@ import {
   requireCustomerSite,
   type StepContext,
 } from './documents';
-import type { Quote, QuoteFields } from './records';
+import type { Quote, QuoteFields, ShownTaxRate } from './records';
 import { allocateNumber } from './settingsRules';
 import { getQuoteStatus, isQuoteOpen } from './status';
 
@@ -47,12 +47,14 @@ export function* assertQuoteOpen(quote: Quote, context: StepContext): RuleSteps<
   }
 }
 
-const createQuote: Rule<Pick<Quote, 'id' | 'customerId' | 'siteId'> & Partial<QuoteFields>> = {
+type NewQuoteInput = Pick<Quote, 'id' | 'customerId' | 'siteId'> & Partial<QuoteFields>;
+
+const createQuote: Rule<NewQuoteInput & ShownTaxRate> = {
   permission: 'documents.edit',
-  *apply(input, context) {
+  *apply({ shownTaxRate, ...input }, context) {
     const company = yield* requireRecord('company', context.companyId);
     const { number, changes } = yield* allocateNumber('quote', context);
-    const quote: Quote = yield* priceDocument(company.id, {
+    const draft = {
       ...buildBlankDocument(context.occurredAt),
       title: '',
       wellId: null,
@@ -64,19 +66,20 @@ const createQuote: Rule<Pick<Quote, 'id' | 'customerId' | 'siteId'> & Partial<Qu
       validUntil: null,
       answeredAt: null,
       acceptedByName: null,
-    });
+    };
+    const quote: Quote = yield* priceDocument(company.id, draft, shownTaxRate);
     yield* validateQuote(quote);
     yield* requireUnusedId('quote', quote.id);
     return [putRecord('quote', quote), ...changes];
   },
 };
 
-const updateQuote: Rule<Patch<QuoteFields>> = {
+const updateQuote: Rule<Patch<QuoteFields> & ShownTaxRate> = {
   permission: 'documents.edit',
-  *apply(patch, context) {
+  *apply({ shownTaxRate, ...patch }, context) {
     const current = yield* requireRecord('quote', patch.id);
     yield* assertQuoteOpen(current, context);
-    const quote = yield* priceDocument(context.companyId, { ...current, ...patch });
+    const quote = yield* priceDocument(context.companyId, { ...current, ...patch }, shownTaxRate);
     yield* validateQuote(quote);
     return [putRecord('quote', quote)];
   },

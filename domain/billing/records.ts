@@ -20,6 +20,8 @@ export interface NextNumbers {
 export interface BillingSettings extends BillingPreferences, NextNumbers {
   id: string;
   paymentStatus: (typeof paymentAccountStatuses)[number];
+  /** The company's earlier tax rates, one of which an offline phone may still show. */
+  formerTaxRates: number[];
 }
 
 /** One per customer, with the customer's ID. It is missing until its first change. */
@@ -44,6 +46,11 @@ export interface DocumentContent {
   /** Printed for the customer. */
   notes: string;
   terms: string;
+}
+
+export interface ShownTaxRate {
+  /** The rate with which the editor showed the total. See `findTaxRate`. */
+  shownTaxRate?: number;
 }
 
 export interface DocumentBase extends DocumentContent, Totals, Settlement {
@@ -158,7 +165,9 @@ export interface Payment {
 }
 
 export const deliveryMethods = ['email', 'text'] as const;
-export const deliveryStatuses = ['queued', 'sent', 'failed'] as const;
+
+/** The link of a `revoked` delivery opens no page. */
+export const deliveryStatuses = ['queued', 'sent', 'failed', 'revoked'] as const;
 
 /** One sending of a document. Exactly one of `quoteId` and `invoiceId` is set. */
 export interface Delivery {

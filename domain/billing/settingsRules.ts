@@ -10,11 +10,19 @@ const defaultBillingSettings: Omit<BillingSettings, 'id'> = {
   nextInvoiceNumber: 1,
   defaultDueDays: 30,
   hasOverdueReminders: false,
+  formerTaxRates: [],
 };
 
 export function* findBillingSettings(companyId: string): RuleSteps<BillingSettings> {
   const [settings] = yield* findRecords('billingSettings', 'id', companyId);
   return settings ?? { ...defaultBillingSettings, id: companyId };
+}
+
+/** Returns the change that adds `taxRate` to `formerTaxRates`. */
+export function* recordFormerTaxRate(companyId: string, taxRate: number): RuleSteps<RecordChange> {
+  const settings = yield* findBillingSettings(companyId);
+  const formerTaxRates = [...new Set([...settings.formerTaxRates, taxRate])];
+  return putRecord('billingSettings', { ...settings, formerTaxRates });
 }
 
 const numberSeries = {

@@ -1,3 +1,4 @@
+import { recordFormerTaxRate } from '../billing/settingsRules';
 import { isTimeZone } from '../calendar';
 import { putRecord } from '../records';
 import { requireRecord, type Rule } from '../rule';
@@ -65,7 +66,11 @@ const updateQuoteDefaults: Rule<Partial<QuoteDefaults>> = {
     const current = yield* requireRecord('company', companyId);
     const company = { ...current, ...patch, hasQuoteDefaults: true };
     validateCompany(company);
-    return [putRecord('company', company)];
+    const isRateChanged = company.taxRate !== current.taxRate;
+    return [
+      putRecord('company', company),
+      ...(isRateChanged ? [yield* recordFormerTaxRate(companyId, current.taxRate)] : []),
+    ];
   },
 };
 

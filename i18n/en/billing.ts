@@ -118,6 +118,13 @@ export const billing = {
     failures: deliveryFailureMessages,
     tooLateToCancel: 'It is already being sent.',
   },
+  revoke: {
+    menuTitle: 'Revoke link for {{recipient}}',
+    title: 'Revoke this link?',
+    message:
+      'The link sent to {{recipient}} will stop working. Other links still work. A PDF that was already emailed cannot be taken back.',
+    confirm: 'Revoke link',
+  },
   payments: {
     title: 'Payments',
     record: 'Record payment',
@@ -165,6 +172,7 @@ export const billing = {
       queued: 'Sending to {{recipient}}',
       sent: 'Sent to {{recipient}}',
       failed: 'Not delivered to {{recipient}}',
+      revoked: 'Link for {{recipient}}, since revoked',
     },
     accepted: 'Marked accepted',
     acceptedBy: 'Accepted by {{name}}',
@@ -212,6 +220,7 @@ export const billingMutationTitles = {
   voidInvoice: 'Invoice voided',
   sendDocument: 'Message to a customer',
   handOverDocument: 'Marked as handed over',
+  revokeDocumentLinks: 'Link revoked',
   recordPayment: 'Cash or check payment',
   applyCredit: 'Credit applied',
   reversePayment: 'Payment reversed',

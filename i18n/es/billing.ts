@@ -128,6 +128,13 @@ export const billing: Translation['billing'] = {
     },
     tooLateToCancel: 'Ya se está enviando.',
   },
+  revoke: {
+    menuTitle: 'Revocar el enlace de {{recipient}}',
+    title: '¿Revocar este enlace?',
+    message:
+      'El enlace enviado a {{recipient}} dejará de funcionar. Los demás siguen funcionando. Un PDF ya enviado por correo no se puede retirar.',
+    confirm: 'Revocar enlace',
+  },
   payments: {
     title: 'Pagos',
     record: 'Registrar pago',
@@ -175,6 +182,7 @@ export const billing: Translation['billing'] = {
       queued: 'Enviando a {{recipient}}',
       sent: 'Enviada a {{recipient}}',
       failed: 'No se entregó a {{recipient}}',
+      revoked: 'Enlace para {{recipient}}, ya revocado',
     },
     accepted: 'Marcada como aceptada',
     acceptedBy: 'Aceptada por {{name}}',

@@ -72,6 +72,7 @@ export const mutations: Translation['sync']['mutations'] = {
   voidInvoice: 'Factura anulada',
   sendDocument: 'Mensaje a un cliente',
   handOverDocument: 'Marcada como entregada',
+  revokeDocumentLinks: 'Enlace revocado',
   recordPayment: 'Pago en efectivo o con cheque',
   applyCredit: 'Saldo a favor aplicado',
   reversePayment: 'Pago revertido',

@@ -33,7 +33,7 @@ function InvoiceScreen({ invoice }: { invoice: Invoice }): ReactElement {
   const submit = useSubmitMutations();
   const canManage = usePermission('payments.manage');
   const { creditCents } = useCustomerAccount(invoice.customerId);
-  const { send, handOver, sheet } = useSendActions(invoice);
+  const { send, handOver, revocations, sheet } = useSendActions(invoice);
   const voidSheet = useToggle();
   const creditSheet = useToggle();
   const voidMutation: Mutation = { type: 'voidInvoice', input: { id: invoice.id } };
@@ -67,6 +67,7 @@ function InvoiceScreen({ invoice }: { invoice: Invoice }): ReactElement {
         },
         send,
         handOver,
+        ...revocations,
         canManage &&
           invoice.status !== 'void' && {
             title: t('billing.detail.void'),

@@ -6,7 +6,7 @@ import { FieldRow } from '../../components/forms/FieldFrame';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { listJobLines } from '../../domain/billing/invoiceRules';
-import type { InvoiceFields } from '../../domain/billing/records';
+import type { InvoiceFields, Quote } from '../../domain/billing/records';
 import { addDays } from '../../domain/calendar';
 import { formatCents } from '../../domain/format';
 import { calculateTotals } from '../../domain/money';
@@ -31,7 +31,11 @@ function pickEditorFields(fields: EditorFields): EditorFields {
   return { customerId, siteId, issueDate, dueDate, lines, notes, terms };
 }
 
-function useBlankInvoice(jobId: string, customerId: string): EditorFields {
+function useBlankInvoice(
+  jobId: string,
+  customerId: string,
+  quote: Quote | undefined,
+): EditorFields {
   const dispatch = useAppDispatch();
   const today = useToday();
   const { defaultDueDays } = useBillingSettings();
@@ -46,7 +50,7 @@ function useBlankInvoice(jobId: string, customerId: string): EditorFields {
     dueDate: addDays(today, defaultDueDays),
     lines,
     notes: '',
-    terms: '',
+    terms: quote?.terms ?? '',
   };
 }
 
@@ -60,13 +64,20 @@ export function InvoiceEditor({ route }: ScreenProps<'InvoiceEditor'>): ReactEle
   const [jobInvoiceId] = useState(useNextInvoiceId(jobId));
   const { recordId, initialFields, save } = useRecordEditor<EditorFields>({
     record: invoice,
-    blankFields: useBlankInvoice(jobId, route.params.customerId ?? ''),
+    blankFields: useBlankInvoice(jobId, route.params.customerId ?? '', quote),
     rejectedId,
     buildCreate: (fields, id) => ({
       type: 'createInvoice',
-      input: jobId ? { ...fields, id: jobInvoiceId, jobId } : { ...fields, id },
+      input: {
+        ...fields,
+        ...(jobId ? { id: jobInvoiceId, jobId } : { id }),
+        shownTaxRate: taxRate,
+      },
     }),
-    buildUpdate: (changes, id) => ({ type: 'updateInvoice', input: { ...changes, id } }),
+    buildUpdate: (changes, id) => ({
+      type: 'updateInvoice',
+      input: { ...changes, id, shownTaxRate: taxRate },
+    }),
   });
   const form = useForm({ defaultValues: pickEditorFields(initialFields) });
   const [customerId, lines] = useWatch({ control: form.control, name: ['customerId', 'lines'] });

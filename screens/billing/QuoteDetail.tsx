@@ -21,7 +21,7 @@ function QuoteScreen({ quote }: { quote: Quote }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const submit = useSubmitMutations();
-  const { send, handOver, sheet } = useSendActions(quote);
+  const { send, handOver, revocations, sheet } = useSendActions(quote);
   const acceptSheet = useToggle();
   const convertSheet = useToggle();
   // The job of a quote has the quote's ID, so this also holds before the job exists.
@@ -80,7 +80,7 @@ function QuoteScreen({ quote }: { quote: Quote }): ReactElement {
       document={quote}
       mainAction={isAccepted ? convert : send || duplicate}
       secondAction={quote.status === 'draft' ? edit : accept || recordDeposit}
-      menuItems={[edit, send, handOver, accept, convert, duplicate, decline]}
+      menuItems={[edit, send, handOver, accept, convert, duplicate, ...revocations, decline]}
     >
       {sheet}
       <ConfirmSheet

@@ -51,8 +51,14 @@ export function QuoteEditor({ route }: ScreenProps<'QuoteEditor'>): ReactElement
       terms: quoteTerms,
     },
     rejectedId,
-    buildCreate: (fields, id) => ({ type: 'createQuote', input: { ...fields, id } }),
-    buildUpdate: (changes, id) => ({ type: 'updateQuote', input: { ...changes, id } }),
+    buildCreate: (fields, id) => ({
+      type: 'createQuote',
+      input: { ...fields, id, shownTaxRate: taxRate },
+    }),
+    buildUpdate: (changes, id) => ({
+      type: 'updateQuote',
+      input: { ...changes, id, shownTaxRate: taxRate },
+    }),
   });
   const form = useForm({ defaultValues: formatQuoteValues(initialFields) });
   const [customerId, lines] = useWatch({ control: form.control, name: ['customerId', 'lines'] });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MenuItem } from '../../components/MenuSheet';
+import { hasActiveLink } from '../../domain/billing/deliveryRules';
 import type { BillingDocument } from '../../domain/billing/records';
 import { getDocumentReference, isSendable } from '../../domain/billing/status';
 import { useSubmitMutations } from '../../hooks/useSubmitMutations';
@@ -13,6 +14,8 @@ export interface SendActions {
   /** Each action is `false` when the document's status does not allow it. */
   send: MenuItem | false;
   handOver: MenuItem | false;
+  /** One for each recipient who holds a link. */
+  revocations: MenuItem[];
   sheet: ReactElement;
 }
 
@@ -22,15 +25,19 @@ export function useSendActions(document: BillingDocument): SendActions {
   const submit = useSubmitMutations();
   const sheet = useToggle();
   const canSend = isSendable(document, useToday());
-  const hasDeliveries = useDocumentDeliveries(document).length > 0;
+  const reference = getDocumentReference(document);
+  const deliveries = useDocumentDeliveries(document);
+  const linkRecipients = new Set(
+    deliveries.filter(hasActiveLink).map(({ recipient }) => recipient),
+  );
 
   function handleHandOver(): void {
-    submit({ type: 'handOverDocument', input: getDocumentReference(document) });
+    submit({ type: 'handOverDocument', input: reference });
   }
 
   return {
     send: canSend && {
-      title: t(hasDeliveries ? 'billing.detail.sendAgain' : 'billing.detail.send'),
+      title: t(deliveries.length > 0 ? 'billing.detail.sendAgain' : 'billing.detail.send'),
       icon: 'paper-plane-outline',
       onPress: sheet.open,
     },
@@ -40,6 +47,17 @@ export function useSendActions(document: BillingDocument): SendActions {
         icon: 'hand-right-outline',
         onPress: handleHandOver,
       },
+    revocations: [...linkRecipients].map(recipient => ({
+      title: t('billing.revoke.menuTitle', { recipient }),
+      icon: 'unlink-outline',
+      isDestructive: true,
+      confirmation: {
+        title: t('billing.revoke.title'),
+        message: t('billing.revoke.message', { recipient }),
+        confirmTitle: t('billing.revoke.confirm'),
+      },
+      onPress: () => submit({ type: 'revokeDocumentLinks', input: { ...reference, recipient } }),
+    })),
     sheet: (
       <SendSheet
         document={document}

@@ -80,7 +80,13 @@ export async function createIssuedInvoice(owner, fields = {}) {
 }
 
 export async function getPagePath(server, { companyId }, type, document) {
-  const url = await getDocumentUrl(server.services, companyId, { type, documentId: document.id });
+  const url = await getDocumentUrl(server.services, {
+    companyId,
+    type,
+    documentId: document.id,
+    deliveryId: null,
+    hasPaymentDetails: true,
+  });
   return new URL(url).pathname;
 }
 

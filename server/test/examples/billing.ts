@@ -65,6 +65,13 @@ export default {
   handOverDocument: async owner => ({
     body: { type: 'invoice', documentId: (await createInvoice(owner)).id },
   }),
+  revokeDocumentLinks: async owner => ({
+    body: {
+      type: 'invoice',
+      documentId: (await createInvoice(owner)).id,
+      recipient: 'dana@example.com',
+    },
+  }),
 
   listPayments: buildListExample(buildPaymentExample()),
   getPayment: buildPaymentExample(),

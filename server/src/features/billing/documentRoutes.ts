@@ -5,7 +5,12 @@ import { idParamsSchema, idSchema, textSchema } from '../../http/schemas';
 import { defineMutation } from '../../records/mutationOperation';
 import { defineReadOperations } from '../../records/readOperations';
 import { enqueueDelivery } from '../documents/deliveries';
-import { documentReferenceSchema, invoiceFieldsSchema, quoteFieldsSchema } from './schemas';
+import {
+  documentReferenceSchema,
+  invoiceFieldsSchema,
+  quoteFieldsSchema,
+  shownTaxRateSchema,
+} from './schemas';
 
 export const documentOperations: Operation[] = [
   ...defineReadOperations({
@@ -22,7 +27,12 @@ export const documentOperations: Operation[] = [
     path: '/quotes',
     input: quoteFieldsSchema
       .partial()
-      .extend({ id: idSchema, customerId: idSchema, siteId: idSchema }),
+      .extend({
+        id: idSchema,
+        customerId: idSchema,
+        siteId: idSchema,
+        shownTaxRate: shownTaxRateSchema,
+      }),
     status: 201,
     returns: 'quote',
   }),
@@ -31,7 +41,7 @@ export const documentOperations: Operation[] = [
     summary: 'Change the given fields of an open quote',
     method: 'patch',
     path: '/quotes/{id}',
-    input: quoteFieldsSchema.partial().extend({ id: idSchema }),
+    input: quoteFieldsSchema.partial().extend({ id: idSchema, shownTaxRate: shownTaxRateSchema }),
     returns: 'quote',
   }),
   defineMutation({
@@ -74,7 +84,7 @@ export const documentOperations: Operation[] = [
     input: invoiceFieldsSchema
       .extend({ jobId: idSchema.nullable() })
       .partial()
-      .extend({ id: idSchema, customerId: idSchema }),
+      .extend({ id: idSchema, customerId: idSchema, shownTaxRate: shownTaxRateSchema }),
     status: 201,
     returns: 'invoice',
   }),
@@ -83,7 +93,7 @@ export const documentOperations: Operation[] = [
     summary: 'Change the given fields of a draft invoice, or of a sent one with no payment',
     method: 'patch',
     path: '/invoices/{id}',
-    input: invoiceFieldsSchema.partial().extend({ id: idSchema }),
+    input: invoiceFieldsSchema.partial().extend({ id: idSchema, shownTaxRate: shownTaxRateSchema }),
     returns: 'invoice',
   }),
   defineMutation({
@@ -122,5 +132,12 @@ export const documentOperations: Operation[] = [
     method: 'post',
     path: '/handovers',
     input: documentReferenceSchema,
+  }),
+  defineMutation({
+    type: 'revokeDocumentLinks',
+    summary: 'Revoke the links to a quote or an invoice that were sent to one recipient',
+    method: 'post',
+    path: '/link-revocations',
+    input: documentReferenceSchema.extend({ recipient: textSchema }),
   }),
 ];

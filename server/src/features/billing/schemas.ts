@@ -59,6 +59,10 @@ export const invoiceFieldsSchema = contentSchema.extend({
   dueDate: dateSchema,
 });
 
+export const shownTaxRateSchema = z.number().optional().meta({
+  description: 'The rate that the user saw. A draft keeps it if the company has ever had it.',
+});
+
 const documentShape = {
   id: idSchema,
   number: z.string().nullable(),
@@ -83,6 +87,7 @@ export const billingTables: RecordTables<BillingRecords> = {
       .object({
         id: idSchema,
         paymentStatus: z.enum(paymentAccountStatuses),
+        formerTaxRates: z.array(z.number()),
         ...preferencesSchema.shape,
         ...nextNumbersSchema.shape,
       })

@@ -6,10 +6,11 @@ import { putRecord } from '@domain/records';
 import { requireRecord, type RuleContext } from '@domain/rule';
 import { enqueueJob, type BackgroundJob } from '../../jobs/job';
 import { runCompanyWrite, type CompanyWrite } from '../../records/companyWrite';
+import { readSnapshot } from '../../records/readSnapshot';
 import { loadRecords } from '../../records/recordQueries';
 import type { Services } from '../../services';
 import { buildDocumentMessage, buildReminderMessage } from './documentMessages';
-import { findDocumentRecords, getParentReference, readSnapshot } from './documentRecords';
+import { findDocumentRecords, getParentReference } from './documentRecords';
 import { transports, UndeliverableError } from './transports';
 
 interface DeliveryRequest {
@@ -43,7 +44,7 @@ async function transmitDelivery(
     ...records,
     company,
     recipient: delivery.recipient,
-    hasPaymentDetails,
+    link: { ...reference, companyId, deliveryId: delivery.id, hasPaymentDetails },
     subjectPrefix: needsReminder ? 'Reminder: ' : '',
     message: needsReminder
       ? buildReminderMessage(company.name, document)
@@ -79,6 +80,18 @@ async function attemptDelivery(
   }
 }
 
+/** A delivery that was revoked during the attempt stays revoked. */
+async function saveOutcome(
+  write: CompanyWrite,
+  deliveryId: string,
+  outcome: DeliveryOutcome,
+): Promise<void> {
+  const [delivery] = await loadRecords(write, 'delivery', 'id', deliveryId);
+  if (delivery?.status === 'queued') {
+    await write.saveChanges([putRecord('delivery', { ...delivery, ...outcome })]);
+  }
+}
+
 /**
  * Counts its own retries, so that the last one can mark the delivery as failed. `maxAttempts`
  * covers only a database error or a stopped process.
@@ -96,13 +109,13 @@ export const deliverDocumentJob: BackgroundJob<DeliveryRequest> = {
     const outcome = await attemptDelivery(services, request, delivery);
     if (outcome) {
       await runCompanyWrite(services.database, companyId, write =>
-        write.saveChanges([putRecord('delivery', { ...delivery, ...outcome })]),
+        saveOutcome(write, deliveryId, outcome),
       );
     }
   },
 };
 
-/** The `afterSave` of `sendDocument`. The attached PDF holds no more than its sender may read. */
+/** The `afterSave` of `sendDocument`. The link and the PDF show no more than the sender may read. */
 export function enqueueDelivery(
   { database, companyId }: CompanyWrite,
   { input, context }: { input: { id: string }; context: RuleContext },

@@ -3,8 +3,6 @@ import type { BillingDocument, DocumentReference, Payment } from '@domain/billin
 import { getNetCents } from '@domain/billing/status';
 import type { Customer, Site } from '@domain/customers/records';
 import { findRecords, requireRecord, type RuleSteps } from '@domain/rule';
-import { runRuleSteps } from '../../records/companyWrite';
-import type { Services } from '../../services';
 
 export interface CountedPayment {
   payment: Payment;
@@ -61,16 +59,4 @@ export function getParentReference({
     return { type: 'quote', documentId: quoteId };
   }
   throw new Error('Expected quoteId or invoiceId to be set');
-}
-
-/** Reads from one snapshot without the company's lock, so that balances and payments agree. */
-export function readSnapshot<Result>(
-  { database }: Services,
-  companyId: string,
-  steps: RuleSteps<Result>,
-): Promise<Result> {
-  return database
-    .transaction()
-    .setIsolationLevel('repeatable read')
-    .execute(transaction => runRuleSteps({ database: transaction, companyId }, steps));
 }

@@ -15,9 +15,10 @@ import { loadLetterhead } from '../../pdf/letterhead';
 import { renderPdf } from '../../pdf/renderPdf';
 import { drawTable } from '../../pdf/table';
 import type { Pdf } from '../../pdf/theme';
+import { readSnapshot } from '../../records/readSnapshot';
 import type { Services } from '../../services';
 import { getStatusNotice, listAmountNotes } from './documentNotices';
-import { findDocumentRecords, readSnapshot, type DocumentRecords } from './documentRecords';
+import { findDocumentRecords, type DocumentRecords } from './documentRecords';
 import { formatContact, formatPaymentMethod, formatDocumentName } from './documentText';
 import { drawDocumentTotals, sumCountedCents } from './documentTotals';
 
@@ -99,7 +100,7 @@ export async function renderDocumentPdf(
   services: Services,
   companyId: string,
   reference: DocumentReference,
-  { hasPaymentDetails = true } = {},
+  { hasPaymentDetails }: { hasPaymentDetails: boolean },
 ): Promise<Buffer> {
   const records = await readSnapshot(services, companyId, findDocumentRecords(reference));
   const letterhead = await loadLetterhead(services, companyId);

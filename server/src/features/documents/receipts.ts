@@ -4,8 +4,8 @@ import { formatCents, formatFullDate } from '@domain/format';
 import type { Database } from '../../db/database';
 import { enqueueJob, type BackgroundJob } from '../../jobs/job';
 import { loadLetterhead } from '../../pdf/letterhead';
+import { readSnapshot } from '../../records/readSnapshot';
 import { sendContractorMail } from './contractorMail';
-import { readSnapshot } from './documentRecords';
 import { formatDocumentName, formatPaymentMethod } from './documentText';
 import { findReceiptRecords, renderReceiptPdf, type ReceiptRecords } from './receiptPdf';
 

@@ -67,7 +67,8 @@ async function queueReminderIfDue(
   await enqueueJob(database, deliverDocumentJob, {
     companyId,
     deliveryId,
-    hasPaymentDetails: true,
+    // A technician may have chosen the destination.
+    hasPaymentDetails: false,
     isReminder: true,
   });
 }

@@ -6,7 +6,7 @@ import { defineOperation, type Operation } from '../../http/operation';
 import { idParamsSchema } from '../../http/schemas';
 import { loadLetterhead } from '../../pdf/letterhead';
 import { pdfContentType } from '../../pdf/renderPdf';
-import { readSnapshot } from './documentRecords';
+import { readSnapshot } from '../../records/readSnapshot';
 import { renderDocumentPdf } from './pdf';
 import { findReceiptRecords, renderReceiptPdf } from './receiptPdf';
 import { sizingReportOperations } from './sizingReport/routes';

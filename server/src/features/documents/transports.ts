@@ -1,9 +1,8 @@
 import type { Delivery } from '@domain/billing/records';
-import { getDocumentReference } from '@domain/billing/status';
 import type { Company } from '@domain/company/records';
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import type { Services } from '../../services';
-import { getDocumentUrl } from '../payments/documentLinks';
+import { getDocumentUrl, type DocumentLink } from '../payments/documentLinks';
 import { sendContractorMail } from './contractorMail';
 import type { DocumentMessage } from './documentMessages';
 import type { DocumentRecords } from './documentRecords';
@@ -18,7 +17,7 @@ export interface OutgoingDocument extends DocumentRecords {
   recipient: string;
   message: DocumentMessage;
   subjectPrefix: string;
-  hasPaymentDetails: boolean;
+  link: DocumentLink;
 }
 
 /** An SMTP reply of 5xx is permanent, and one of 4xx asks for a later attempt. */
@@ -28,17 +27,17 @@ function isRecipientRefusal(error: unknown): boolean {
 }
 
 async function sendByEmail(services: Services, outgoing: OutgoingDocument): Promise<void> {
-  const { company, customer, document, message, hasPaymentDetails } = outgoing;
-  const reference = getDocumentReference(document);
-  const url = await getDocumentUrl(services, company.id, reference);
-  const content = await renderDocumentPdf(services, company.id, reference, { hasPaymentDetails });
+  const { company, customer, document, message, link } = outgoing;
+  const { hasPaymentDetails } = link;
+  const url = await getDocumentUrl(services, link);
+  const content = await renderDocumentPdf(services, company.id, link, { hasPaymentDetails });
   try {
     await sendContractorMail(services, company, {
       to: outgoing.recipient,
       subject: `${outgoing.subjectPrefix}${formatDocumentName(document)} from ${company.name}`,
       paragraphs: [`Hello ${customer.name},`, message.summary, 'A copy is attached.'],
       link: { label: message.linkLabel, url },
-      pdf: { baseName: document.number ?? reference.type, content },
+      pdf: { baseName: document.number ?? link.type, content },
     });
   } catch (error) {
     throw isRecipientRefusal(error) ? new UndeliverableError('address_refused') : error;
@@ -46,7 +45,7 @@ async function sendByEmail(services: Services, outgoing: OutgoingDocument): Prom
 }
 
 async function sendByText(services: Services, outgoing: OutgoingDocument): Promise<void> {
-  const { company, document, message, recipient } = outgoing;
+  const { link, message, recipient } = outgoing;
   if (!services.gateways.sms) {
     throw new UndeliverableError('sms_unavailable');
   }
@@ -54,7 +53,7 @@ async function sendByText(services: Services, outgoing: OutgoingDocument): Promi
   if (!phoneNumber?.isPossible()) {
     throw new UndeliverableError('incomplete_phone');
   }
-  const url = await getDocumentUrl(services, company.id, getDocumentReference(document));
+  const url = await getDocumentUrl(services, link);
   await services.gateways.sms.sendSms({
     to: phoneNumber.number,
     text: `${message.summary} ${message.linkLabel}: ${url}`,

@@ -6,6 +6,7 @@ import sharp from 'sharp';
 import { sendPage } from '../../pages/sendPage';
 import { resolveServerPath } from '../../paths';
 import type { Services } from '../../services';
+import { sendLogo } from '../files/sendLogo';
 import { loadFile } from '../files/service';
 import { getCompany } from './pageContext';
 
@@ -66,14 +67,9 @@ export function createInstallRouter(services: Services): Router {
       const icon = await renderIcon(services, getCompany(response), size);
       response.set('Cache-Control', publicCacheControl).type('png').send(icon);
     })
-    .get('/logo', async (_request, response) => {
-      const { id, logoFileId } = getCompany(response);
-      if (logoFileId === null) {
-        throw new DomainError('not_found');
-      }
-      const { contentType, content } = await loadFile(services, id, logoFileId);
-      response.set('Cache-Control', publicCacheControl).type(contentType).send(content);
-    })
+    .get('/logo', (_request, response) =>
+      sendLogo(services, response, getCompany(response), publicCacheControl),
+    )
     .get('/serviceWorker.js', async (_request, response) => {
       response.type('js').send(await readAsset('serviceWorker.js'));
     })

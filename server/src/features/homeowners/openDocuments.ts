@@ -58,7 +58,12 @@ export async function loadOpenDocuments(
   return Promise.all(
     documents.map(async document => ({
       ...(isQuote(document) ? summarizeQuote(document) : summarizeInvoice(document, today)),
-      url: await getDocumentUrl(services, homeowner.companyId, getDocumentReference(document)),
+      url: await getDocumentUrl(services, {
+        ...getDocumentReference(document),
+        companyId: homeowner.companyId,
+        deliveryId: null,
+        hasPaymentDetails: true,
+      }),
     })),
   );
 }

@@ -39,11 +39,12 @@ async function hasPayment(
  */
 export async function startCheckout(
   services: Services,
-  { companyId, ...reference }: DocumentLink,
+  link: DocumentLink,
   form: CheckoutForm,
 ): Promise<string> {
-  const checkoutId = hashToken(JSON.stringify([reference.documentId, form]));
-  const pageUrl = await getDocumentUrl(services, companyId, reference);
+  const { companyId, type, documentId } = link;
+  const checkoutId = hashToken(JSON.stringify([documentId, form]));
+  const pageUrl = await getDocumentUrl(services, link);
   const returnUrl = `${pageUrl}?payment=${checkoutId}`;
   // A payment whose webhook is late or lost must count before more is asked for.
   await reconcileAccount(services, companyId);
@@ -51,15 +52,15 @@ export async function startCheckout(
     return returnUrl;
   }
   const scope = { database: services.database, companyId };
-  const document = await runRuleSteps(scope, requireRecord(reference.type, reference.documentId));
+  const document = await runRuleSteps(scope, requireRecord(type, documentId));
   const { method, receiptEmail } = form;
   const cents = parseCentsInput(form.amount) ?? NaN;
   await runRuleSteps(scope, validateCheckout(document, { cents, receiptEmail }));
   const description =
-    reference.type === 'quote' ? `Deposit for ${document.number}` : formatDocumentName(document);
+    type === 'quote' ? `Deposit for ${document.number}` : formatDocumentName(document);
   return callGateway(services, gateway =>
     gateway.openCheckout(companyId, checkoutId, {
-      reference,
+      reference: { type, documentId },
       method,
       cents,
       description,

@@ -5,6 +5,10 @@ import { hashToken } from '../auth/secrets';
 
 export interface DocumentLink extends DocumentReference {
   companyId: string;
+  /** The delivery that carries the link and can revoke it, or `null` in the homeowner app. */
+  deliveryId: string | null;
+  /** Whether the page and its PDF list each payment. A link shows no more than its sender may read. */
+  hasPaymentDetails: boolean;
 }
 
 /** 132 bits in base64url, which leaves room in a text message. */
@@ -13,17 +17,17 @@ const tokenLength = 22;
 const pagePaths: Record<DocumentType, string> = { quote: '/quote', invoice: '/pay' };
 
 /**
- * Returns the address of a document's hosted page, which is the same on every call. The token is
+ * Returns the address of the hosted page, which is the same on every call for `link`. The token is
  * derived from `SECRET_KEY` and stored only as a hash, so a copy of the database opens no page.
  * Call it outside `runCompanyWrite`, because it writes on a connection of its own.
  */
 export async function getDocumentUrl(
   { config, database }: Services,
-  companyId: string,
-  { type, documentId }: DocumentReference,
+  link: DocumentLink,
 ): Promise<string> {
+  const { companyId, type, documentId, deliveryId, hasPaymentDetails } = link;
   const token = createHmac('sha256', config.SECRET_KEY)
-    .update(`document-link:${companyId}:${type}:${documentId}`)
+    .update(`document-link:${companyId}:${type}:${documentId}:${deliveryId}:${hasPaymentDetails}`)
     .digest('base64url')
     .slice(0, tokenLength);
   await database
@@ -33,29 +37,39 @@ export async function getDocumentUrl(
       companyId,
       quoteId: type === 'quote' ? documentId : null,
       invoiceId: type === 'invoice' ? documentId : null,
+      deliveryId,
+      hasPaymentDetails,
     })
     .onConflict(conflict => conflict.doNothing())
     .execute();
   return new URL(`${pagePaths[type]}/${token}`, config.PUBLIC_URL).href;
 }
 
-/** Returns `null` for a token that `getDocumentUrl` never issued. */
+/** Returns `null` for a token that `getDocumentUrl` never issued, or whose delivery is revoked. */
 export async function resolveDocumentToken(
   { database }: Services,
   token: string,
 ): Promise<DocumentLink | null> {
-  const link = await database
-    .selectFrom('documentLinks')
+  const row = await database
+    .selectFrom('documentLinks as links')
+    .leftJoin('deliveries', join =>
+      join
+        .onRef('deliveries.companyId', '=', 'links.companyId')
+        .onRef('deliveries.id', '=', 'links.deliveryId'),
+    )
     .select(({ fn }) => [
-      'companyId',
-      'quoteId',
-      fn.coalesce('quoteId', 'invoiceId').$notNull().as('documentId'),
+      'links.companyId',
+      'links.quoteId',
+      fn.coalesce('links.quoteId', 'links.invoiceId').$notNull().as('documentId'),
+      'links.deliveryId',
+      'links.hasPaymentDetails',
     ])
-    .where('tokenHash', '=', hashToken(token))
+    .where('links.tokenHash', '=', hashToken(token))
+    .where('deliveries.status', 'is distinct from', 'revoked')
     .executeTakeFirst();
-  if (!link) {
+  if (!row) {
     return null;
   }
-  const { companyId, quoteId, documentId } = link;
-  return { companyId, type: quoteId ? 'quote' : 'invoice', documentId };
+  const { quoteId, ...link } = row;
+  return { ...link, type: quoteId ? 'quote' : 'invoice' };
 }

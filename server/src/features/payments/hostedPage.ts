@@ -14,11 +14,11 @@ import { parseInput } from '../../http/schemas';
 import { reportRefusal } from '../../pages/errorPage';
 import { sendPage } from '../../pages/sendPage';
 import { runRuleSteps } from '../../records/companyWrite';
+import { readSnapshot } from '../../records/readSnapshot';
 import type { Services } from '../../services';
 import { consumeAttempt } from '../auth/attemptLimits';
-import { readSnapshot } from '../documents/documentRecords';
 import { renderDocumentPdf } from '../documents/pdf';
-import { loadFile } from '../files/service';
+import { sendLogo } from '../files/sendLogo';
 import { checkoutFormSchema, confirmCheckout, startCheckout } from './checkout';
 import { getDocumentUrl, resolveDocumentToken, type DocumentLink } from './documentLinks';
 import { findHostedDocument } from './hostedDocument';
@@ -75,11 +75,12 @@ async function sendDocumentPage(
     pagePath,
     status: getDisplayStatus(document, hosted.today),
     balanceCents: getBalanceCents(document),
-    paymentRows: listPaymentSummaries(payments),
+    paymentRows: link.hasPaymentDetails ? listPaymentSummaries(payments) : [],
     revision: calculateRevision(document),
     invoiceUrl:
       issuedInvoice &&
-      (await getDocumentUrl(services, companyId, {
+      (await getDocumentUrl(services, {
+        ...link,
         type: 'invoice',
         documentId: issuedInvoice.id,
       })),
@@ -152,22 +153,18 @@ export function createHostedPageRouter(services: Services, type: DocumentType): 
     )
     .get('/:token/pdf', async (request, response) => {
       const link = await requireLink(services, type, request.params.token);
-      const { companyId, documentId } = link;
+      const { companyId, documentId, hasPaymentDetails } = link;
       const { number } = await runRuleSteps(
         { database, companyId },
         requireRecord(type, documentId),
       );
-      const content = await renderDocumentPdf(services, companyId, link);
+      const content = await renderDocumentPdf(services, companyId, link, { hasPaymentDetails });
       response.attachment(`${number}.pdf`).set('Cache-Control', 'no-store').send(content);
     })
     .get('/:token/logo', async (request, response) => {
       const { companyId } = await requireLink(services, type, request.params.token);
       const scope = { database, companyId };
-      const { logoFileId } = await runRuleSteps(scope, requireRecord('company', companyId));
-      if (logoFileId === null) {
-        throw new DomainError('not_found');
-      }
-      const { contentType, content } = await loadFile(services, companyId, logoFileId);
-      response.type(contentType).set('Cache-Control', 'private, max-age=3600').send(content);
+      const company = await runRuleSteps(scope, requireRecord('company', companyId));
+      await sendLogo(services, response, company, 'private, max-age=3600');
     });
 }

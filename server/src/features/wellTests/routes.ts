@@ -3,7 +3,7 @@ import { defineOperation, type Operation } from '../../http/operation';
 import { idParamsSchema } from '../../http/schemas';
 import { loadLetterhead } from '../../pdf/letterhead';
 import { pdfContentType } from '../../pdf/renderPdf';
-import { readSnapshot } from '../documents/documentRecords';
+import { readSnapshot } from '../../records/readSnapshot';
 import { flowTestOperations } from './flowTestRoutes';
 import { readingOperations } from './readingRoutes';
 import { findReportRecords, renderFlowTestReport } from './report';
