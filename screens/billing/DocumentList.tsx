@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
 import { ListPlaceholder } from '../../components/ListPlaceholder';
@@ -30,11 +30,10 @@ export function DocumentList({ type, onAdd, ...header }: DocumentListProps): Rea
   const today = useToday();
   const documents = useAppSelector(state => selectSortedDocuments(state, type));
   const [filter, setFilter] = useState<DocumentFilter>(blankFilter);
-  const deferredFilter = useDeferredValue(filter);
-  const directory = useAppSelector(state => selectDirectoryForQuery(state, deferredFilter.query));
+  const directory = useAppSelector(state => selectDirectoryForQuery(state, filter.query));
   const matches = useMemo(
-    () => filterDocuments(documents, deferredFilter, { directory, today }),
-    [documents, deferredFilter, directory, today],
+    () => filterDocuments(documents, filter, { directory, today }),
+    [documents, filter, directory, today],
   );
 
   const emptyPlaceholder = (

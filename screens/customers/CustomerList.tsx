@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -32,12 +32,11 @@ export function CustomerList({ directory, footer }: CustomerListProps): ReactEle
   const navigation = useAppNavigation();
   const refreshControl = useSyncRefreshControl();
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
   const { entries, isApproximate } = useMemo(
-    () => searchDirectory(directory, deferredQuery),
-    [directory, deferredQuery],
+    () => searchDirectory(directory, query),
+    [directory, query],
   );
-  const serialMatches = useAppSelector(state => selectSerialMatches(state, deferredQuery));
+  const serialMatches = useAppSelector(state => selectSerialMatches(state, query));
   const hasSerialMatches = serialMatches.length > 0;
   const handlePress = useCallback(
     (customerId: string) => navigation.navigate('CustomerDetail', { customerId }),
@@ -45,7 +44,7 @@ export function CustomerList({ directory, footer }: CustomerListProps): ReactEle
   );
 
   function renderItem({ item, index }: { item: DirectoryEntry; index: number }): ReactElement {
-    const startsLetter = !deferredQuery && getInitial(item) !== getInitial(entries[index - 1]);
+    const startsLetter = !query && getInitial(item) !== getInitial(entries[index - 1]);
     return (
       <>
         {startsLetter && (
