@@ -13,9 +13,16 @@ import type { Locator } from './location';
 import type { Push } from './push';
 import type { OpenStorage } from './storage';
 
+/** The operator's pages. */
+export interface LegalUrls {
+  terms: string;
+  privacy: string;
+}
+
 /** Everything that the app needs from the device. The entry point supplies it. */
 export interface AppPlatform {
   apiUrl: string;
+  legalUrls: LegalUrls;
   deviceName: string;
   generateId(): string;
   /** The device's language codes, such as `es`, most preferred first. */

@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
-import type { AppPlatform } from './appPlatform';
+import type { AppPlatform, LegalUrls } from './appPlatform';
 import { nativeBarcodeScanner } from './barcodeScanner';
 import { nativeBiometrics } from './biometrics';
 import { createNetInfoConnectivity } from './connectivity';
@@ -26,10 +26,12 @@ function getDeviceName(): string {
 
 export function createNativePlatform(settings: {
   apiUrl: string;
+  legalUrls: LegalUrls;
   sentryDsn?: string;
 }): AppPlatform {
   return {
     apiUrl: settings.apiUrl,
+    legalUrls: settings.legalUrls,
     deviceName: getDeviceName(),
     generateId: randomUUID,
     getPreferredLanguages: () => getLocales().flatMap(locale => locale.languageCode ?? []),

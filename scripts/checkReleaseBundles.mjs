@@ -15,6 +15,8 @@ const environment = {
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
   EXPO_PUBLIC_API_URL: 'https://api.wellhead.example',
+  EXPO_PUBLIC_TERMS_URL: 'https://wellhead.example/terms',
+  EXPO_PUBLIC_PRIVACY_URL: 'https://wellhead.example/privacy',
 };
 
 function buildBundle(platform, bundlePath) {

@@ -3,6 +3,7 @@ import { createElement } from 'react';
 import { View } from 'react-native';
 import { createFakeBarcodeScanner } from '../dev/fakes/barcodeScanner';
 import { createFakeBiometrics } from '../dev/fakes/biometrics';
+import { fakeLegalUrls } from '../dev/fakes/legalUrls';
 import { createFakePush } from '../dev/fakes/push';
 import { createMemoryEntitlements } from './memoryEntitlements';
 
@@ -44,6 +45,7 @@ export function createMemoryPlatform(apiUrl) {
 
   return {
     apiUrl,
+    legalUrls: fakeLegalUrls,
     deviceName: 'Test phone',
     generateId: () => randomUUID(),
     getPreferredLanguages: () => ['en'],

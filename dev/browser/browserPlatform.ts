@@ -7,6 +7,7 @@ import { devApiUrl } from '../devApiUrl';
 import { createFakeBarcodeScanner } from '../fakes/barcodeScanner';
 import { createFakeBiometrics } from '../fakes/biometrics';
 import { createFakeEntitlements } from '../fakes/entitlements';
+import { fakeLegalUrls } from '../fakes/legalUrls';
 import { createFakePush } from '../fakes/push';
 import { browserDateTimePicker } from './dateTimePicker';
 import { browserDocumentPicker } from './documentPicker';
@@ -51,6 +52,7 @@ const locator: Locator = {
 export async function createBrowserPlatform(): Promise<AppPlatform> {
   return {
     apiUrl: devApiUrl,
+    legalUrls: fakeLegalUrls,
     deviceName: 'Browser preview',
     generateId: () => crypto.randomUUID(),
     getPreferredLanguages: () => navigator.languages.map(tag => new Intl.Locale(tag).language),

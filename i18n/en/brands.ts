@@ -45,6 +45,7 @@ export const brands = {
     pending: 'The store is waiting for approval. {{brand}} unlocks once the payment goes through.',
     unconfirmed: 'You are subscribed. {{brand}} unlocks as soon as Wellhead can be reached.',
   },
+  legal: { terms: 'Terms of use', privacy: 'Privacy policy' },
   restore: 'Restore purchases',
   restored: 'Restored {{brands}}',
   nothingToRestore: 'This store account has no active subscription.',

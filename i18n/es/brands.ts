@@ -50,6 +50,7 @@ export const brands: Translation['brands'] = {
     unconfirmed:
       'Ya tiene la suscripción. {{brand}} se desbloquea en cuanto haya conexión con Wellhead.',
   },
+  legal: { terms: 'Términos de uso', privacy: 'Política de privacidad' },
   restore: 'Restaurar compras',
   restored: 'Se restauró: {{brands}}',
   nothingToRestore: 'Esta cuenta de la tienda no tiene suscripciones activas.',

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
 import { RowGroup } from '../../components/Card';
+import { LegalLinks } from '../../components/LegalLinks';
 import { ListPlaceholder } from '../../components/ListPlaceholder';
 import { Notice } from '../../components/Notice';
 import { ScreenLayout } from '../../components/ScreenLayout';
@@ -72,13 +73,9 @@ export function PumpBrands(): ReactElement {
           onPress={() => openExternalUrl(entitlements.managementUrl)}
         />
       )}
+      <LegalLinks />
       <PlanBrandSheet isOpen={planBrandSheet.isOpen} onClose={planBrandSheet.close} />
-      <UnlockSheet
-        brand={selectedBrand}
-        modelNames={undefined}
-        isOpen={unlockSheet.isOpen}
-        onClose={unlockSheet.close}
-      />
+      <UnlockSheet brand={selectedBrand} isOpen={unlockSheet.isOpen} onClose={unlockSheet.close} />
     </ScreenLayout>
   );
 }

@@ -5,11 +5,11 @@ import { usePalette } from '../../hooks/useThemedStyles';
 import { layout } from '../../styles/layout';
 import { sizes, spacing } from '../../styles/tokens';
 
-/** Takes the place of a button while the store works. */
+/** Replaces a button while the store works. */
 export function StoreProgress({ text }: { text: string }): ReactElement {
   return (
     <View aria-live="polite" style={styles.progress}>
-      <ActivityIndicator color={usePalette().primary} />
+      <ActivityIndicator aria-hidden color={usePalette().primary} />
       <AppText color="muted" style={layout.shrink}>
         {text}
       </AppText>

@@ -2,6 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Hairline, RowGroup } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
+import { LegalLinks } from '../../components/LegalLinks';
 import { ListRow } from '../../components/ListRow';
 import { ModalSheet, type SheetProps } from '../../components/ModalSheet';
 import { selectUsableBrands } from '../../store/catalog/selectors';
@@ -14,7 +15,8 @@ import { PlanBrandButton } from './PlanBrandButton';
 
 interface UnlockSheetProps extends SheetProps {
   brand: string;
-  modelNames: string[] | undefined;
+  /** The brand's models that match the open sizing. */
+  modelNames?: string[];
 }
 
 export function UnlockSheet({
@@ -65,6 +67,7 @@ export function UnlockSheet({
         onUnlocked={onClose}
       />
       <RestoreButton variant="plain" />
+      <LegalLinks />
     </ModalSheet>
   );
 }
