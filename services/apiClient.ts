@@ -38,6 +38,11 @@ export type ApiClient = { [M in Method]: SendRequest<M> } & {
     path: Path,
     options: RequestOptions<paths[Path]['get']>,
   ): Promise<ArrayBuffer>;
+  /** A POST whose response is a file. */
+  downloadByPost<Path extends PathWith<'post'>>(
+    path: Path,
+    options: RequestOptions<paths[Path]['post']>,
+  ): Promise<ArrayBuffer>;
 };
 
 export const requestTimeoutMs = 15_000;
@@ -113,5 +118,6 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     patch: createSender('patch'),
     delete: createSender('delete'),
     download: createSender('get', 'arraybuffer'),
+    downloadByPost: createSender('post', 'arraybuffer'),
   } as ApiClient;
 }

@@ -24,7 +24,7 @@ export function ShareSizingButton({ sizing }: { sizing: Sizing }): ReactElement 
 
   function downloadReport(): Promise<ArrayBuffer> {
     return id === undefined
-      ? api.download('/sizing-report', { query: { sizing: JSON.stringify(sizing) } })
+      ? api.downloadByPost('/sizing-report', { body: sizing })
       : api.download('/sizing-runs/{id}/pdf', { path: { id } });
   }
 

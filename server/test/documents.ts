@@ -5,17 +5,13 @@ import { runCompanyWrite, runRuleSteps } from '../src/records/companyWrite';
 import { readPdfPages } from './pdfText';
 import { buildSizingRun } from './records';
 
-export async function downloadPages(member, path, query = {}) {
-  const response = await member.api
-    .get(path)
-    .query(query)
-    .expect(200)
-    .expect('Content-Type', 'application/pdf');
+export async function downloadPages(member, path) {
+  const response = await member.api.get(path).expect(200).expect('Content-Type', 'application/pdf');
   return readPdfPages(response.body);
 }
 
-export async function downloadText(member, path, query = {}) {
-  return (await downloadPages(member, path, query)).join('\n');
+export async function downloadText(member, path) {
+  return (await downloadPages(member, path)).join('\n');
 }
 
 export function buildUnsavedSizing(fields = {}) {

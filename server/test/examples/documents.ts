@@ -13,6 +13,6 @@ export default {
     return { params: { id: run.id } };
   },
   downloadUnsavedSizingPdf: async owner => ({
-    query: { sizing: JSON.stringify(buildUnsavedSizing({ wellId: (await createWell(owner)).id })) },
+    body: buildUnsavedSizing({ wellId: (await createWell(owner)).id }),
   }),
 };

@@ -1,10 +1,9 @@
-import { DomainError } from '@domain/errors';
 import type { Actor } from '@domain/permissions';
 import { calculateDesignTdh, checkDesign } from '@domain/pumps/design';
 import { assertValid } from '@domain/validation';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { defineOperation, type Operation } from '../../../http/operation';
-import { idParamsSchema, parseInput } from '../../../http/schemas';
+import { idParamsSchema } from '../../../http/schemas';
 import { pdfContentType } from '../../../pdf/renderPdf';
 import { loadVisibleRecord } from '../../../records/readOperations';
 import { sizingRunInputSchema } from '../../pumps/schemas';
@@ -13,16 +12,10 @@ import type { ReportedSizing } from './reportRecords';
 
 const unsavedSizingSchema = sizingRunInputSchema.omit({ id: true }).required();
 
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    throw new DomainError('malformed_request');
-  }
-}
-
-function parseUnsavedSizing(json: string, { memberId }: Actor): ReportedSizing {
-  const sizing = parseInput(unsavedSizingSchema, parseJson(json));
+function buildReportedSizing(
+  sizing: z.infer<typeof unsavedSizingSchema>,
+  { memberId }: Actor,
+): ReportedSizing {
   assertValid(checkDesign(sizing));
   const { tdhFt } = calculateDesignTdh(sizing);
   assertValid({ pipeIdIn: Number.isFinite(tdhFt) ? null : { code: 'invalid' } });
@@ -48,14 +41,14 @@ export const sizingReportOperations: Operation[] = [
   }),
   defineOperation({
     id: 'downloadUnsavedSizingPdf',
-    summary: 'Download the report of a sizing, given as the JSON body of saveSizingRun without id',
-    method: 'get',
+    summary: 'Download the report of a sizing that is not saved. Stores nothing.',
+    method: 'post',
     path: '/sizing-report',
     access: 'sizing.read',
-    query: z.strictObject({ sizing: z.string() }),
+    body: unsavedSizingSchema,
     response: 'file',
-    async handle({ services, actor, query }) {
-      const run = parseUnsavedSizing(query.sizing, actor);
+    async handle({ services, actor, body }) {
+      const run = buildReportedSizing(body, actor);
       return {
         contentType: pdfContentType,
         content: await renderSizingReport(services, actor, run),
