@@ -57,6 +57,14 @@ test('a linked homeowner is reminded where they sign in', async () => {
   expect(messages.at(-1).text).toContain('due for a checkup on May 11, 2027');
 });
 
+test('the reminder of an overdue checkup is in the past tense', async () => {
+  const { email } = await createDueWell();
+
+  const [message] = await collectMessages(email, '2027-06-01T17:00:00.000Z');
+
+  expect(message.text).toContain('was due for a checkup on May 11, 2027');
+});
+
 test('no reminder is sent at night', async () => {
   const { email } = await createDueWell();
 

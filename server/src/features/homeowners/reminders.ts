@@ -21,6 +21,7 @@ const sendingHours = { start: '09:00', end: '18:00' };
 interface DueCheckup {
   care: WellCare;
   dueDate: CalendarDate;
+  isOverdue: boolean;
 }
 
 async function listUnremindedCheckups(
@@ -41,14 +42,16 @@ async function listUnremindedCheckups(
   const day = { today: toCalendarDate(now, timeZone), timeZone };
   return careRecords.flatMap(care => {
     const dueDate = findDueCheckup(care, jobsById.get(care.jobId), day)?.dueDate;
-    return dueDate && !remindedKeys.has(`${care.id}:${dueDate}`) ? [{ care, dueDate }] : [];
+    return dueDate && !remindedKeys.has(`${care.id}:${dueDate}`)
+      ? [{ care, dueDate, isOverdue: dueDate < day.today }]
+      : [];
   });
 }
 
 async function sendReminder(
   services: Services,
   company: Company,
-  { care, dueDate }: DueCheckup,
+  { care, dueDate, isOverdue }: DueCheckup,
 ): Promise<void> {
   await services.database.transaction().execute(async database => {
     const scope = { database, companyId: company.id };
@@ -72,7 +75,7 @@ async function sendReminder(
     const url = `${getHomeownerAppUrl(services.config, company.id)}requests/new?wellId=${well.id}`;
     await enqueueHomeownerMessage(database, company, contact, {
       subject: 'Time for your well checkup',
-      text: `${well.name} at ${site.address} is due for a checkup on ${formatFullDate(dueDate)}. Get in touch to book it.`,
+      text: `${well.name} at ${site.address} ${isOverdue ? 'was' : 'is'} due for a checkup on ${formatFullDate(dueDate)}. Get in touch to book it.`,
       link: link && { label: 'Request a visit', url },
     });
   });
