@@ -5,6 +5,7 @@ import { FieldRow } from '../../components/forms/FieldFrame';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { TextField } from '../../components/forms/TextField';
 import { Section } from '../../components/Section';
+import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { checkCompanyCurve } from '../../domain/pumps/companyCurves';
 import { listCurvePoints } from '../../domain/pumps/curveValidation';
 import { assertValid } from '../../domain/validation';
@@ -24,8 +25,9 @@ import {
 export function CompanyCurveEditor({ route }: ScreenProps<'CompanyCurveEditor'>): ReactElement {
   const { curveId, rejectedId } = route.params;
   const { t } = useTranslation();
+  const companyCurve = useRecord('companyCurve', curveId);
   const editor = useRecordEditor<CurveFields>({
-    record: useRecord('companyCurve', curveId),
+    record: companyCurve,
     blankFields: blankCurveFields,
     rejectedId,
     buildCreate: (fields, id) => ({ type: 'createCompanyCurve', input: { ...fields, id } }),
@@ -46,6 +48,9 @@ export function CompanyCurveEditor({ route }: ScreenProps<'CompanyCurveEditor'>)
     showSuccessToast(t('sizing.curves.saved'));
   }
 
+  if (curveId && !companyCurve) {
+    return <UnavailableScreen title={t('sizing.curves.edit')} reason="missing" />;
+  }
   return (
     <FormScreen
       title={t(curveId ? 'sizing.curves.edit' : 'sizing.curves.newTitle')}
