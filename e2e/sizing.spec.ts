@@ -68,7 +68,7 @@ test('choosing a pipe sets its inside diameter and C factor', async ({ phone, ba
 
   await phone.tap('Pipe: 1″ PE');
   await phone.tapText('1¼″ steel');
-  await phone.tap('Edit diameter and C factor');
+  await phone.tap(/^1.381 in inside · C 100. Edit/);
 
   await expect(phone.getField('Inside diameter')).toHaveValue('1.381');
   await expect(phone.getField('C factor')).toHaveValue('100');

@@ -21,7 +21,7 @@ export interface CurveDraft {
   source: string;
 }
 
-export const minCurvePointCount = 3;
+const minCurvePointCount = 3;
 export const maxCurvePointCount = 60;
 const maxNameLength = 80;
 /** Real curves can rise slightly near shutoff. A larger rise is a typing error. */

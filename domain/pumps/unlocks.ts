@@ -1,6 +1,6 @@
 import type { BrandUnlock } from './records';
 
-export function isUnlockActive({ expiresAt }: BrandUnlock, now: Date): boolean {
+function isUnlockActive({ expiresAt }: BrandUnlock, now: Date): boolean {
   return expiresAt === null || new Date(expiresAt) > now;
 }
 

@@ -21,7 +21,7 @@ export const sizing = {
     steel: '{{size}}″ steel',
     custom: 'Custom',
     detail: '{{diameter}} in inside · C {{c}}',
-    edit: 'Edit diameter and C factor',
+    edit: '{{detail}}. Edit diameter and C factor',
   },
   units: { minutes: 'min', feetPerSecond: 'ft/s' },
   options: {

@@ -22,7 +22,7 @@ export const sizing: Translation['sizing'] = {
     steel: '{{size}}″ acero',
     custom: 'Otra',
     detail: '{{diameter}} in interior · C {{c}}',
-    edit: 'Editar diámetro y factor C',
+    edit: '{{detail}}. Editar diámetro y factor C',
   },
   units: { minutes: 'min', feetPerSecond: 'ft/s' },
   options: {

@@ -6,7 +6,8 @@ import type { ChartPoint, CurveChartGeometry } from '../../domain/pumps/curveCha
 import { usePalette } from '../../hooks/useThemedStyles';
 import { fonts } from '../../styles/tokens';
 
-const callout = { width: 156, height: 26, offset: 14 };
+// SVG text cannot be measured before it is drawn, so the width comes from the character count.
+const callout = { characterWidth: 6.6, padding: 20, height: 26, offset: 14 };
 
 export function ChartAxes({ geometry }: { geometry: CurveChartGeometry }): ReactElement {
   const { t } = useTranslation();
@@ -53,7 +54,8 @@ interface DutyMarkerProps {
 
 export function DutyMarker({ plot, dutyPoint, label }: DutyMarkerProps): ReactElement {
   const palette = usePalette();
-  const calloutX = Math.max(plot.left + 2, dutyPoint.x - callout.width - 6);
+  const calloutWidth = (label?.length ?? 0) * callout.characterWidth + callout.padding;
+  const calloutX = Math.max(plot.left + 2, dutyPoint.x - calloutWidth - 6);
   const fitsBelow = dutyPoint.y + callout.offset + callout.height < plot.bottom;
   const calloutY = fitsBelow
     ? dutyPoint.y + callout.offset
@@ -81,13 +83,13 @@ export function DutyMarker({ plot, dutyPoint, label }: DutyMarkerProps): ReactEl
           <Rect
             x={calloutX}
             y={calloutY}
-            width={callout.width}
+            width={calloutWidth}
             height={callout.height}
             rx={6}
             fill={palette.text}
           />
           <Text
-            x={calloutX + callout.width / 2}
+            x={calloutX + calloutWidth / 2}
             y={calloutY + 17}
             textAnchor="middle"
             fontFamily={fonts.semiBold}

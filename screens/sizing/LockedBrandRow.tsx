@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { StatusBadge } from '../../components/StatusBadge';
@@ -25,14 +24,11 @@ export function LockedBrandRow({ brand, modelNames, onPress }: LockedBrandRowPro
   return (
     <ListRow
       title={brand}
+      subtitle={modelNames ? formatMatches(modelNames) : t('brands.locked')}
       leading={<Icon name="lock-closed-outline" color="muted" />}
       trailing={<StatusBadge tone="primary" label={t('brands.statuses.locked')} />}
       hasChevron={false}
       onPress={onPress}
-    >
-      <AppText variant="secondary" numberOfLines={2}>
-        {modelNames ? formatMatches(modelNames) : t('brands.locked')}
-      </AppText>
-    </ListRow>
+    />
   );
 }

@@ -37,6 +37,7 @@ export function PlanBrandSheet({ isOpen, onClose }: SheetProps): ReactElement {
                 />
               }
               hasChevron={false}
+              isSelected={name === selectedBrand}
               onPress={() => setSelectedBrand(name)}
             />
           ))}

@@ -29,6 +29,7 @@ export function SizingFields({ errorTexts }: Pick<ParsedSizing, 'errorTexts'>): 
   const pipeSheet = useToggle();
   const [isEditingPipe, setIsEditingPipe] = useState(false);
   const feet = t('common.units.feet');
+  const pipeDetail = formatPipeDetail({ pipeIdIn: Number(pipeIdIn), c: Number(c) });
 
   function handlePipeSelect(id: string): void {
     const option = findPipeOption(id);
@@ -78,12 +79,12 @@ export function SizingFields({ errorTexts }: Pick<ParsedSizing, 'errorTexts'>): 
       ) : (
         <Pressable
           role="button"
-          aria-label={t('sizing.pipe.edit')}
+          aria-label={t('sizing.pipe.edit', { detail: pipeDetail })}
           onPress={() => setIsEditingPipe(true)}
           style={({ pressed }) => [styles.pipeDetail, pressed && layout.pressed]}
         >
           <AppText variant="label" color="link">
-            {formatPipeDetail({ pipeIdIn: Number(pipeIdIn), c: Number(c) })}
+            {pipeDetail}
           </AppText>
           <Icon name="create-outline" size={16} color="link" />
         </Pressable>
