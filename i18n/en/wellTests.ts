@@ -22,6 +22,7 @@ export const wellTests = {
     title: 'Readings and tests',
     trends: 'Trends',
     latest: 'Reading',
+    empty: 'No readings or flow tests for this well yet.',
   },
   readings: {
     title: 'Readings',

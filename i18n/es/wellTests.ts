@@ -24,6 +24,7 @@ export const wellTests: Translation['wellTests'] = {
     title: 'Lecturas y aforos',
     trends: 'Tendencias',
     latest: 'Lectura',
+    empty: 'Este pozo aún no tiene lecturas ni aforos.',
   },
   readings: {
     title: 'Lecturas',

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, ButtonRow } from '../../components/ActionButton';
 import { RowGroup } from '../../components/Card';
+import { EmptySectionText } from '../../components/EmptySectionText';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { RecordSyncBadge } from '../../components/RecordSyncBadge';
@@ -38,7 +39,7 @@ export function WellReadingsSection({ wellId }: { wellId: string }): ReactElemen
       note={latest && t('wellTests.section.trends')}
       onNotePress={openReadings}
     >
-      {hasRecords && (
+      {hasRecords ? (
         <RowGroup>
           {runningTests.map(test => (
             <FlowTestRow key={test.id} test={test} />
@@ -56,6 +57,8 @@ export function WellReadingsSection({ wellId }: { wellId: string }): ReactElemen
             <FlowTestRow key={test.id} test={test} />
           ))}
         </RowGroup>
+      ) : (
+        <EmptySectionText text={t('wellTests.section.empty')} />
       )}
       {canEdit && (
         <ButtonRow>
