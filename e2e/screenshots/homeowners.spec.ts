@@ -16,6 +16,7 @@ test('homeowner app', async ({ page, backend, capture }) => {
   await page.goto(`/home/${companyId}/`);
   await capture('homeowners-01-sign-in', page);
   await requestHomeCode(page, companyId, email);
+  await page.getByLabel('Code', { exact: true }).waitFor();
   await capture('homeowners-02-code', page);
   await openHomeSession(page, backend, companyId, email);
   await capture('homeowners-03-home', page);

@@ -25,6 +25,8 @@ test('finished flow test', async ({ phone, capture }) => {
   await phone.getText(/^Tested by/).scrollIntoViewIfNeeded();
   await capture('wellTests-06-measurements');
   await (await shareReport(phone)).saveAs('build/screenshots/wellTests-report.pdf');
+  await phone.tap('More actions');
+  await capture('wellTests-06-menu');
 });
 
 test('running flow test', async ({ phone, capture }) => {
