@@ -12,6 +12,7 @@ import { waitForDatabase } from '../db/outage';
 import { accountingBackgroundJobs } from '../features/accounting/backgroundJobs';
 import { deleteExpiredCredentialsJob } from '../features/auth/cleanupJob';
 import { documentBackgroundJobs } from '../features/documents/backgroundJobs';
+import { deleteUnreferencedFilesJob } from '../features/files/cleanupJob';
 import { homeownerBackgroundJobs } from '../features/homeowners/backgroundJobs';
 import { importBackgroundJobs } from '../features/imports/backgroundJobs';
 import { notificationBackgroundJobs } from '../features/notifications/backgroundJobs';
@@ -25,6 +26,7 @@ const backgroundJobs: BackgroundJob<unknown>[] = [
   sendMailJob,
   sendSmsJob,
   deleteExpiredCredentialsJob,
+  deleteUnreferencedFilesJob,
   ...maintenanceJobs,
   ...notificationBackgroundJobs,
   ...paymentBackgroundJobs,
