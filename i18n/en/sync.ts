@@ -50,7 +50,6 @@ export const sync = {
   fix: 'Fix',
   photo: 'Photo',
   uploading: 'Uploading, {{percent}}%',
-  moreQueued: 'And {{count}} more',
   discardTitle: 'Discard this change?',
   discardMessage: 'It was never saved to your company, and cannot be brought back.',
   download: {

@@ -24,7 +24,6 @@ export const sync: Translation['sync'] = {
   fix: 'Corregir',
   photo: 'Foto',
   uploading: 'Subiendo, {{percent}}%',
-  moreQueued: 'Y {{count}} más',
   discardTitle: '¿Descartar este cambio?',
   discardMessage: 'Nunca se guardó en su empresa y no se puede recuperar.',
   download: {

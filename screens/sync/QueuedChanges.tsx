@@ -1,15 +1,20 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
-import { RowGroup } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useAppSelector } from '../../store/hooks';
-import { describeInput } from './describeInput';
+import { ExpandableRows } from '../jobs/ExpandableRows';
+import { MutationDetails } from './MutationDetails';
 
-const maxShownCount = 50;
+interface QueuedRow {
+  id: string;
+  title: string;
+  details: ReactNode;
+  instant: string;
+}
 
 export function QueuedChanges(): ReactElement {
   const { t } = useTranslation();
@@ -19,46 +24,41 @@ export function QueuedChanges(): ReactElement {
 
   const mutationRows = outbox
     .filter(entry => entry.status === 'queued')
-    .map(entry => ({
+    .map((entry): QueuedRow => ({
       id: entry.id,
       title: t(`sync.mutations.${entry.type}`),
-      detail: describeInput(entry),
+      details: <MutationDetails mutation={entry} />,
       instant: entry.occurredAt,
     }));
   const uploadRows = uploads
     .filter(upload => upload.status === 'queued')
-    .map(({ fileId, updatedAt }) => ({
+    .map(({ fileId, updatedAt }): QueuedRow => ({
       id: fileId,
       title: t('sync.photo'),
-      detail:
-        active?.fileId === fileId
-          ? t('sync.uploading', { percent: Math.round(active.progress * 100) })
-          : '',
+      details: active?.fileId === fileId && (
+        <AppText variant="secondary">
+          {t('sync.uploading', { percent: Math.round(active.progress * 100) })}
+        </AppText>
+      ),
       instant: updatedAt,
     }));
   const rows = [...mutationRows, ...uploadRows];
 
   return (
     <Section title={t('sync.waiting')} note={String(rows.length)}>
-      <RowGroup>
-        {rows.slice(0, maxShownCount).map(({ id, title, detail, instant }) => (
+      <ExpandableRows
+        items={rows}
+        renderRow={({ id, title, details, instant }) => (
           <ListRow
             key={id}
             title={title}
             leading={<IconTile icon="cloud-upload-outline" tone="warning" />}
             trailing={<AppText variant="secondary">{formatDayOfInstant(instant)}</AppText>}
           >
-            {detail !== '' && (
-              <AppText variant="secondary" numberOfLines={2}>
-                {detail}
-              </AppText>
-            )}
+            {details}
           </ListRow>
-        ))}
-        {rows.length > maxShownCount && (
-          <ListRow title={t('sync.moreQueued', { count: rows.length - maxShownCount })} />
         )}
-      </RowGroup>
+      />
     </Section>
   );
 }

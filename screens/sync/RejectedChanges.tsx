@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { Section } from '../../components/Section';
 import { StoredImage } from '../../components/StoredImage';
 import { useAppNavigation } from '../../navigation/routes';
@@ -11,7 +10,7 @@ import type { OutboxEntry } from '../../store/outbox/entries';
 import { discardUpload, retryUpload } from '../../store/uploads/actions';
 import { radii } from '../../styles/tokens';
 import { findCorrection } from './corrections';
-import { describeInput } from './describeInput';
+import { MutationDetails } from './MutationDetails';
 import { RejectedCard } from './RejectedCard';
 
 function RejectedMutation({ entry }: { entry: OutboxEntry }): ReactElement {
@@ -19,7 +18,6 @@ function RejectedMutation({ entry }: { entry: OutboxEntry }): ReactElement {
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const openEditor = findCorrection(entry.type);
-  const description = describeInput(entry);
   return (
     <RejectedCard
       title={t(`sync.mutations.${entry.type}`)}
@@ -32,7 +30,7 @@ function RejectedMutation({ entry }: { entry: OutboxEntry }): ReactElement {
       }
       onDiscard={() => dispatch(discardRejectedEntry(entry.id))}
     >
-      {description !== '' && <AppText selectable>{description}</AppText>}
+      <MutationDetails mutation={entry} />
     </RejectedCard>
   );
 }

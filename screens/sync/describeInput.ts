@@ -1,23 +1,38 @@
 import { formatCents, formatNumber, joinDetails } from '../../domain/format';
 import type { Mutation } from '../../domain/mutations';
+import { formatDateAs, formatTimeOfDay } from '../../utils/format';
 
-/** IDs and the values of enumerations, which mean nothing to the user. */
+/** IDs, instants and the values of enumerations, which mean nothing to the user. */
 const internalFieldPattern =
-  /^(id|svgPath|type|status|role|method|source|direction|order|phase|failureReason)$|Ids?$|At$/;
+  /^(id|svgPath|type|status|role|method|source|direction|order|phase|failureReason|color)$|Ids?$|At$/;
+
+function formatNumberValue(value: number, field: string): string {
+  if (field.endsWith('Cents')) {
+    return formatCents(value);
+  }
+  return /year$/i.test(field) ? String(value) : formatNumber(value, 6);
+}
+
+function formatTextValue(value: string, field: string): string {
+  if (/date$/i.test(field)) {
+    return formatDateAs(value, 'monthDayYear');
+  }
+  return field.startsWith('arrival') ? formatTimeOfDay(value) : value;
+}
 
 function listTypedValues(value: unknown, field: string): string[] {
   if (internalFieldPattern.test(field)) {
     return [];
   }
   if (typeof value === 'number') {
-    return [field.endsWith('Cents') ? formatCents(value) : formatNumber(value, 6)];
+    return [formatNumberValue(value, field)];
   }
   if (typeof value === 'object' && value !== null) {
     return Object.entries(value).flatMap(([childField, child]) =>
       listTypedValues(child, childField),
     );
   }
-  return typeof value === 'string' ? [value] : [];
+  return typeof value === 'string' ? [formatTextValue(value, field)] : [];
 }
 
 /** What the user typed into a mutation, on one line. */
