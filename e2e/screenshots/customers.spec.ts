@@ -67,6 +67,31 @@ test('offline', async ({ phone, capture }) => {
   await capture('customers-well-unknown');
   await phone.openTab('Customers');
   await capture('customers-offline');
-  await phone.tap(/Offline/);
-  await capture('sync-queued');
+});
+
+test('editors and the archive', async ({ phone, capture }) => {
+  await phone.setOffline(true);
+  await phone.openTab('Customers');
+  await phone.tapText('Abbott Dairy');
+  await phone.tap('Add site');
+  await phone.fill({ Latitude: '130' });
+  await phone.tap('Save');
+  await capture('customers-site-editor-error');
+  await phone.tap('Back');
+  await phone.tap('Discard');
+  await phone.tap('More actions');
+  await phone.tap('Edit customer');
+  await capture('customers-editor');
+  await phone.tap('Back');
+  await phone.tap('More actions');
+  await phone.tap('Archive');
+  await phone.getText('Archive Abbott Dairy?').waitFor();
+  await capture('customers-archive');
+  await phone.tap('Archive');
+  await phone.getText(/This is archived/).waitFor();
+  await capture('customers-detail-archived');
+  await phone.tap('Back');
+  await phone.page.getByRole('searchbox').fill('zzzz');
+  await phone.tap(/^Archived customers/);
+  await capture('customers-archived');
 });

@@ -3,6 +3,7 @@ export const dates = {
   month: 'MMMM',
   shortMonth: 'MMM',
   monthYear: 'MMMM YYYY',
+  shortMonthYear: 'MMM YYYY',
   monthDay: 'MMM D',
   monthDayYear: 'MMM D, YYYY',
   weekday: 'dddd',

@@ -4,6 +4,7 @@ export const dates: Translation['dates'] = {
   month: 'MMMM',
   shortMonth: 'MMM',
   monthYear: 'MMMM YYYY',
+  shortMonthYear: 'MMM YYYY',
   monthDay: 'D MMM',
   monthDayYear: 'D MMM YYYY',
   weekday: 'dddd',

@@ -5,11 +5,11 @@ import { ScreenLayout } from '../../components/ScreenLayout';
 import { Section } from '../../components/Section';
 import { TwoPane } from '../../components/TwoPane';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
-import { joinDetails } from '../../domain/format';
-import { useDateFormat } from '../../hooks/useDateFormat';
+import { toCalendarDate } from '../../domain/calendar';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { useRecord } from '../../store/records/hooks';
-import { usePermission } from '../../store/session/hooks';
+import { useCompany, usePermission } from '../../store/session/hooks';
+import { formatDateAs } from '../../utils/format';
 import { AccountingErrorNotice } from '../accounting/AccountingErrorNotice';
 import { CustomerBillingSection } from '../billing/CustomerBillingSection';
 import { HomeownerLinkSection } from '../homeowners/HomeownerLinkSection';
@@ -23,7 +23,7 @@ export function CustomerDetail({ route }: ScreenProps<'CustomerDetail'>): ReactE
   const { customerId } = route.params;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { formatDayOfInstant } = useDateFormat();
+  const { timeZone } = useCompany();
   const canEdit = usePermission('customers.edit');
   const customer = useRecord('customer', customerId);
   const sites = useCustomerSites(customerId);
@@ -34,7 +34,9 @@ export function CustomerDetail({ route }: ScreenProps<'CustomerDetail'>): ReactE
   return (
     <ScreenLayout
       title={customer.name}
-      subtitle={joinDetails(t('customers.detail.since'), formatDayOfInstant(customer.createdAt))}
+      subtitle={t('customers.detail.added', {
+        date: formatDateAs(toCalendarDate(customer.createdAt, timeZone), 'monthYear'),
+      })}
       actions={
         <RecordMenu
           type="customer"
