@@ -14,6 +14,7 @@ import {
 import type { Job } from '../../domain/jobs/records';
 import { useToday } from '../../hooks/useToday';
 import { useToggle } from '../../hooks/useToggle';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAppDispatch } from '../../store/hooks';
 import { useRecord } from '../../store/records/hooks';
@@ -65,6 +66,8 @@ export function Board(): ReactElement {
   const { navigate } = useAppNavigation();
   const dispatch = useAppDispatch();
   const { height: windowHeight } = useWindowDimensions();
+  const { isLargeText } = useWindowLayout();
+  const hasMonthGrid = windowHeight >= minWindowHeights.monthGrid && !isLargeText;
   const canEdit = usePermission('board.edit');
   const canAddJob = usePermission('jobs.edit');
   const member = useRecord('member', useActor().memberId);
@@ -148,10 +151,7 @@ export function Board(): ReactElement {
         />
         {windowHeight >= minWindowHeights.weekStrip && (
           <BoardCalendar
-            weeks={listCalendarWeeks(
-              windowHeight >= minWindowHeights.monthGrid ? view : 'week',
-              date,
-            )}
+            weeks={listCalendarWeeks(hasMonthGrid ? view : 'week', date)}
             selectedDate={date}
             today={today}
             drag={drag}

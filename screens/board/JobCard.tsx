@@ -8,12 +8,14 @@ import { StatusBadge } from '../../components/StatusBadge';
 import { canMoveJob } from '../../domain/crews/rules';
 import { joinDetails } from '../../domain/format';
 import type { Job } from '../../domain/jobs/records';
+import { canTransitionJob } from '../../domain/jobs/status';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
+import { minLargeFontScale } from '../../hooks/useWindowLayout';
 import { useAppNavigation } from '../../navigation/routes';
 import { useRecord } from '../../store/records/hooks';
 import { usePermission } from '../../store/session/hooks';
 import { layout } from '../../styles/layout';
-import { radii, spacing, textStyles } from '../../styles/tokens';
+import { maxFontScales, radii, spacing, textStyles } from '../../styles/tokens';
 import type { Palette } from '../../theme';
 import { formatTimeOfDay } from '../../utils/format';
 import { JobStatusBadge } from '../jobs/JobStatusBadge';
@@ -21,10 +23,19 @@ import { JobStatusBadge } from '../jobs/JobStatusBadge';
 const textHeight =
   textStyles.rowTitle.lineHeight + textStyles.secondary.lineHeight + textStyles.badge.lineHeight;
 const spacingHeight = 46;
+/** The padding of a second row of badges, with the gap above it. */
+const badgeRowSpacing = 12;
 
-/** The height of a card with the gap above it. Each of its three lines is cut short to fit. */
+/** The lines that the title, the location and the badges each get. Longer text is truncated. */
+function getLineCount(fontScale: number): number {
+  return fontScale >= minLargeFontScale ? 2 : 1;
+}
+
+/** The height of a card with the gap above it. */
 export function getCardRowHeight(fontScale: number): number {
-  return Math.ceil(textHeight * fontScale) + spacingHeight;
+  const lineCount = getLineCount(fontScale);
+  const scaledTextHeight = Math.ceil(textHeight * Math.min(fontScale, maxFontScales.body));
+  return scaledTextHeight * lineCount + spacingHeight + badgeRowSpacing * (lineCount - 1);
 }
 
 interface JobCardProps {
@@ -42,12 +53,16 @@ export const JobCard = memo(function JobCard({
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
   const styles = useThemedStyles(createStyles);
-  const height = getCardRowHeight(useWindowDimensions().fontScale);
+  const { fontScale } = useWindowDimensions();
+  const height = getCardRowHeight(fontScale);
+  const lineCount = getLineCount(fontScale);
   const canMove = usePermission('board.edit') && canMoveJob(job);
   const customer = useRecord('customer', job.customerId);
   const site = useRecord('site', job.siteId);
   // Only the column of undated jobs mixes crews.
   const crew = useRecord('crew', job.date === null ? job.crewId : null);
+  // The card's position already says that a job is scheduled, and Emergency needs the width.
+  const hasStatusBadge = !(job.isEmergency && canTransitionJob(job, 'start'));
 
   if (isLifted) {
     return (
@@ -64,15 +79,19 @@ export const JobCard = memo(function JobCard({
         style={({ pressed }) => [styles.card, pressed && layout.pressed]}
       >
         <View>
-          <AppText variant="rowTitle" numberOfLines={1} style={canMove && styles.titleBesideHandle}>
+          <AppText
+            variant="rowTitle"
+            numberOfLines={lineCount}
+            style={canMove && styles.titleBesideHandle}
+          >
             {job.title}
           </AppText>
-          <AppText variant="secondary" numberOfLines={1}>
+          <AppText variant="secondary" numberOfLines={lineCount}>
             {joinDetails(customer?.name, site?.address)}
           </AppText>
         </View>
-        <View style={styles.badges}>
-          <JobStatusBadge status={job.status} />
+        <View style={[styles.badges, lineCount > 1 && styles.wrappingBadges]}>
+          {hasStatusBadge && <JobStatusBadge status={job.status} />}
           {job.isEmergency && <StatusBadge tone="error" label={t('board.emergency')} />}
           <RecordSyncBadge type="job" id={job.id} />
           <AppText variant="secondary" numberOfLines={1} style={layout.shrink}>
@@ -119,5 +138,6 @@ const createStyles = (palette: Palette) =>
     },
     titleBesideHandle: { marginRight: spacing.large + spacing.tiny },
     badges: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+    wrappingBadges: { flexWrap: 'wrap' },
     handle: { position: 'absolute', top: spacing.small, right: spacing.small },
   });
