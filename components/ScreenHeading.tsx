@@ -52,7 +52,7 @@ export function ScreenHeading({
         {subtitle ? (
           <AppText
             variant="secondary"
-            numberOfLines={2}
+            numberOfLines={4}
             maxFontSizeMultiplier={maxFontScales.title}
           >
             {subtitle}

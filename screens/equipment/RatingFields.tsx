@@ -6,6 +6,8 @@ import { SelectField } from '../../components/forms/SelectField';
 import { TextField } from '../../components/forms/TextField';
 import { ratingNamesByType, type RatingName } from '../../domain/equipment/ratings';
 import { phases, wireGauges } from '../../domain/equipment/records';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
+import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/tokens';
 import { getRatingUnit } from './equipmentText';
 import type { ItemValues } from './itemValues';
@@ -37,10 +39,11 @@ function RatingField({ name }: { name: RatingName }): ReactElement {
 /** The ratings that the form's type of item has. */
 export function RatingFields(): ReactElement {
   const type = useWatch<ItemValues, 'type'>({ name: 'type' });
+  const { isLargeText } = useWindowLayout();
   return (
-    <View style={styles.grid}>
+    <View style={isLargeText ? layout.stack : styles.grid}>
       {ratingNamesByType[type].map(name => (
-        <View key={`${type}.${name}`} style={styles.cell}>
+        <View key={`${type}.${name}`} style={!isLargeText && styles.cell}>
           <RatingField name={name} />
         </View>
       ))}

@@ -8,6 +8,7 @@ import { joinDetails } from '../../domain/format';
 import type { Job } from '../../domain/jobs/records';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { useAppNavigation } from '../../navigation/routes';
 import { useRecord, useRecordsBy } from '../../store/records/hooks';
 import { layout } from '../../styles/layout';
@@ -27,6 +28,7 @@ function VisitRow({ job, isLast }: { job: Job; isLast: boolean }): ReactElement 
   const pulledItems = useRecordsBy('equipment', 'pullJobId', job.id);
   const installedItems = useRecordsBy('equipment', 'installJobId', job.id);
   const photoCount = useRecordsBy('jobPhoto', 'jobId', job.id).length;
+  const lineStyle = useWindowLayout().isLargeText ? styles.stackedLine : layout.spreadRow;
   return (
     <Pressable
       role="button"
@@ -38,16 +40,16 @@ function VisitRow({ job, isLast }: { job: Job; isLast: boolean }): ReactElement 
         {!isLast && <View style={styles.line} />}
       </View>
       <View style={styles.content}>
-        <View style={layout.spreadRow}>
-          <AppText variant="rowTitle" numberOfLines={2} style={layout.fill}>
+        <View style={lineStyle}>
+          <AppText variant="rowTitle" style={layout.shrink}>
             {job.title}
           </AppText>
           <AppText variant="secondary">
             {job.date ? formatDay(job.date) : t('equipment.well.notScheduled')}
           </AppText>
         </View>
-        <View style={layout.spreadRow}>
-          <AppText variant="secondary" style={layout.fill}>
+        <View style={lineStyle}>
+          <AppText variant="secondary" style={layout.shrink}>
             {joinDetails(
               crew?.name,
               formatJobChanges(pulledItems, installedItems),
@@ -85,5 +87,6 @@ const createStyles = (palette: Palette) =>
     rail: { alignItems: 'center', gap: spacing.tiny, paddingTop: spacing.tiny },
     dot: { width: 12, height: 12, borderRadius: radii.pill, backgroundColor: palette.primary },
     line: { flex: 1, width: 2, backgroundColor: palette.border },
+    stackedLine: { alignItems: 'flex-start' },
     content: { flex: 1, gap: 2, paddingBottom: spacing.medium },
   });

@@ -7,6 +7,7 @@ import { Card } from '../../components/Card';
 import { StatusBadge } from '../../components/StatusBadge';
 import { joinDetails } from '../../domain/format';
 import type { Job } from '../../domain/jobs/records';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { useAppNavigation } from '../../navigation/routes';
 import { useRecord } from '../../store/records/hooks';
 import { layout } from '../../styles/layout';
@@ -21,15 +22,16 @@ export function CurrentJobCard({ job }: { job: Job }): ReactElement {
   const navigation = useAppNavigation();
   const customer = useRecord('customer', job.customerId);
   const site = useRecord('site', job.siteId);
+  const { isLargeText } = useWindowLayout();
   return (
     <Card>
       <View>
-        <View style={styles.heading}>
-          <View style={layout.fill}>
+        <View style={isLargeText ? styles.stackedHeading : styles.heading}>
+          <View style={!isLargeText && layout.fill}>
             <AppText variant="pushedTitle">{job.title}</AppText>
             <AppText>{joinDetails(customer?.name, formatArrivalWindow(job))}</AppText>
           </View>
-          <View style={styles.badges}>
+          <View style={isLargeText ? layout.wrappingRow : styles.badges}>
             <JobStatusBadge status={job.status} />
             {job.isEmergency && <StatusBadge tone="error" label={t('jobs.emergency')} />}
           </View>
@@ -52,5 +54,6 @@ export function CurrentJobCard({ job }: { job: Job }): ReactElement {
 
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', gap: spacing.small, marginBottom: 2 },
+  stackedHeading: { flexDirection: 'column-reverse', gap: spacing.small },
   badges: { alignItems: 'flex-end', gap: 2 },
 });
