@@ -51,7 +51,7 @@ export function StoredImage({
       ) : (
         <Image
           source={source}
-          alt=""
+          accessibilityLabel=""
           recyclingKey={fileId}
           contentFit={contentFit}
           onError={() => setFailedAttemptKey(attemptKey)}

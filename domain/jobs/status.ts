@@ -33,7 +33,7 @@ export function alignStatusWithDate(job: Job): Job {
   return canTransitionJob(job, event) ? transitionJob(job, event) : job;
 }
 
-export const openJobStatuses: JobStatus[] = transitions.complete.from;
+const openJobStatuses: JobStatus[] = transitions.complete.from;
 
 /** Whether work on the job is still to be done. */
 export function isJobOpen(job: Job): boolean {

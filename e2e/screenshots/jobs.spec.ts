@@ -70,7 +70,32 @@ test('a new call', async ({ phone, backend, capture }) => {
   await capture('jobs-16-customer');
 });
 
+test('the sheets of a job', async ({ phone, backend, capture }) => {
+  await phone.launch(await backend.openDemoSession('ray'));
+  await phone.tap('Open job');
+  await phone.tap('Add line');
+  await capture('jobs-18-price-picker');
+  await phone.tap('Close');
+  await phone.tap('Add note');
+  await capture('jobs-19-note');
+  await phone.tap('Close');
+  await phone.tap('Add photo');
+  await capture('jobs-20-photo-source');
+  await phone.tap('Close');
+  await phone.tap('More actions');
+  await phone.tap('Cancel job');
+  await phone.getText('Cancel this job?').waitFor();
+  await capture('jobs-21-cancel');
+  await phone.tap('Keep job');
+  await phone.tap('More actions');
+  await phone.tap('Edit job');
+  await capture('jobs-22-editor');
+});
+
 test('an empty day', async ({ phone, backend, capture }) => {
   await phone.launch(await backend.createOwner());
   await capture('jobs-17-empty');
+  await phone.openTab('More');
+  await phone.tapText('Service requests');
+  await capture('jobs-23-inbox-empty');
 });

@@ -58,7 +58,7 @@ export const jobs = {
     chooseWell: 'Choose the well',
     addWell: 'Add the well',
     addOtherWell: 'Add another well',
-    wellHint: 'Needed to log equipment',
+    wellHint: 'Puts this visit in the well’s history',
   },
   notes: {
     title: 'Notes',

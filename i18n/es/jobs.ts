@@ -60,7 +60,7 @@ export const jobs: Translation['jobs'] = {
     chooseWell: 'Elegir el pozo',
     addWell: 'Agregar el pozo',
     addOtherWell: 'Agregar otro pozo',
-    wellHint: 'Necesario para registrar equipo',
+    wellHint: 'Agrega la visita al historial del pozo',
   },
   notes: {
     title: 'Notas',

@@ -26,13 +26,16 @@ export function PhotoTile({ fileId, label, onPress }: PhotoTileProps): ReactElem
   );
   return (
     <View style={styles.tile}>
-      <Pressable
-        role="button"
-        aria-label={label}
-        onPress={() => onPress()}
-        style={({ pressed }) => pressed && layout.pressed}
-      >
-        <StoredImage fileId={fileId} label={label} style={styles.image} />
+      <View>
+        <Pressable
+          role="button"
+          aria-label={label}
+          onPress={() => onPress()}
+          style={({ pressed }) => pressed && layout.pressed}
+        >
+          <StoredImage fileId={fileId} label={label} style={styles.image} />
+        </Pressable>
+        {/* Outside the button, whose label would hide it from a screen reader. */}
         <View style={styles.badge}>
           {status === 'queued' && (
             <StatusBadge
@@ -42,7 +45,7 @@ export function PhotoTile({ fileId, label, onPress }: PhotoTileProps): ReactElem
           )}
           {status === 'rejected' && <StatusBadge tone="error" label={t('sync.notSaved')} />}
         </View>
-      </Pressable>
+      </View>
       {status === 'rejected' && (
         <ActionButton
           title={t('common.retry')}
@@ -58,5 +61,12 @@ export function PhotoTile({ fileId, label, onPress }: PhotoTileProps): ReactElem
 const styles = StyleSheet.create({
   tile: { width: '31.5%' },
   image: { aspectRatio: 1, borderRadius: radii.control },
-  badge: { position: 'absolute', left: spacing.tiny, bottom: spacing.tiny },
+  badge: {
+    position: 'absolute',
+    left: spacing.tiny,
+    right: spacing.tiny,
+    bottom: spacing.tiny,
+    alignItems: 'flex-start',
+    pointerEvents: 'none',
+  },
 });
