@@ -1,7 +1,7 @@
 import { maxMutationsPerPush } from '@domain/mutations';
 import type { RecordChange } from '@domain/records';
 import { z } from 'zod';
-import { errorBodySchema, idSchema, instantSchema, rawTextSchema } from '../../http/schemas';
+import { errorBodySchema, idSchema, rawTextSchema } from '../../http/schemas';
 import { recordTables } from '../../records/recordTables';
 
 export const cursorTextSchema = rawTextSchema.max(200);
@@ -30,7 +30,7 @@ const queuedMutationSchema = z.strictObject({
   id: idSchema,
   type: z.string().meta({ description: 'The operationId of a REST operation' }),
   input: z.unknown().meta({ description: "That operation's path parameters and body, merged" }),
-  occurredAt: instantSchema,
+  occurredAt: z.iso.datetime(),
 });
 
 export const pushRequestSchema = z.strictObject({
