@@ -8,7 +8,7 @@ export interface WindowLayout {
   isLargeText: boolean;
 }
 
-export const minLargeFontScale = 1.5;
+const minLargeFontScale = 1.5;
 
 export function useWindowLayout(): WindowLayout {
   const { width, height, fontScale } = useWindowDimensions();

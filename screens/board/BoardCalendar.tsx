@@ -79,7 +79,7 @@ export function BoardCalendar({
   const styles = useThemedStyles(createStyles);
   const isGrid = weeks.length > 1;
   return (
-    <View role="radiogroup">
+    <View role="radiogroup" style={styles.calendar}>
       {isGrid && (
         <View aria-hidden style={styles.week}>
           {weeks[0]?.map(date => (
@@ -102,6 +102,8 @@ export function BoardCalendar({
 
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
+    // On a narrow phone it extends into the page margins, so that each day stays a full target.
+    calendar: { width: '100%', minWidth: 7 * sizes.touchTarget, alignSelf: 'center' },
     week: { flexDirection: 'row' },
     cell: {
       minHeight: sizes.touchTarget,

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconAction } from '../../components/IconAction';
 import { RecordSyncBadge } from '../../components/RecordSyncBadge';
@@ -10,33 +10,15 @@ import { joinDetails } from '../../domain/format';
 import type { Job } from '../../domain/jobs/records';
 import { canTransitionJob } from '../../domain/jobs/status';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
-import { minLargeFontScale } from '../../hooks/useWindowLayout';
 import { useAppNavigation } from '../../navigation/routes';
 import { useRecord } from '../../store/records/hooks';
 import { usePermission } from '../../store/session/hooks';
 import { layout } from '../../styles/layout';
-import { maxFontScales, radii, spacing, textStyles } from '../../styles/tokens';
+import { radii, spacing } from '../../styles/tokens';
 import type { Palette } from '../../theme';
 import { formatTimeOfDay } from '../../utils/format';
 import { JobStatusBadge } from '../jobs/JobStatusBadge';
-
-const textHeight =
-  textStyles.rowTitle.lineHeight + textStyles.secondary.lineHeight + textStyles.badge.lineHeight;
-const spacingHeight = 46;
-/** The padding of a second row of badges, with the gap above it. */
-const badgeRowSpacing = 12;
-
-/** The lines that the title, the location and the badges each get. Longer text is truncated. */
-function getLineCount(fontScale: number): number {
-  return fontScale >= minLargeFontScale ? 2 : 1;
-}
-
-/** The height of a card with the gap above it. */
-export function getCardRowHeight(fontScale: number): number {
-  const lineCount = getLineCount(fontScale);
-  const scaledTextHeight = Math.ceil(textHeight * Math.min(fontScale, maxFontScales.body));
-  return scaledTextHeight * lineCount + spacingHeight + badgeRowSpacing * (lineCount - 1);
-}
+import { useCardLayout } from './useCardLayout';
 
 interface JobCardProps {
   job: Job;
@@ -53,9 +35,7 @@ export const JobCard = memo(function JobCard({
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
   const styles = useThemedStyles(createStyles);
-  const { fontScale } = useWindowDimensions();
-  const height = getCardRowHeight(fontScale);
-  const lineCount = getLineCount(fontScale);
+  const { height, lineCount, wrapsBadges } = useCardLayout();
   const canMove = usePermission('board.edit') && canMoveJob(job);
   const customer = useRecord('customer', job.customerId);
   const site = useRecord('site', job.siteId);
@@ -90,7 +70,7 @@ export const JobCard = memo(function JobCard({
             {joinDetails(customer?.name, site?.address)}
           </AppText>
         </View>
-        <View style={[styles.badges, lineCount > 1 && styles.wrappingBadges]}>
+        <View style={[styles.badges, wrapsBadges && styles.wrappingBadges]}>
           {hasStatusBadge && <JobStatusBadge status={job.status} />}
           {job.isEmergency && <StatusBadge tone="error" label={t('board.emergency')} />}
           <RecordSyncBadge type="job" id={job.id} />

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import type { CalendarDate } from '../../domain/calendar';
 import { listPeriodDates, type BoardView } from '../../domain/crews/boardPeriod';
@@ -8,10 +7,10 @@ import { sizes } from '../../styles/tokens';
 import { useCrews } from '../crews/useCrews';
 import { buildColumns, type BoardColumn } from './boardColumns';
 import { selectJobsOnDate } from './boardJobs';
-import { getCardRowHeight } from './JobCard';
+import { useCardLayout } from './useCardLayout';
 
 export function useBoardColumns(view: BoardView, date: CalendarDate): BoardColumn[] {
-  const { fontScale } = useWindowDimensions();
+  const cardHeight = useCardLayout().height;
   const crews = useCrews();
   const dates = useMemo(() => listPeriodDates(view, date), [view, date]);
   const datedJobs = useAppSelector(
@@ -20,7 +19,7 @@ export function useBoardColumns(view: BoardView, date: CalendarDate): BoardColum
   );
   const undatedJobs = useAppSelector(state => selectJobsOnDate(state, null));
   return useMemo(() => {
-    const rowHeights = { card: getCardRowHeight(fontScale), dayHeader: sizes.touchTarget };
+    const rowHeights = { card: cardHeight, dayHeader: sizes.touchTarget };
     return buildColumns({ dates, datedJobs, undatedJobs, crews, rowHeights });
-  }, [dates, datedJobs, undatedJobs, crews, fontScale]);
+  }, [dates, datedJobs, undatedJobs, crews, cardHeight]);
 }
