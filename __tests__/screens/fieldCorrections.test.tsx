@@ -129,3 +129,15 @@ test.each(cases)(
     );
   },
 );
+
+test('a rejected change to a job links to that job', async () => {
+  const server = await startApiServer();
+  const { jobId } = seedRecords(server);
+  applyOnServer(server, 'cancelJob', { id: jobId });
+  await renderWithRejection(server, { type: 'startJob', input: { id: jobId } });
+
+  await pressButton(/1 change was not saved/);
+  await pressButton('Open job');
+
+  expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
+});

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { ActionButton } from '../../components/ActionButton';
 import { Section } from '../../components/Section';
 import { StoredImage } from '../../components/StoredImage';
 import { useAppNavigation } from '../../navigation/routes';
@@ -10,6 +11,7 @@ import type { OutboxEntry } from '../../store/outbox/entries';
 import { discardUpload, retryUpload } from '../../store/uploads/actions';
 import { radii } from '../../styles/tokens';
 import { findCorrection } from './corrections';
+import { findSubjectJob } from './describeSubject';
 import { MutationDetails } from './MutationDetails';
 import { RejectedCard } from './RejectedCard';
 
@@ -18,6 +20,7 @@ function RejectedMutation({ entry }: { entry: OutboxEntry }): ReactElement {
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const openEditor = findCorrection(entry.type);
+  const job = useAppSelector(state => findSubjectJob(state.replica.tables, entry));
   return (
     <RejectedCard
       title={t(`sync.mutations.${entry.type}`)}
@@ -31,6 +34,15 @@ function RejectedMutation({ entry }: { entry: OutboxEntry }): ReactElement {
       onDiscard={() => dispatch(discardRejectedEntry(entry.id))}
     >
       <MutationDetails mutation={entry} />
+      {job && (
+        <ActionButton
+          title={t('today.openJob')}
+          icon="open-outline"
+          variant="plain"
+          isCompact
+          onPress={() => navigation.navigate('JobDetail', { jobId: job.id })}
+        />
+      )}
     </RejectedCard>
   );
 }

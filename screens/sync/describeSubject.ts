@@ -1,4 +1,5 @@
 import { joinDetails } from '../../domain/format';
+import type { Job } from '../../domain/jobs/records';
 import type { Mutation } from '../../domain/mutations';
 import { getRecord } from '../../store/records/queries';
 import type { RecordTables } from '../../store/records/tables';
@@ -30,9 +31,19 @@ function listNames(tables: RecordTables, id: string): string[] {
   return record ? [record.name] : [];
 }
 
+function getSubjectIds({ input }: Mutation): SubjectIds {
+  return (input ?? {}) as SubjectIds;
+}
+
+export function findSubjectJob(tables: RecordTables, mutation: Mutation): Job | undefined {
+  const { id, jobId } = getSubjectIds(mutation);
+  const candidateId = jobId ?? id;
+  return candidateId ? getRecord(tables, 'job', candidateId) : undefined;
+}
+
 /** The job, well, customer or crew that a mutation concerns, without the names that it sets. */
-export function describeSubject(tables: RecordTables, { input }: Mutation): string {
-  const ids = (input ?? {}) as SubjectIds;
+export function describeSubject(tables: RecordTables, mutation: Mutation): string {
+  const ids = getSubjectIds(mutation);
   const names = subjectFields
     .map(field => ids[field])
     .map(id => (id ? listNames(tables, id) : []))
