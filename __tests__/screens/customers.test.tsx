@@ -85,6 +85,16 @@ test('a rejected edit opens again with what was typed', async () => {
   expect(await screen.findByLabelText('Static level')).toHaveDisplayValue('300');
 });
 
+test('a well with no depth offers to add it', async () => {
+  seedWell(server);
+  await renderApp(server);
+  await openWell();
+
+  await pressButton('Add the depth');
+
+  expect(await screen.findByLabelText('Total depth')).toHaveDisplayValue('');
+});
+
 test('an archived well can be restored', async () => {
   seedWell(server);
   await renderApp(server);

@@ -80,6 +80,7 @@ export const customers = {
     hasWellHint: 'Leave blank what you don’t know yet.',
   },
   drawing: {
+    addDepth: 'Add the depth',
     label: 'Drawing of the well, to scale',
     empty: 'Add the depth and water levels to see this well drawn to scale.',
   },

@@ -82,6 +82,7 @@ export const customers: Translation['customers'] = {
     hasWellHint: 'Deje en blanco lo que aún no sepa.',
   },
   drawing: {
+    addDepth: 'Agregar la profundidad',
     label: 'Dibujo del pozo, a escala',
     empty: 'Agregue la profundidad y los niveles de agua para ver este pozo a escala.',
   },
