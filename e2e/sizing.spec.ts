@@ -67,6 +67,7 @@ test('choosing a pipe sets its inside diameter and C factor', async ({ phone, ba
   await startSizing(phone, backend, 'Grundfos');
 
   await phone.tap('Pipe: 1″ PE');
+  await phone.page.getByRole('radio', { name: 'Steel' }).click();
   await phone.tapText('1¼″ steel');
   await phone.tap(/^1.381 in inside · C 100. Edit/);
 

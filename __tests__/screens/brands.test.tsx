@@ -6,7 +6,7 @@ import { applyOnServer, seedWell, startApiServer } from '../../test/testPhone';
 
 async function openLockedSizing(role = 'owner') {
   const server = await startApiServer();
-  server.handlers.listBrands = () => [{ name: 'Bluestem', modelCount: 1, version: '1' }];
+  server.handlers.listBrands = () => [{ name: 'Bluestem', modelCount: 1, revision: '1' }];
   server.handlers.listStores = () => ['sandbox'];
   applyOnServer(server, 'saveSizingRun', {
     ...buildDesign(),

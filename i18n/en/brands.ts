@@ -24,7 +24,7 @@ export const brands = {
   choosePrompt:
     'Your plan includes the curves of one brand. They stay on this phone and work with no signal.',
   chooseWarning: 'Your plan includes one brand at no charge. Only an owner can change it later.',
-  planBrandAvailable: 'Your plan includes one brand',
+  planBrandAvailable: 'Your plan includes one pump brand',
   confirm: 'Use {{brand}}',
 
   unlockTitle: 'Unlock {{brand}}',

@@ -20,6 +20,7 @@ export const sizing = {
     pvc: '{{size}}″ PVC Sch {{schedule}}',
     steel: '{{size}}″ steel',
     custom: 'Custom',
+    materials: { pe: 'PE', pvc: 'PVC', steel: 'Steel' },
     detail: '{{diameter}} in inside · C {{c}}',
     edit: '{{detail}}. Edit diameter and C factor',
   },
@@ -86,7 +87,6 @@ export const sizing = {
     curvesMissing: 'Your curves download when you have a signal.',
     saveWithoutPump: 'Save without a pump',
   },
-  includedBrand: 'Your plan includes one pump brand',
   pump: {
     fallbackTitle: 'Pump',
     description: '{{diameter}} in submersible · 60 Hz',

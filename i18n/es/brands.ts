@@ -27,7 +27,7 @@ export const brands: Translation['brands'] = {
   choosePrompt:
     'Su plan incluye las curvas de una marca. Se guardan en este teléfono y funcionan sin señal.',
   chooseWarning: 'Su plan incluye una marca sin costo. Después solo un dueño puede cambiarla.',
-  planBrandAvailable: 'Su plan incluye una marca',
+  planBrandAvailable: 'Su plan incluye una marca de bombas',
   confirm: 'Usar {{brand}}',
 
   unlockTitle: 'Desbloquear {{brand}}',

@@ -21,6 +21,7 @@ export const sizing: Translation['sizing'] = {
     pvc: '{{size}}″ PVC céd. {{schedule}}',
     steel: '{{size}}″ acero',
     custom: 'Otra',
+    materials: { pe: 'PE', pvc: 'PVC', steel: 'Acero' },
     detail: '{{diameter}} in interior · C {{c}}',
     edit: '{{detail}}. Editar diámetro y factor C',
   },
@@ -87,7 +88,6 @@ export const sizing: Translation['sizing'] = {
     curvesMissing: 'Sus curvas se descargan cuando haya señal.',
     saveWithoutPump: 'Guardar sin bomba',
   },
-  includedBrand: 'Su plan incluye una marca de bombas',
   pump: {
     fallbackTitle: 'Bomba',
     description: 'Sumergible de {{diameter}} in · 60 Hz',

@@ -5,18 +5,16 @@ import { AppText } from '../../components/AppText';
 import { RowGroup } from '../../components/Card';
 import { LegalLinks } from '../../components/LegalLinks';
 import { ListPlaceholder } from '../../components/ListPlaceholder';
-import { Notice } from '../../components/Notice';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { useToggle } from '../../hooks/useToggle';
 import { useAppDispatch, useAppSelector, usePlatform } from '../../store/hooks';
 import { useRecords } from '../../store/records/hooks';
 import { syncRequested } from '../../store/sync/slice';
 import { openExternalUrl } from '../../utils/externalLinks';
-import { PlanBrandSheet } from '../sizing/PlanBrandSheet';
-import { UnlockSheet } from '../sizing/UnlockSheet';
 import { BrandRow } from './BrandRow';
+import { PlanBrandNotice } from './PlanBrandNotice';
 import { RestoreButton } from './RestoreButton';
-import { useCanChoosePlanBrand } from './useCanChoosePlanBrand';
+import { UnlockSheet } from './UnlockSheet';
 
 export function PumpBrands(): ReactElement {
   const { t } = useTranslation();
@@ -24,8 +22,6 @@ export function PumpBrands(): ReactElement {
   const { entitlements } = usePlatform();
   const brands = useAppSelector(state => state.catalog.brands);
   const hasSubscription = useRecords('brandUnlock').some(unlock => unlock.source === 'store');
-  const canChoosePlanBrand = useCanChoosePlanBrand();
-  const planBrandSheet = useToggle();
   const unlockSheet = useToggle();
   const [selectedBrand, setSelectedBrand] = useState('');
 
@@ -49,15 +45,7 @@ export function PumpBrands(): ReactElement {
   }
   return (
     <ScreenLayout title={t('brands.title')} subtitle={t('brands.subtitle')} body="refresh">
-      {canChoosePlanBrand && (
-        <Notice
-          tone="primary"
-          icon="gift-outline"
-          text={t('brands.planBrandAvailable')}
-          trailingText={t('common.choose')}
-          onPress={planBrandSheet.open}
-        />
-      )}
+      <PlanBrandNotice />
       <RowGroup>
         {brands.map(brand => (
           <BrandRow key={brand.name} brand={brand} onUnlock={() => handleUnlock(brand.name)} />
@@ -74,7 +62,6 @@ export function PumpBrands(): ReactElement {
         />
       )}
       <LegalLinks />
-      <PlanBrandSheet isOpen={planBrandSheet.isOpen} onClose={planBrandSheet.close} />
       <UnlockSheet brand={selectedBrand} isOpen={unlockSheet.isOpen} onClose={unlockSheet.close} />
     </ScreenLayout>
   );

@@ -14,7 +14,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { savePreferences } from '../../store/preferences/slice';
 import { hasRecords } from '../../store/records/queries';
 import { useActor, useCompany } from '../../store/session/hooks';
-import { PlanBrandSheet } from '../sizing/PlanBrandSheet';
+import { PlanBrandSheet } from '../brands/PlanBrandSheet';
 import { checklistFields } from './CompanyDetailsEditor';
 
 interface SetupStep {

@@ -4,8 +4,8 @@ import { RowGroup } from '../../components/Card';
 import { useToggle } from '../../hooks/useToggle';
 import { selectUsableBrands } from '../../store/catalog/selectors';
 import { useAppSelector } from '../../store/hooks';
+import { UnlockSheet } from '../brands/UnlockSheet';
 import { LockedBrandRow } from './LockedBrandRow';
-import { UnlockSheet } from './UnlockSheet';
 import { useLockedMatches } from './useLockedMatches';
 
 /** One row for each locked brand. A row opens the Unlock sheet. */

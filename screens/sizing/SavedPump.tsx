@@ -10,12 +10,12 @@ import { useToggle } from '../../hooks/useToggle';
 import { selectUsableBrands, selectUsableModel } from '../../store/catalog/selectors';
 import { useAppSelector } from '../../store/hooks';
 import { usePermission } from '../../store/session/hooks';
+import { UnlockSheet } from '../brands/UnlockSheet';
 import { CheckList } from './CheckList';
 import { CurveChart } from './CurveChart';
 import { PumpPerformance } from './PumpPerformance';
 import { formatCurveSource } from './sizingText';
 import { SwitchDeliverySection } from './SwitchDeliverySection';
-import { UnlockSheet } from './UnlockSheet';
 
 interface MissingCurveNoticeProps {
   brand: string;
@@ -44,7 +44,7 @@ function MissingCurveNotice({
   }
   return (
     <Notice
-      tone="neutral"
+      tone="primary"
       icon="lock-closed-outline"
       text={t('sizing.saved.curveLocked', { brand })}
       trailingText={canSize ? t('brands.statuses.locked') : undefined}

@@ -2,21 +2,18 @@ import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Form } from '../../components/forms/Form';
-import { Notice } from '../../components/Notice';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { TwoPane } from '../../components/TwoPane';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { joinDetails } from '../../domain/format';
-import { useToggle } from '../../hooks/useToggle';
 import type { ScreenProps } from '../../navigation/routes';
-import { selectHasPlanBrand } from '../../store/catalog/selectors';
 import { useAppSelector } from '../../store/hooks';
 import { useRecord } from '../../store/records/hooks';
 import { usePermission } from '../../store/session/hooks';
+import { PlanBrandNotice } from '../brands/PlanBrandNotice';
 import { useWellWithParents } from '../customers/useCustomerRecords';
 import { MatchList } from './MatchList';
 import { OptionalFields } from './OptionalFields';
-import { PlanBrandSheet } from './PlanBrandSheet';
 import { SizingFields } from './SizingFields';
 import {
   buildBlankValues,
@@ -33,8 +30,6 @@ export function Sizing({ route }: ScreenProps<'Sizing'>): ReactElement {
   const { well, customer } = useWellWithParents(wellId);
   const sourceRun = useRecord('sizingRun', sourceRunId);
   const preferredPipeId = useAppSelector(state => state.preferences.pipeOptionId);
-  const hasPlanBrand = useAppSelector(selectHasPlanBrand);
-  const brandSheet = useToggle();
   const form = useForm({
     defaultValues: sourceRun
       ? buildValuesFromDesign(sourceRun, well)
@@ -51,15 +46,7 @@ export function Sizing({ route }: ScreenProps<'Sizing'>): ReactElement {
       title={t('sizing.title')}
       subtitle={well ? joinDetails(well.name, customer?.name) : t('sizing.noWell')}
     >
-      {!hasPlanBrand && (
-        <Notice
-          tone="primary"
-          icon="gift-outline"
-          text={t('sizing.includedBrand')}
-          trailingText={t('common.choose')}
-          onPress={brandSheet.open}
-        />
-      )}
+      <PlanBrandNotice />
       <TwoPane
         first={
           <Form form={form}>
@@ -70,7 +57,6 @@ export function Sizing({ route }: ScreenProps<'Sizing'>): ReactElement {
         }
         second={design && <MatchList draft={{ ...design, wellId }} />}
       />
-      <PlanBrandSheet isOpen={brandSheet.isOpen} onClose={brandSheet.close} />
     </ScreenLayout>
   );
 }

@@ -7,14 +7,14 @@ import { FieldRow } from '../../components/forms/FieldFrame';
 import { PickerButton } from '../../components/forms/PickerButton';
 import { TextField } from '../../components/forms/TextField';
 import { Icon } from '../../components/Icon';
-import { OptionSheet } from '../../components/OptionSheet';
-import { findPipeOption, pipeOptions } from '../../domain/pumps/pipeOptions';
+import { findPipeOption, type PipeOption } from '../../domain/pumps/pipeOptions';
 import type { SizingInputs } from '../../domain/sizing';
 import { useToggle } from '../../hooks/useToggle';
 import { useAppDispatch } from '../../store/hooks';
 import { savePreferences } from '../../store/preferences/slice';
 import { layout } from '../../styles/layout';
 import { sizes, spacing } from '../../styles/tokens';
+import { PipeSheet } from './PipeSheet';
 import { formatPipeDetail, formatPipeName } from './sizingText';
 import type { ParsedSizing, SizingValues } from './sizingValues';
 
@@ -29,14 +29,14 @@ export function SizingFields({ errorTexts }: Pick<ParsedSizing, 'errorTexts'>): 
   const pipeSheet = useToggle();
   const [isEditingPipe, setIsEditingPipe] = useState(false);
   const feet = t('common.units.feet');
+  const pipe = findPipeOption(pipeOptionId);
   const pipeDetail = formatPipeDetail({ pipeIdIn: Number(pipeIdIn), c: Number(c) });
 
-  function handlePipeSelect(id: string): void {
-    const option = findPipeOption(id);
-    setValue('pipeOptionId', id);
-    setValue('pipeIdIn', String(option?.insideDiameterIn));
-    setValue('c', String(option?.c));
-    dispatch(savePreferences({ pipeOptionId: id }));
+  function handlePipeSelect(option: PipeOption): void {
+    setValue('pipeOptionId', option.id);
+    setValue('pipeIdIn', String(option.insideDiameterIn));
+    setValue('c', String(option.c));
+    dispatch(savePreferences({ pipeOptionId: option.id }));
   }
 
   function renderField(name: keyof SizingInputs, unit?: string): ReactElement {
@@ -67,7 +67,7 @@ export function SizingFields({ errorTexts }: Pick<ParsedSizing, 'errorTexts'>): 
         {renderField('pipeLenFt', feet)}
         <PickerButton
           label={t('sizing.fields.pipe')}
-          valueText={formatPipeName(findPipeOption(pipeOptionId))}
+          valueText={formatPipeName(pipe)}
           onPress={pipeSheet.open}
         />
       </FieldRow>
@@ -89,14 +89,8 @@ export function SizingFields({ errorTexts }: Pick<ParsedSizing, 'errorTexts'>): 
           <Icon name="create-outline" size={16} color="link" />
         </Pressable>
       )}
-      <OptionSheet
-        title={t('sizing.fields.pipe')}
-        options={pipeOptions.map(option => ({
-          value: option.id,
-          label: formatPipeName(option),
-          detail: formatPipeDetail({ pipeIdIn: option.insideDiameterIn, c: option.c }),
-        }))}
-        selectedValue={pipeOptionId ?? undefined}
+      <PipeSheet
+        selectedPipe={pipe}
         isOpen={pipeSheet.isOpen}
         onSelect={handlePipeSelect}
         onClose={pipeSheet.close}

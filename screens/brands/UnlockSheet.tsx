@@ -7,10 +7,10 @@ import { ListRow } from '../../components/ListRow';
 import { ModalSheet, type SheetProps } from '../../components/ModalSheet';
 import { selectUsableBrands } from '../../store/catalog/selectors';
 import { useAppSelector } from '../../store/hooks';
-import { formatModelNames } from '../brands/modelNames';
-import { RestoreButton } from '../brands/RestoreButton';
-import { SubscriptionOffer } from '../brands/SubscriptionOffer';
-import { useCanChoosePlanBrand } from '../brands/useCanChoosePlanBrand';
+import { formatModelNames } from './modelNames';
+import { RestoreButton } from './RestoreButton';
+import { SubscriptionOffer } from './SubscriptionOffer';
+import { useCanChoosePlanBrand } from './useCanChoosePlanBrand';
 import { PlanBrandButton } from './PlanBrandButton';
 
 interface UnlockSheetProps extends SheetProps {
