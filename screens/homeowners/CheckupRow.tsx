@@ -1,14 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ListRow } from '../../components/ListRow';
 import { joinDetails } from '../../domain/format';
 import { useDateFormat } from '../../hooks/useDateFormat';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { useAppNavigation } from '../../navigation/routes';
 import type { DueCheckup } from '../../store/homeowners/dueCheckups';
 import { useCompany } from '../../store/session/hooks';
 import { layout } from '../../styles/layout';
+import { spacing } from '../../styles/tokens';
 import { CreateCheckupJobButton } from './CreateCheckupJobButton';
 
 export function CheckupRow({ checkup }: { checkup: DueCheckup }): ReactElement {
@@ -17,10 +19,11 @@ export function CheckupRow({ checkup }: { checkup: DueCheckup }): ReactElement {
   const navigation = useAppNavigation();
   const { formatDay } = useDateFormat();
   const { plan } = useCompany();
+  const { isLargeText } = useWindowLayout();
   const isOverdue = status === 'overdue';
   return (
-    <View style={layout.spreadRow}>
-      <View style={layout.fill}>
+    <View style={isLargeText ? styles.stacked : layout.spreadRow}>
+      <View style={!isLargeText && layout.fill}>
         <ListRow
           title={customer.name}
           subtitle={joinDetails(well.name, site.address)}
@@ -38,3 +41,5 @@ export function CheckupRow({ checkup }: { checkup: DueCheckup }): ReactElement {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ stacked: { paddingBottom: spacing.medium } });

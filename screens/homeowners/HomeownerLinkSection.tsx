@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { ActionButton, ButtonRow } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
 import { Card, RowGroup } from '../../components/Card';
@@ -9,11 +10,12 @@ import { Section } from '../../components/Section';
 import { StatusBadge } from '../../components/StatusBadge';
 import type { HomeownerLink } from '../../domain/homeowners/records';
 import { useDateFormat } from '../../hooks/useDateFormat';
+import { useServerAction } from '../../hooks/useServerAction';
 import { useToggle } from '../../hooks/useToggle';
 import { useAppNavigation } from '../../navigation/routes';
 import { useRecord, useRecordsBy } from '../../store/records/hooks';
 import { useCompany, usePermission } from '../../store/session/hooks';
-import { useServerAction } from '../../hooks/useServerAction';
+import { layout } from '../../styles/layout';
 import { ConnectOffNotice } from './ConnectOffNotice';
 import { formatRecipient } from './formatRecipient';
 
@@ -23,16 +25,14 @@ function LinkRow({ link }: { link: HomeownerLink }): ReactElement {
   const state = link.linkedAt ? 'linked' : 'invited';
   const day = formatDayOfInstant(link.linkedAt ?? link.invitedAt);
   return (
-    <ListRow
-      title={formatRecipient(link)}
-      subtitle={t(`homeowners.link.${state}On`, { day })}
-      trailing={
+    <ListRow title={formatRecipient(link)} subtitle={t(`homeowners.link.${state}On`, { day })}>
+      <View style={layout.wrappingRow}>
         <StatusBadge
           tone={link.linkedAt ? 'success' : 'warning'}
           label={t(`homeowners.link.${state}`)}
         />
-      }
-    />
+      </View>
+    </ListRow>
   );
 }
 

@@ -7,7 +7,7 @@ import { usePalette } from '../../hooks/useThemedStyles';
 import { fonts } from '../../styles/tokens';
 
 // SVG text cannot be measured before it is drawn, so the width comes from the character count.
-const callout = { characterWidth: 6.6, padding: 20, height: 26, offset: 14 };
+const callout = { characterWidth: 6.3, padding: 16, height: 26, offset: 14 };
 
 export function ChartAxes({ geometry }: { geometry: CurveChartGeometry }): ReactElement {
   const { t } = useTranslation();

@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { RowGroup } from '../../components/Card';
 import { FilterChips } from '../../components/FilterChips';
 import type { DesignMatches, PumpEvaluation } from '../../domain/pumps/evaluation';
+import { spacing } from '../../styles/tokens';
 import { MatchRow } from './MatchRow';
 import { formatHp } from './sizingText';
 
@@ -41,7 +42,7 @@ export function FilteredMatches({
   return (
     <>
       {(brands.length > 1 || hpValues.length > 1) && (
-        <View>
+        <View style={styles.filters}>
           {brands.length > 1 && (
             <FilterChips
               options={[
@@ -85,3 +86,5 @@ export function FilteredMatches({
     </>
   );
 }
+
+const styles = StyleSheet.create({ filters: { gap: spacing.tiny } });

@@ -143,7 +143,10 @@ main:not(:has(.pinned)) {
   stroke: var(--muted);
   stroke-dasharray: 2 3;
 }
+/* The labels are aligned with a drawing of fixed height, so they scale only with the page's zoom. */
 .levels {
+  -webkit-text-size-adjust: 100%;
+  text-size-adjust: 100%;
   position: relative;
   display: grid;
   flex: 1;
@@ -159,10 +162,15 @@ main:not(:has(.pinned)) {
   white-space: nowrap;
 }
 .metrics {
-  display: grid;
-  grid-template-columns: repeat(3, 1fr);
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px 16px;
   padding-top: 10px;
   border-top: 1px solid var(--border);
+}
+.metrics > div {
+  flex: 1;
+  white-space: nowrap;
 }
 .metrics dd {
   font: 800 1.25rem var(--heading-font);
