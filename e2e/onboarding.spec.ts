@@ -23,6 +23,7 @@ async function enrollBySms(phone, backend) {
 }
 
 async function createCompany(phone) {
+  await phone.tap('I saved them');
   await phone.fill({ 'Company name': 'Dalton Wells' });
   await phone.tap('Create company');
   await expect(phone.getText('Step 1 of 3')).toBeVisible();
@@ -96,8 +97,29 @@ test('an authenticator app can be chosen as the second step', async ({ phone, ba
 
   await phone.fill({ '6-digit code': new TOTP({ secret }).generate() });
   await phone.tap('Verify');
+  await phone.tap('I saved them');
 
   await expect(phone.getText('Set up your company')).toBeVisible();
+});
+
+test('a recovery code from sign-up signs in on another phone', async ({
+  phone,
+  openPhone,
+  backend,
+}) => {
+  const email = await signUp(phone, backend);
+  await enrollBySms(phone, backend);
+  const code = await phone.page.getByTestId('recovery-code').first().textContent();
+  const newPhone = await openPhone();
+  await newPhone.launch();
+
+  await newPhone.fill({ Email: email, Password: 'a long password' });
+  await newPhone.tap('Sign in');
+  await newPhone.tap('Use a recovery code');
+  await newPhone.fill({ 'Recovery code': code });
+  await newPhone.tap('Verify');
+
+  await expect(newPhone.getText('Set up your company')).toBeVisible();
 });
 
 test('a member signs in with a password and a texted code', async ({ phone, backend }) => {

@@ -120,6 +120,7 @@ test("an owner's reset code lets a member set up a new second step", async ({
   await newPhone.tapText('Authenticator app');
   await newPhone.tap('Continue');
   await submitCode(newPhone, new TOTP({ secret: await readSetupKey(newPhone) }).generate());
+  await newPhone.tap('I saved them');
 
   await expectSignedIn(newPhone);
 });

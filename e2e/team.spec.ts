@@ -49,6 +49,7 @@ async function signUp(phone, backend, email) {
   await phone.tapText('Authenticator app');
   await phone.tap('Continue');
   await submitCode(phone, new TOTP({ secret: await readSetupKey(phone) }).generate());
+  await phone.tap('I saved them');
 }
 
 test('acceptance 11: with 2 seats and 2 active members, a third invite fails with "No seats left"', async ({

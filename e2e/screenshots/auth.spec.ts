@@ -26,6 +26,9 @@ test('sign-up and setup', async ({ phone, backend, capture }) => {
   await capture('auth-authenticator');
   await phone.fill({ '6-digit code': new TOTP({ secret }).generate() });
   await phone.tap('Verify');
+  await phone.getButton('I saved them').waitFor();
+  await capture('auth-recovery-codes');
+  await phone.tap('I saved them');
   await phone.fill({ 'Company name': 'Dalton Wells' });
   await capture('auth-create-company');
   await phone.tap('Create company');

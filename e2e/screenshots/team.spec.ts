@@ -76,6 +76,9 @@ test('account security', async ({ phone, backend, capture }) => {
   await phone.launch(owner);
   await openAccountSecurity(phone);
   await capture('security-overview');
+  await phone.tapText('Change password');
+  await capture('security-change-password');
+  await phone.tap('Back');
   await phone.tapText('Two-step sign-in');
   await phone.fill({ 'Your password': 'wrong' });
   await phone.tapText('Authenticator app');
@@ -114,11 +117,14 @@ test('getting back in', async ({ phone, backend, capture }) => {
   const owner = await backend.createOwner();
   await phone.launch();
   await submitPassword(phone, owner);
+  await phone.getButton('Use a recovery code').waitFor();
+  await capture('security-enter-code');
   await phone.tap('Use a recovery code');
   await capture('security-recovery-sign-in');
   await phone.tap('Back');
   await phone.tap('Back');
   await phone.tap('Forgot password?');
+  await capture('security-forgot-password');
   await phone.tap('Email me a code');
   await phone.getField('New password').waitFor();
   await capture('security-new-password');

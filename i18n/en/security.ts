@@ -20,6 +20,7 @@ export const security = {
     message:
       'If you lose your phone, a recovery code takes the place of the 6-digit code. New codes replace any that you saved before.',
     create: 'Create new codes',
+    purpose: 'If you lose your phone, sign in with your password and one of these codes.',
     shownOnce:
       'These are shown only now. Keep them somewhere other than this phone. Each works once.',
     share: 'Save or print',

@@ -22,6 +22,7 @@ export const security: Translation['security'] = {
     message:
       'Si pierde su teléfono, un código de recuperación sustituye al de 6 dígitos. Los códigos nuevos reemplazan a los que haya guardado antes.',
     create: 'Crear códigos nuevos',
+    purpose: 'Si pierde su teléfono, inicie sesión con su contraseña y uno de estos códigos.',
     shownOnce: 'Solo se muestran ahora. Guárdelos fuera de este teléfono. Cada uno sirve una vez.',
     share: 'Guardar o imprimir',
     shareHeading: 'Códigos de recuperación de Wellhead',

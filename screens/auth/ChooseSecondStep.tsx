@@ -23,7 +23,7 @@ export function ChooseSecondStep({ route }: ScreenProps<'ChooseSecondStep'>): Re
   const handleSubmit = useFormSubmit(form, async values => {
     assertValid({ resetCode: needsResetCode ? checkAccessCode(values.resetCode) : null });
     const challenge = await api.post('/auth/second-step', { body: { challengeToken, ...values } });
-    navigation.navigate('EnterCode', { challenge, isEnrollment: true });
+    navigation.navigate('ConfirmEnrollment', { challenge });
   });
 
   return (

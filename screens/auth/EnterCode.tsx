@@ -7,7 +7,7 @@ import { completeSignIn } from '../../store/session/actions';
 import { ChallengeStep } from './ChallengeStep';
 
 export function EnterCode({ route }: ScreenProps<'EnterCode'>): ReactElement {
-  const { challenge, isEnrollment } = route.params;
+  const { challenge } = route.params;
   const { challengeToken } = challenge;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -17,13 +17,11 @@ export function EnterCode({ route }: ScreenProps<'EnterCode'>): ReactElement {
       challenge={challenge}
       onCode={code => dispatch(completeSignIn(challengeToken, code))}
     >
-      {!isEnrollment && (
-        <ActionButton
-          title={t('auth.recovery.link')}
-          variant="plain"
-          onPress={() => navigation.navigate('EnterRecoveryCode', { challengeToken })}
-        />
-      )}
+      <ActionButton
+        title={t('auth.recovery.link')}
+        variant="plain"
+        onPress={() => navigation.navigate('EnterRecoveryCode', { challengeToken })}
+      />
     </ChallengeStep>
   );
 }

@@ -4,6 +4,7 @@ import { ChooseCompany } from './ChooseCompany';
 import { ChooseNewPassword } from './ChooseNewPassword';
 import { ChooseSecondStep } from './ChooseSecondStep';
 import { ConfirmEmail } from './ConfirmEmail';
+import { ConfirmEnrollment } from './ConfirmEnrollment';
 import { EnterCode } from './EnterCode';
 import { EnterRecoveryCode } from './EnterRecoveryCode';
 import { ForgotPassword } from './ForgotPassword';
@@ -15,7 +16,8 @@ export type AuthRoutes = {
   SignUp: undefined;
   ConfirmEmail: { signUpToken: string; email: string };
   ChooseSecondStep: { challenge: ApiSchemas['SignInChallenge'] };
-  EnterCode: { challenge: ApiSchemas['SignInChallenge']; isEnrollment?: boolean };
+  ConfirmEnrollment: { challenge: ApiSchemas['SignInChallenge'] };
+  EnterCode: { challenge: ApiSchemas['SignInChallenge'] };
   EnterRecoveryCode: { challengeToken: string };
   ForgotPassword: { email: string };
   ChooseNewPassword: { resetToken: string; email: string };
@@ -27,6 +29,7 @@ export const signedOutScreens = {
   SignUp,
   ConfirmEmail,
   ChooseSecondStep,
+  ConfirmEnrollment,
   EnterCode,
   EnterRecoveryCode,
   ForgotPassword,

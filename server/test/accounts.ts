@@ -37,7 +37,8 @@ export async function createSmsAccount(server) {
   await postAuth(server, 'second-step', { challengeToken, method: 'sms', phone }).expect(200);
   const code = await readLatestCode(server, phone);
   const verification = await postAuth(server, 'verify', { challengeToken, code }).expect(200);
-  return { email, phone, token: verification.body.token };
+  const { token, recoveryCodes } = verification.body;
+  return { email, phone, token, recoveryCodes };
 }
 
 export async function createAuthenticatorAccount(server) {

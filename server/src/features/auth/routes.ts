@@ -4,8 +4,9 @@ import { defineOperation, type Operation } from '../../http/operation';
 import { rawTextSchema, textSchema } from '../../http/schemas';
 import { accountOperations } from './accountRoutes';
 import { consumeAttempt } from './attemptLimits';
-import { chooseSecondStep, resendSmsCode } from './challenges';
+import { chooseSecondStep, loadChallenge, resendSmsCode } from './challenges';
 import { confirmPasswordReset, startPasswordReset } from './passwordReset';
+import { createRecoveryCodes } from './recoveryCodes';
 import {
   accountSchema,
   challengeSchema,
@@ -89,12 +90,23 @@ export const authOperations: Operation[] = [
       code: codeSchema,
       deviceName: textSchema.max(maxLengths.name).optional(),
     }),
-    response: z.object({ token: z.string(), account: accountSchema }),
+    response: z.object({
+      token: z.string(),
+      account: accountSchema,
+      recoveryCodes: z.array(z.string()).optional().meta({
+        description: 'Returned once, when this request completes the setup of the second step',
+      }),
+    }),
     async handle({ services, body }) {
+      const { database, config } = services;
+      const { isEnrollment } = await loadChallenge(database, body.challengeToken);
       const userId = await verifySecondStep(services, body.challengeToken, body.code);
       return {
-        token: await createSession(services.database, userId, body.deviceName ?? ''),
-        account: await loadAccount(services.database, userId),
+        token: await createSession(database, userId, body.deviceName ?? ''),
+        account: await loadAccount(database, userId),
+        recoveryCodes: isEnrollment
+          ? await createRecoveryCodes(database, userId, config.SECRET_KEY)
+          : undefined,
       };
     },
   }),

@@ -4,7 +4,9 @@ import {
   generateEmail,
   password,
   postAuth,
+  readLatestCode,
   signUpUser,
+  startLogin,
 } from '../../../test/accounts';
 import { startTestServer } from '../../../test/testServer';
 
@@ -17,6 +19,26 @@ test('a confirmed sign-up with a second step gives a session with no company', a
   const response = await server.createClient(token).get('/account');
 
   expect(response.body).toMatchObject({ email, membership: null });
+});
+
+test('setting up the second step gives recovery codes that sign in', async () => {
+  const { email, recoveryCodes } = await createSmsAccount(server);
+  const challengeToken = await startLogin(server, email);
+
+  const response = await postAuth(server, 'verify', { challengeToken, code: recoveryCodes[0] });
+
+  expect(recoveryCodes).toHaveLength(10);
+  expect(response.body.account).toMatchObject({ email });
+});
+
+test('a later sign-in gives no recovery codes', async () => {
+  const { email, phone } = await createSmsAccount(server);
+  const challengeToken = await startLogin(server, email);
+  const code = await readLatestCode(server, phone);
+
+  const response = await postAuth(server, 'verify', { challengeToken, code });
+
+  expect(Object.keys(response.body)).toEqual(['token', 'account']);
 });
 
 test('a registered address gets the same response as a new one, and a mail with no code', async () => {
