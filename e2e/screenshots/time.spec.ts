@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { createWellWithJob, getChoice } from '../support/equipment';
 import { test } from '../support/fixtures';
 import { openWell } from '../support/phone';
@@ -22,6 +23,7 @@ test('the review by the office', async ({ phone, backend, capture }) => {
   await phone.launch(await backend.openDemoSession('june'));
   await openMoreItem(phone, 'Timesheets');
   await capture('time-06-timesheets');
+  await phone.tap('Previous week');
   await phone.getText('Ray Dalton').scrollIntoViewIfNeeded();
   await capture('time-07-timesheets-people');
   await phone.tapText('Cody Marsh');
@@ -30,6 +32,9 @@ test('the review by the office', async ({ phone, backend, capture }) => {
   await phone.tap('Export for payroll');
   await capture('time-09-export');
   await phone.tap('Back');
+  await chooseMenuItem(phone, 'First day of the week');
+  await capture('time-09-week-start');
+  await phone.tap('Close');
   await chooseMenuItem(phone, 'Piece rates');
   await capture('time-10-rates');
   await phone.tapText('Pump pulled');
@@ -38,22 +43,15 @@ test('the review by the office', async ({ phone, backend, capture }) => {
 
 test('a forgotten clock-out, with a long name', async ({ phone, backend, capture }) => {
   const owner = await backend.createOwner('Bartholomew Featherstonehaugh-Villanueva III');
-  const hourMs = 60 * 60 * 1000;
-  const inAtMs = Date.now() - 30 * hourMs;
-  const endTime = new Date(inAtMs + 8 * hourMs).toLocaleTimeString('en-GB', {
-    timeZone: 'America/Chicago',
-    timeStyle: 'short',
-  });
-  await owner.call('POST', `/shifts/${crypto.randomUUID()}/clock-in`, {
-    at: new Date(inAtMs).toISOString(),
-  });
+  await owner.call('POST', `/shifts/${randomUUID()}/clock-in`, { at: '2026-03-03T13:02:00Z' });
+  await phone.page.clock.setFixedTime('2026-03-04T19:00:00Z');
   await phone.launch(owner);
   await capture('time-12-clock-forgotten');
   await openMoreItem(phone, 'Timesheets');
   await phone.tap(/Since/);
   await capture('time-13-shift-flagged');
   await phone.tap('Edit times');
-  await phone.pickDateTime('End', endTime);
+  await phone.pickDateTime('End', '15:30');
   await phone.tap('Save');
   await capture('time-14-shift-editor');
   await phone.fill({ Reason: 'Forgot to clock out' });
@@ -86,4 +84,7 @@ test('a company with no time', async ({ phone, backend, capture }) => {
   await capture('time-20-log-piece-work');
   await phone.tap('Save');
   await capture('time-21-job-piece-work');
+  await phone.tap(/Drop pipe set/);
+  await phone.tap('Change quantity');
+  await capture('time-22-piece-editor');
 });

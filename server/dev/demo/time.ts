@@ -117,9 +117,14 @@ async function seedPieceWork(
     input: { id, name, unit, rateCents },
   }));
   await applySeedMutations(services, actors.office, creations);
-  for (const [index, date] of workDays.filter((_date, dayIndex) => dayIndex % 3 === 1).entries()) {
+  // By weekday, so that every full week has piece work for both technicians.
+  const techniciansByWeekday: Record<number, Actor> = { 2: actors.firstTech, 4: actors.secondTech };
+  for (const [index, date] of workDays.entries()) {
+    const technician = techniciansByWeekday[new Date(date).getUTCDay()];
+    if (!technician) {
+      continue;
+    }
     const jobId = jobs[index % jobs.length]?.id ?? '';
-    const technician: Actor = index % 2 === 0 ? actors.firstTech : actors.secondTech;
     const entries = kinds.map(({ id: kindId, qty }): Mutation => ({
       type: 'logPieceWork',
       input: { id: randomUUID(), jobId, kindId, date, qty },
