@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createWellWithJob, getChoice, listEquipment } from './support/equipment';
 import { expect, test } from './support/fixtures';
 import { openWell } from './support/phone';
-import { chooseMenuItem, openMoreItem, shareCsv } from './support/time';
+import { chooseMenuItem, openMoreItem, selectWeek, shareCsv } from './support/time';
 
 async function listShifts(member) {
   return (await member.call('GET', '/shifts')).items;
@@ -53,9 +53,7 @@ test('the office fixes a flagged shift, approves the week and exports it', async
   await workShift(technician, '2026-03-03T13:00:00Z', '2026-03-04T13:00:00Z');
   await phone.launch(owner);
   await openMoreItem(phone, 'Timesheets');
-  await phone.tap('This week');
-  await phone.page.getByTestId('date-time-picker').fill('2026-03-04');
-  await phone.tap('Done');
+  await selectWeek(phone, '2026-03-04');
 
   await phone.tap(/Over 16 hours/);
   await phone.tap('Edit times');
@@ -76,6 +74,32 @@ test('the office fixes a flagged shift, approves the week and exports it', async
   await getChoice(phone, 'Gusto').click();
 
   expect((await shareCsv(phone))[1]).toBe('Marsh,Cody,16.50,0.00,0.00');
+});
+
+test.describe('in the first minute of the week after the clocks go forward', () => {
+  test.beforeEach(({ phone }) => phone.page.clock.setFixedTime('2026-03-09T00:00:30-05:00'));
+
+  test("the office is led to last week's unapproved time", async ({ phone, backend }) => {
+    const owner = await backend.createOwner();
+    await workShift(owner, '2026-03-08T04:00:00Z', '2026-03-08T11:00:00Z');
+    await phone.launch(owner);
+    await openMoreItem(phone, 'Timesheets');
+
+    await phone.tap(/Not approved last week: 1 shift/);
+
+    await expect(phone.getButton('Last week')).toBeVisible();
+    await expect(phone.getButton(/Olive Owner.*7:00/)).toBeVisible();
+  });
+
+  test('a shift from the day before is still running', async ({ phone, backend }) => {
+    const owner = await backend.createOwner();
+    await owner.call('POST', `/shifts/${randomUUID()}/clock-in`, { at: '2026-03-09T04:55:00Z' });
+
+    await phone.launch(owner);
+
+    await expect(phone.getText('On the clock since Mar 8, 11:55 PM')).toBeVisible();
+    await expect(phone.page.getByRole('timer')).toHaveText('0:05:30');
+  });
 });
 
 test('the office adds a missing night shift', async ({ phone, backend }) => {

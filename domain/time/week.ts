@@ -76,12 +76,18 @@ export function buildApproval({ shifts, pieceEntries }: TimeEntries): TimeApprov
   };
 }
 
-/** What "approve all" covers. A flagged shift is approved on its own, after a look at it. */
-export function selectRoutineTime(weeks: readonly TimeEntries[], now: string): TimeEntries {
+/** Omits open shifts, which cannot be approved yet. */
+export function selectUnapprovedTime(weeks: readonly TimeEntries[]): TimeEntries {
   return {
     shifts: weeks
       .flatMap(week => week.shifts)
-      .filter(shift => !shift.approved && shift.outAt !== null && !needsReview(shift, now)),
+      .filter(shift => !shift.approved && shift.outAt !== null),
     pieceEntries: weeks.flatMap(week => week.pieceEntries).filter(entry => !entry.approved),
   };
+}
+
+/** What "approve all" covers. A flagged shift is approved on its own, after a look at it. */
+export function selectRoutineTime(weeks: readonly TimeEntries[], now: string): TimeEntries {
+  const { shifts, pieceEntries } = selectUnapprovedTime(weeks);
+  return { shifts: shifts.filter(shift => !needsReview(shift, now)), pieceEntries };
 }

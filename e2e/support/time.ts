@@ -16,3 +16,10 @@ export async function shareCsv(phone) {
   await phone.tap('Share CSV');
   return (await readFile(await (await download).path(), 'utf8')).trim().split('\r\n');
 }
+
+/** On a week screen that shows the current week, selects the week that contains `date`. */
+export async function selectWeek(phone, date) {
+  await phone.tap('This week');
+  await phone.page.getByTestId('date-time-picker').fill(date);
+  await phone.tap('Done');
+}

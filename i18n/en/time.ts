@@ -68,6 +68,8 @@ export const time = {
     onTheClock: 'On the clock now',
     nobodyOnTheClock: 'Nobody is on the clock.',
     since: 'Since {{time}}',
+    lastWeekUnapproved: 'Not approved last week: {{time}}',
+    review: 'Review',
     needsReview: 'Needs a look',
     byPerson: 'Hours by person',
     overtimeHours: '{{duration}} overtime',

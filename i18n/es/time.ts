@@ -70,6 +70,8 @@ export const time: Translation['time'] = {
     onTheClock: 'En turno ahora',
     nobodyOnTheClock: 'No hay nadie en turno.',
     since: 'Desde {{time}}',
+    lastWeekUnapproved: 'Sin aprobar de la semana pasada: {{time}}',
+    review: 'Revisar',
     needsReview: 'Por revisar',
     byPerson: 'Horas por persona',
     overtimeHours: '{{duration}} extra',

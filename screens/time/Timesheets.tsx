@@ -9,15 +9,16 @@ import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { sortShifts } from '../../domain/time/shifts';
 import { sortFlaggedFirst } from '../../domain/time/status';
 import { listFlaggedShifts, sumWeeks } from '../../domain/time/week';
+import { useNow } from '../../hooks/useNow';
 import { useRecordsBy } from '../../store/records/hooks';
 import { usePermission } from '../../store/session/hooks';
 import { ApproveAllButton } from './ApproveAllButton';
+import { LastWeekNotice } from './LastWeekNotice';
 import { MemberWeekRow, OpenShiftRow } from './MemberRows';
 import { ShiftRow } from './ShiftRow';
 import { TimesheetActions } from './TimesheetActions';
 import { formatWeek } from './timeText';
 import { useCompanyWeek } from './useCompanyWeek';
-import { useNow } from './useNow';
 import { useWeekSelection } from './useWorkWeek';
 import { WeekCard } from './WeekCard';
 
@@ -45,6 +46,7 @@ export function Timesheets(): ReactElement {
   const now = useNow();
   const selection = useWeekSelection();
   const { weekStart } = selection;
+  const isCurrentWeek = weekStart === selection.currentWeekStart;
   const weeks = sortFlaggedFirst(useCompanyWeek(weekStart), now);
   const flaggedShifts = weeks.flatMap(week => listFlaggedShifts(week, now));
   const title = t('time.timesheets.title');
@@ -61,6 +63,7 @@ export function Timesheets(): ReactElement {
       <TwoPane
         first={
           <>
+            {isCurrentWeek && <LastWeekNotice {...selection} />}
             <WeekCard selection={selection} totals={sumWeeks(weeks)}>
               <ApproveAllButton weeks={weeks} now={now} />
             </WeekCard>
@@ -73,7 +76,7 @@ export function Timesheets(): ReactElement {
                 </RowGroup>
               </Section>
             )}
-            {weekStart === selection.currentWeekStart && <OnTheClockSection now={now} />}
+            {isCurrentWeek && <OnTheClockSection now={now} />}
           </>
         }
         second={
