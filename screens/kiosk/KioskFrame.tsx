@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -9,6 +9,7 @@ import {
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
 import { toCalendarDate } from '../../domain/calendar';
+import { useNow } from '../../hooks/useNow';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { useAppSelector } from '../../store/hooks';
 import { layout } from '../../styles/layout';
@@ -23,11 +24,7 @@ const minRegularWindowHeight = 760;
 function WallClock({ timeZone }: { timeZone: string }): ReactElement {
   const styles = useThemedStyles(createStyles);
   const isCompact = useWindowDimensions().height < minRegularWindowHeight;
-  const [now, setNow] = useState(() => new Date().toISOString());
-  useEffect(() => {
-    const timer = setInterval(() => setNow(new Date().toISOString()), tickIntervalMs);
-    return () => clearInterval(timer);
-  }, []);
+  const now = useNow(tickIntervalMs);
   const [digits, dayPeriod] = formatClock(now, timeZone).time.split(' ');
   return (
     <View accessible style={styles.clock}>

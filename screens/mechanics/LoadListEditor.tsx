@@ -6,10 +6,10 @@ import { EmptySectionText } from '../../components/EmptySectionText';
 import { SelectField } from '../../components/forms/SelectField';
 import { Section } from '../../components/Section';
 import { isLoadableLine } from '../../domain/mechanics/loadListRules';
+import { useRejectedInput } from '../../hooks/useRejectedInput';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppDispatch } from '../../store/hooks';
 import { submitMutations } from '../../store/outbox/actions';
-import { selectOutboxEntry } from '../../store/outbox/selectors';
 import { useRecord, useRecordsBy } from '../../store/records/hooks';
 import { CheckListField } from './CheckRow';
 import { ShopForm } from './ShopForm';
@@ -32,15 +32,14 @@ export function LoadListEditor({ route }: ScreenProps<'LoadListEditor'>): ReactE
   const crewTruck = useTrucks().find(
     ({ archived, crewId }) => !archived && crewId !== null && crewId === job?.crewId,
   );
-  const rejectedEntry = useAppSelector(state => selectOutboxEntry(state, rejectedId));
+  const rejectedInput = useRejectedInput<'saveLoadList'>(rejectedId);
   const blankInput = list
     ? { truckId: list.truckId, jobLineIds: [] }
     : {
         truckId: crewTruck?.id ?? null,
         jobLineIds: lines.filter(isLoadableLine).map(line => line.id),
       };
-  const { truckId, jobLineIds } =
-    rejectedEntry?.type === 'saveLoadList' ? rejectedEntry.input : blankInput;
+  const { truckId, jobLineIds } = rejectedInput ?? blankInput;
   const form = useForm({ defaultValues: { truckId, jobLineIds } });
   const truckOptions = useTruckOptions(truckId);
   return (

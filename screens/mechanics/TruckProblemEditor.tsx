@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '../../components/forms/TextField';
+import { useRejectedInput } from '../../hooks/useRejectedInput';
 import type { ScreenProps } from '../../navigation/routes';
-import { useAppDispatch, useAppSelector, usePlatform } from '../../store/hooks';
+import { useAppDispatch, usePlatform } from '../../store/hooks';
 import { submitMutations } from '../../store/outbox/actions';
-import { selectOutboxEntry } from '../../store/outbox/selectors';
 import { useRecord } from '../../store/records/hooks';
 import { ShopForm } from './ShopForm';
 import { formatTruckName } from './shopText';
@@ -16,9 +16,7 @@ export function TruckProblemEditor({ route }: ScreenProps<'TruckProblemEditor'>)
   const truck = useRecord('truck', truckId);
   const dispatch = useAppDispatch();
   const { generateId } = usePlatform();
-  const rejectedEntry = useAppSelector(state => selectOutboxEntry(state, rejectedId));
-  const rejectedInput =
-    rejectedEntry?.type === 'reportTruckProblem' ? rejectedEntry.input : undefined;
+  const rejectedInput = useRejectedInput<'reportTruckProblem'>(rejectedId);
   const form = useForm({ defaultValues: { description: rejectedInput?.description ?? '' } });
 
   function handleSave({ description }: { description: string }): void {

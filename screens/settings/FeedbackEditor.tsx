@@ -5,10 +5,10 @@ import { FormScreen } from '../../components/forms/FormScreen';
 import { TextField } from '../../components/forms/TextField';
 import { Notice } from '../../components/Notice';
 import { appVersion } from '../../constants/appVersion';
+import { useRejectedInput } from '../../hooks/useRejectedInput';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppDispatch, useAppSelector, usePlatform } from '../../store/hooks';
 import { submitMutations } from '../../store/outbox/actions';
-import { selectOutboxEntry } from '../../store/outbox/selectors';
 import { selectIsOffline } from '../../store/sync/slice';
 import { showSuccessToast } from '../../utils/toasts';
 import { FeedbackPhotosField } from './FeedbackPhotosField';
@@ -24,8 +24,7 @@ export function FeedbackEditor({ route }: ScreenProps<'FeedbackEditor'>): ReactE
   const dispatch = useAppDispatch();
   const { generateId, deviceName } = usePlatform();
   const isOffline = useAppSelector(selectIsOffline);
-  const rejectedEntry = useAppSelector(state => selectOutboxEntry(state, rejectedId));
-  const rejectedInput = rejectedEntry?.type === 'sendFeedback' ? rejectedEntry.input : undefined;
+  const rejectedInput = useRejectedInput<'sendFeedback'>(rejectedId);
   const form = useForm<FeedbackValues>({
     defaultValues: {
       message: rejectedInput?.message ?? '',

@@ -7,6 +7,7 @@ import { Notice } from '../../components/Notice';
 import { getRangeBounds } from '../../domain/time/payroll';
 import type { Shift } from '../../domain/time/records';
 import { countShiftMinutes, listShiftFlags } from '../../domain/time/shifts';
+import { useNow } from '../../hooks/useNow';
 import { useThemedStyles, useThemeMode } from '../../hooks/useThemedStyles';
 import { useToday } from '../../hooks/useToday';
 import { useRecordsBy } from '../../store/records/hooks';
@@ -15,7 +16,6 @@ import { radii, spacing } from '../../styles/tokens';
 import type { Palette } from '../../theme';
 import { formatClockTime, formatDuration, formatRunningTime } from './timeText';
 import { useClock } from './useClock';
-import { useNow } from './useNow';
 
 interface ClockFaceProps {
   label: string;

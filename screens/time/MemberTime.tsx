@@ -10,6 +10,7 @@ import { TwoPane } from '../../components/TwoPane';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
 import type { CalendarDate } from '../../domain/calendar';
 import { summarizeMemberWeek, type MemberWeek } from '../../domain/time/week';
+import { useNow } from '../../hooks/useNow';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { useRecord, useRecordsBy } from '../../store/records/hooks';
 import { useActor, usePermission } from '../../store/session/hooks';
@@ -18,7 +19,6 @@ import { DayChart } from './DayChart';
 import { PieceEntryRow } from './PieceEntryRow';
 import { ShiftRow } from './ShiftRow';
 import { formatWeek } from './timeText';
-import { useNow } from './useNow';
 import { useWeekSelection, useWorkWeek } from './useWorkWeek';
 import { WeekCard } from './WeekCard';
 

@@ -9,6 +9,7 @@ import { TextField } from '../../components/forms/TextField';
 import { parseNumberInput } from '../../domain/numberInput';
 import { getRateCents } from '../../domain/time/pieceRules';
 import type { PieceKind } from '../../domain/time/records';
+import { useRejectedInput } from '../../hooks/useRejectedInput';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppDispatch, usePlatform } from '../../store/hooks';
@@ -19,7 +20,6 @@ import { formatNumberInput } from '../../utils/format';
 import { sortByText } from '../../utils/sorting';
 import { MemberField } from './MemberField';
 import { formatRate } from './timeText';
-import { useRejectedInput } from './useRejectedInput';
 
 export function NewPieceEntry({ route }: ScreenProps<'NewPieceEntry'>): ReactElement {
   const { jobId, rejectedId } = route.params;

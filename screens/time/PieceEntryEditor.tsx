@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { TextField } from '../../components/forms/TextField';
 import { parseNumberInput } from '../../domain/numberInput';
+import { useRejectedInput } from '../../hooks/useRejectedInput';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppDispatch, usePlatform } from '../../store/hooks';
 import { submitMutations } from '../../store/outbox/actions';
 import { useRecord } from '../../store/records/hooks';
 import { formatNumberInput } from '../../utils/format';
-import { useRejectedInput } from './useRejectedInput';
 
 export function PieceEntryEditor({ route }: ScreenProps<'PieceEntryEditor'>): ReactElement {
   const { pieceEntryId, rejectedId } = route.params;

@@ -13,6 +13,7 @@ import type { Shift, ShiftEdit } from '../../domain/time/records';
 import { countShiftMinutes, listShiftFlags } from '../../domain/time/shifts';
 import { getShiftStatus } from '../../domain/time/status';
 import { buildApproval } from '../../domain/time/week';
+import { useNow } from '../../hooks/useNow';
 import { useSubmitMutations } from '../../hooks/useSubmitMutations';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { useRecord, useRecordsBy } from '../../store/records/hooks';
@@ -22,7 +23,6 @@ import { openSiteInMaps } from '../../utils/externalLinks';
 import { EditHistory } from './EditHistory';
 import { FigureCard } from './FigureCard';
 import { formatClockTime, formatDuration, formatShiftTimes, formatWorkDay } from './timeText';
-import { useNow } from './useNow';
 
 interface ClockEventRowProps {
   label: string;

@@ -13,6 +13,7 @@ import type { Mutation } from '../../domain/mutations';
 import type { Shift } from '../../domain/time/records';
 import { resolveShiftTimes, toWallTimes } from '../../domain/time/wallTimes';
 import { countMinutes, type ShiftTimes } from '../../domain/timesheet';
+import { useRejectedInput } from '../../hooks/useRejectedInput';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppDispatch, usePlatform } from '../../store/hooks';
@@ -21,7 +22,6 @@ import { useRecord } from '../../store/records/hooks';
 import { useCompany } from '../../store/session/hooks';
 import { MemberField } from './MemberField';
 import { formatDuration, formatWorkDay } from './timeText';
-import { useRejectedInput } from './useRejectedInput';
 
 /** The times have the names of the mutation's fields, so that its errors appear beside them. */
 interface ShiftValues {

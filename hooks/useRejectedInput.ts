@@ -1,6 +1,6 @@
-import type { MutationInput, MutationType } from '../../domain/mutations';
-import { useAppSelector } from '../../store/hooks';
-import { selectOutboxEntry } from '../../store/outbox/selectors';
+import type { MutationInput, MutationType } from '../domain/mutations';
+import { useAppSelector } from '../store/hooks';
+import { selectOutboxEntry } from '../store/outbox/selectors';
 
 /** What was typed into the rejected outbox entry that an editor corrects. */
 export function useRejectedInput<T extends MutationType>(
