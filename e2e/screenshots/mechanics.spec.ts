@@ -1,5 +1,5 @@
 import { test } from '../support/fixtures';
-import { getCheckbox, openShop } from '../support/mechanics';
+import { createShop, getCheckbox, openShop } from '../support/mechanics';
 
 test('a mechanic’s trucks', async ({ phone, backend, capture }) => {
   await phone.launch(await backend.openDemoSession('walt'));
@@ -63,4 +63,29 @@ test('a company without the add-on', async ({ phone, backend, capture }) => {
   await phone.launch(await backend.createOwner());
   await openShop(phone);
   await capture('mechanics-15-no-add-on');
+});
+
+test('a new shop', async ({ phone, openPhone, backend, capture }) => {
+  const { mechanic } = await createShop(backend, await openPhone());
+  await phone.launch(mechanic);
+  await capture('mechanics-16-today-empty');
+  await openShop(phone);
+  await capture('mechanics-17-trucks-empty');
+  await phone.tap('Add truck');
+  await phone.fill({
+    'Unit number': 'HOIST-2019-B',
+    'Make and model': 'Freightliner M2 106 with a Smeal 12T pump hoist',
+    Odometer: '1,284,500',
+    'Engine hours': '28,410.5',
+  });
+  await capture('mechanics-18-truck-editor');
+  await phone.tap('Save');
+  await phone.tap(/HOIST-2019-B/);
+  await capture('mechanics-19-truck-new');
+  await phone.tap('Add tool');
+  await capture('mechanics-20-tool-editor');
+  await phone.tap('Back');
+  await phone.tap('Report problem');
+  await phone.tap('Send to the shop');
+  await capture('mechanics-21-problem');
 });
