@@ -101,6 +101,24 @@ describe('clock changes', () => {
     expect(calculateWeeklyTotals([times], workWeek)[0].regularMinutes).toBe(minutes);
   });
 
+  test('an end in the repeated hour takes the occurrence that follows the start', () => {
+    const original = { inAt: '2026-11-01T07:10:00.000Z', outAt: null };
+    const typedTimes = { ...toWallTimes(original, workWeek.timeZone), end: '01:50' };
+
+    const times = resolveShiftTimes(typedTimes, workWeek.timeZone, original);
+
+    expect(times.outAt).toBe('2026-11-01T07:50:00.000Z');
+  });
+
+  test('an unchanged end moves to the next day when the start is moved past it', () => {
+    const original = { inAt: getInstant('05:55'), outAt: getInstant('06:00') };
+    const typedTimes = { ...toWallTimes(original, workWeek.timeZone), start: '22:00' };
+
+    const times = resolveShiftTimes(typedTimes, workWeek.timeZone, original);
+
+    expect(times.outAt).toBe(getInstant('06:00', '2027-01-05'));
+  });
+
   test.each([
     ['2026-11-01T06:59:30Z', 'America/Chicago', '2026-11-01', '01:59'],
     ['2026-11-01T07:00:00Z', 'America/Chicago', '2026-11-01', '01:00'],

@@ -23,6 +23,21 @@ export function toWallTimes({ inAt, outAt }: ShiftTimes, timeZone: string): Wall
   };
 }
 
+const hourMs = 60 * 60 * 1000;
+
+/** The first instant from the minute of `inAt` at which the clocks show `end`. */
+function resolveEnd(inAt: string, date: CalendarDate, end: WallTime, timeZone: string): string {
+  const sameDayEnd = toInstant(date, end, timeZone);
+  const hourLater = new Date(Date.parse(sameDayEnd) + hourMs).toISOString();
+  const occurrences =
+    toWallTime(hourLater, timeZone) === end ? [sameDayEnd, hourLater] : [sameDayEnd];
+  const outAt =
+    occurrences.find(instant => toEpochMinute(instant) >= toEpochMinute(inAt)) ??
+    toInstant(addDays(date, 1), end, timeZone);
+  // Within one minute, the seconds of the clock-in can put it after the typed end.
+  return outAt < inAt ? inAt : outAt;
+}
+
 /**
  * An end before the start falls on the next day. A time that was not changed keeps its instant
  * from `original`, because a wall time is ambiguous in the hour that repeats each fall.
@@ -41,13 +56,8 @@ export function resolveShiftTimes(
   if (end === null) {
     return { inAt, outAt: null };
   }
-  if (original && isSameDate && before.end === end) {
+  if (original?.outAt && isSameDate && before?.end === end && original.outAt >= inAt) {
     return { inAt, outAt: original.outAt };
   }
-  const sameDayEnd = toInstant(date, end, timeZone);
-  if (toEpochMinute(sameDayEnd) < toEpochMinute(inAt)) {
-    return { inAt, outAt: toInstant(addDays(date, 1), end, timeZone) };
-  }
-  // Within one minute, the seconds of the clock-in can put it after the typed end.
-  return { inAt, outAt: sameDayEnd < inAt ? inAt : sameDayEnd };
+  return { inAt, outAt: resolveEnd(inAt, date, end, timeZone) };
 }

@@ -44,7 +44,7 @@ test('the review by the office', async ({ phone, backend, capture }) => {
 test('a forgotten clock-out, with a long name', async ({ phone, backend, capture }) => {
   const owner = await backend.createOwner('Bartholomew Featherstonehaugh-Villanueva III');
   await owner.call('POST', `/shifts/${randomUUID()}/clock-in`, { at: '2026-03-03T13:02:00Z' });
-  await phone.page.clock.setFixedTime('2026-03-04T19:00:00Z');
+  await phone.page.clock.setSystemTime('2026-03-04T19:00:00Z');
   await phone.launch(owner);
   await capture('time-12-clock-forgotten');
   await openMoreItem(phone, 'Timesheets');

@@ -55,7 +55,7 @@ export const team = {
     deactivated: '{{name}} no longer has access',
     confirmTitle: 'Deactivate {{name}}?',
     confirmMessage:
-      'Their access ends now. Their phone erases your records the next time it connects, along with changes it has not sent. Their past work stays, and you can reactivate them later.',
+      'Their access ends now. Their phone erases your records the next time it connects, along with changes it has not sent, except clock times. Their past work stays, and you can reactivate them later.',
     confirmSelfMessage:
       'Your access ends now, and this phone erases the company’s records. Only another owner can let you back in.',
     reactivate: 'Reactivate',

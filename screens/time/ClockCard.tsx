@@ -10,6 +10,7 @@ import { countShiftMinutes, listShiftFlags } from '../../domain/time/shifts';
 import { useNow } from '../../hooks/useNow';
 import { useThemedStyles, useThemeMode } from '../../hooks/useThemedStyles';
 import { useToday } from '../../hooks/useToday';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { useRecordsBy } from '../../store/records/hooks';
 import { useActor, useCompany } from '../../store/session/hooks';
 import { radii, spacing } from '../../styles/tokens';
@@ -26,9 +27,10 @@ interface ClockFaceProps {
 
 function ClockFace({ label, figure, isFilled, button }: ClockFaceProps): ReactElement {
   const styles = useThemedStyles(createStyles);
+  const { isLargeText } = useWindowLayout();
   return (
     <View style={[styles.card, isFilled && styles.filled]}>
-      <View style={styles.text}>
+      <View style={[styles.text, isLargeText && styles.fullRow]}>
         <AppText variant="secondary" color={isFilled ? 'onPrimary' : 'muted'}>
           {label}
         </AppText>
@@ -36,7 +38,7 @@ function ClockFace({ label, figure, isFilled, button }: ClockFaceProps): ReactEl
           {figure}
         </AppText>
       </View>
-      <View style={styles.button}>{button}</View>
+      <View style={[styles.button, isLargeText && styles.fullRow]}>{button}</View>
     </View>
   );
 }
@@ -45,12 +47,13 @@ function RunningClock({ shift, onClockOut }: { shift: Shift; onClockOut(): void 
   const { t } = useTranslation();
   const { timeZone } = useCompany();
   const now = useNow(1000);
+  const unbrokenTime = formatClockTime(shift.inAt, now, timeZone).replace(/ /g, '\u00a0');
   // In the dark theme the primary color is light, and a card of it would glare at night.
   const isFilled = useThemeMode() === 'light';
   return (
     <>
       <ClockFace
-        label={t('time.clock.since', { time: formatClockTime(shift.inAt, now, timeZone) })}
+        label={t('time.clock.since', { time: unbrokenTime })}
         figure={formatRunningTime(shift.inAt, now)}
         isFilled={isFilled}
         button={
@@ -129,4 +132,5 @@ const createStyles = (palette: Palette) =>
     filled: { borderColor: palette.primary, backgroundColor: palette.primary },
     text: { flexGrow: 1, flexBasis: 136 },
     button: { minWidth: 112 },
+    fullRow: { flexBasis: '100%' },
   });
