@@ -105,7 +105,7 @@ export function DayLoads({ date }: { date: CalendarDate }): ReactElement {
         .filter(group => group.jobs.length > 0)
         .map(({ key, title, jobs: groupJobs, Row }) => (
           <View key={key} style={layout.tightStack}>
-            <AppText role="heading" variant="label" color="muted" numberOfLines={1}>
+            <AppText role="heading" variant="label" color="muted">
               {title}
             </AppText>
             <RowGroup>

@@ -5,23 +5,26 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { TextField } from '../../components/forms/TextField';
 import { IconAction } from '../../components/IconAction';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { layout } from '../../styles/layout';
 import { sizes, spacing } from '../../styles/tokens';
 
 export function OrderItemFields(): ReactElement {
   const { t } = useTranslation();
   const { fields, append, remove } = useFieldArray({ name: 'items' });
+  const { isLargeText } = useWindowLayout();
+  const quantityStyle = fields.length > 1 ? styles.quantityWithAction : styles.quantity;
   return (
     <>
       {fields.map((field, index) => (
-        <View key={field.id} style={styles.row}>
-          <View style={layout.fill}>
+        <View key={field.id} style={isLargeText ? layout.tightStack : styles.row}>
+          <View style={!isLargeText && layout.fill}>
             <TextField
               name={`items.${index}.desc`}
               label={t('mechanics.orders.numberedItem', { number: index + 1 })}
             />
           </View>
-          <View style={fields.length > 1 ? styles.quantityWithAction : styles.quantity}>
+          <View style={!isLargeText && quantityStyle}>
             <TextField
               name={`items.${index}.qty`}
               label={t('mechanics.quantity')}

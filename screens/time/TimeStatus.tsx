@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { StatusBadge } from '../../components/StatusBadge';
 import type { TimeStatus } from '../../domain/time/status';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { spacing, type Tone } from '../../styles/tokens';
 
 const tonesByStatus: Record<TimeStatus, Tone> = {
@@ -25,14 +26,15 @@ interface FigureWithStatusProps {
   children?: ReactNode;
 }
 
-/** The end of a row: hours or an amount above its badges. */
+/** The end of a row: hours or an amount above its badges, or beside them at large text. */
 export function FigureWithStatus({
   figure,
   status,
   children,
 }: FigureWithStatusProps): ReactElement {
+  const { isLargeText } = useWindowLayout();
   return (
-    <View style={styles.column}>
+    <View style={isLargeText ? styles.row : styles.column}>
       <AppText variant="amount">{figure}</AppText>
       {status && <TimeStatusBadge status={status} />}
       {children}
@@ -41,5 +43,12 @@ export function FigureWithStatus({
 }
 
 const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: spacing.small,
+  },
   column: { alignItems: 'flex-end', gap: spacing.tiny / 2 },
 });
