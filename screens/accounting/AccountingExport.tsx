@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { FilterChips } from '../../components/FilterChips';
 import { DateTimeField } from '../../components/forms/DateTimeField';
+import { FieldRow } from '../../components/forms/FieldFrame';
 import { Form } from '../../components/forms/Form';
 import { ErrorNotice, Notice } from '../../components/Notice';
 import { ScreenLayout } from '../../components/ScreenLayout';
@@ -18,7 +18,6 @@ import { useToday } from '../../hooks/useToday';
 import { useAppSelector } from '../../store/hooks';
 import { usePermission } from '../../store/session/hooks';
 import { selectIsOffline } from '../../store/sync/slice';
-import { layout } from '../../styles/layout';
 import { formatFieldError } from '../../utils/errorText';
 import { ExportFiles } from './ExportFiles';
 
@@ -62,20 +61,13 @@ export function AccountingExport(): ReactElement {
           value={selectedPeriod}
           onChange={period => period && form.reset(getPeriodRange(period, today))}
         />
-        <View style={layout.wrappingRow}>
-          {(['from', 'to'] as const).map(name => (
-            <View key={name} style={styles.dateField}>
-              <DateTimeField name={name} label={t(`accounting.export.${name}`)} mode="date" />
-            </View>
-          ))}
-        </View>
+        <FieldRow>
+          <DateTimeField name="from" label={t('accounting.export.from')} mode="date" />
+          <DateTimeField name="to" label={t('accounting.export.to')} mode="date" />
+        </FieldRow>
         <RangeResult range={range} />
         <Notice tone="neutral" text={t('accounting.export.fullExport')} />
       </ScreenLayout>
     </Form>
   );
 }
-
-const styles = StyleSheet.create({
-  dateField: { flexGrow: 1, flexBasis: 160 },
-});

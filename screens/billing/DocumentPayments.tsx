@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { RowGroup } from '../../components/Card';
 import type { IconName } from '../../components/Icon';
@@ -19,8 +19,8 @@ import { useDateFormat } from '../../hooks/useDateFormat';
 import { useToggle } from '../../hooks/useToggle';
 import { useDocumentPayments } from '../../store/billing/hooks';
 import { useRecordsBy } from '../../store/records/hooks';
-import { spacing } from '../../styles/tokens';
 import { GatewayRefundSheet } from '../payments/GatewayRefundSheet';
+import { AmountColumn } from './AmountColumn';
 import { formatPaymentName } from './billingText';
 import { RefundSheet, ReversalSheet } from './PaymentAdjustmentSheets';
 
@@ -82,7 +82,7 @@ function PaymentItem({ payment, appliedCents = payment.cents }: PaymentItemProps
         subtitle={subtitle}
         leading={<IconTile icon={iconsByMethod[method]} tone={failure ? 'neutral' : 'primary'} />}
         trailing={
-          <View style={styles.trailing}>
+          <AmountColumn>
             <AppText variant="amount" style={failure && styles.cancelled}>
               {formatCents(cents)}
             </AppText>
@@ -93,7 +93,7 @@ function PaymentItem({ payment, appliedCents = payment.cents }: PaymentItemProps
               <StatusBadge tone="error" label={t(`billing.payments.failures.${failure.kind}`)} />
             )}
             <RecordSyncBadge type="payment" id={id} />
-          </View>
+          </AmountColumn>
         }
         onPress={menuItems.some(Boolean) ? menu.open : undefined}
       />
@@ -148,6 +148,5 @@ export function DocumentPayments({ document }: { document: BillingDocument }): R
 }
 
 const styles = StyleSheet.create({
-  trailing: { alignItems: 'flex-end', gap: spacing.tiny / 2 },
   cancelled: { textDecorationLine: 'line-through' },
 });

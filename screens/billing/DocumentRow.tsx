@@ -1,6 +1,5 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ListRow } from '../../components/ListRow';
 import { RecordSyncBadge } from '../../components/RecordSyncBadge';
@@ -11,7 +10,7 @@ import { useToday } from '../../hooks/useToday';
 import { useAppNavigation } from '../../navigation/routes';
 import { useRecord } from '../../store/records/hooks';
 import { useCompany } from '../../store/session/hooks';
-import { spacing } from '../../styles/tokens';
+import { AmountColumn } from './AmountColumn';
 import { describeTiming, formatDocumentNumber, formatDocumentTitle } from './billingText';
 import { DocumentStatusBadge } from './DocumentStatusBadge';
 
@@ -46,18 +45,14 @@ export const DocumentRow = memo(function DocumentRow({
       title={title || formatDocumentTitle(document)}
       subtitle={joinDetails(title && formatDocumentNumber(document), timing)}
       trailing={
-        <View style={styles.trailing}>
+        <AmountColumn>
           <AppText variant="amount">{formatCents(document.total)}</AppText>
           <DocumentStatusBadge status={getDisplayStatus(document, today)} />
           <RecordSyncBadge type={isQuote(document) ? 'quote' : 'invoice'} id={document.id} />
-        </View>
+        </AmountColumn>
       }
       hasChevron={false}
       onPress={handlePress}
     />
   );
-});
-
-const styles = StyleSheet.create({
-  trailing: { alignItems: 'flex-end', gap: spacing.tiny / 2 },
 });

@@ -1,6 +1,5 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ListRow } from '../../components/ListRow';
 import { StatusBadge } from '../../components/StatusBadge';
@@ -8,7 +7,8 @@ import { formatCents, joinDetails } from '../../domain/format';
 import type { Payout } from '../../domain/payments/records';
 import { useToday } from '../../hooks/useToday';
 import { useAppNavigation } from '../../navigation/routes';
-import { spacing, type Tone } from '../../styles/tokens';
+import type { Tone } from '../../styles/tokens';
+import { AmountColumn } from '../billing/AmountColumn';
 import { formatPhraseDate } from '../billing/billingText';
 
 const statusTones: Record<Payout['status'], Tone> = {
@@ -41,17 +41,13 @@ export const PayoutRow = memo(function PayoutRow({ payout }: { payout: Payout })
       title={payout.bankLabel}
       subtitle={joinDetails(t('payments.payouts.paymentCount', { count }), arrivalText)}
       trailing={
-        <View style={styles.trailing}>
+        <AmountColumn>
           <AppText variant="amount">{formatCents(payout.cents)}</AppText>
           <PayoutStatusBadge status={payout.status} />
-        </View>
+        </AmountColumn>
       }
       hasChevron={false}
       onPress={() => navigation.navigate('PayoutDetail', { payoutId: payout.id })}
     />
   );
-});
-
-const styles = StyleSheet.create({
-  trailing: { alignItems: 'flex-end', gap: spacing.tiny / 2 },
 });

@@ -12,16 +12,16 @@
 .summary,
 .totals > div {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
   justify-content: space-between;
   gap: 4px 12px;
 }
-.summary {
-  flex-wrap: wrap;
-}
 .summary .figure {
   margin-top: 4px;
   color: var(--text);
+  /* A five-figure amount still fits a phone at 200% text. */
+  font-size: min(1.8rem, 14vw);
 }
 progress.paid::-webkit-progress-value {
   background: var(--success);
@@ -43,6 +43,13 @@ progress.paid::-moz-progress-bar {
 }
 .items .rows {
   padding: 0;
+}
+/* With large text, the amount moves under the description instead of splitting its words. */
+.document .row-text {
+  display: flex;
+  flex-direction: column;
+  max-width: 100%;
+  overflow-wrap: break-word;
 }
 .multiline {
   white-space: pre-line;
@@ -88,7 +95,9 @@ progress.paid::-moz-progress-bar {
   justify-items: center;
   text-align: center;
 }
+.document .button,
 .document-footer .button {
+  text-align: center;
   white-space: normal;
 }
 

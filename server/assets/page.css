@@ -53,6 +53,7 @@ small,
 }
 .site-header {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
   gap: 10px;
   min-height: 44px;
@@ -65,6 +66,9 @@ small,
 }
 .site-name {
   flex: 1;
+  /* With large text, the name moves under the logo instead of splitting a word. */
+  overflow-wrap: break-word;
+  max-width: 100%;
   font-size: 1.2rem;
 }
 
