@@ -30,9 +30,10 @@ function getInvoiceBadge(invoice: Invoice, today: CalendarDate): Badge {
   if (isOverdue(invoice, today)) {
     return { label: 'Overdue', tone: 'error' };
   }
-  return getPayableCents(invoice) > 0
-    ? { label: 'Unpaid', tone: 'warning' }
-    : { label: 'Processing', tone: 'neutral' };
+  if (getPayableCents(invoice) === 0) {
+    return { label: 'Processing', tone: 'neutral' };
+  }
+  return { label: invoice.paidCents > 0 ? 'Partly paid' : 'Unpaid', tone: 'warning' };
 }
 
 function summarizeInvoice(invoice: Invoice, today: CalendarDate): Row {
