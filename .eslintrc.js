@@ -16,6 +16,11 @@ const noBrokenRneuiComponents = {
   importNames: ['Image', 'Avatar', 'Tile', 'SpeedDial', 'TabView'],
   message: 'These use absoluteFillObject, which React Native no longer has.',
 };
+const noDeferredRendering = {
+  group: ['react'],
+  importNames: ['useDeferredValue', 'useTransition', 'startTransition'],
+  message: 'FlashList mutates its state during render, and crashes after a discarded render.',
+};
 
 function forbidDirectories(...directoryNames) {
   return {
@@ -59,7 +64,7 @@ module.exports = {
       },
     },
     restrictImports(['./*.ts', './*.tsx']),
-    restrictImports(['screens/**', 'navigation/**'], noUiLibraries),
+    restrictImports(['screens/**', 'navigation/**'], noUiLibraries, noDeferredRendering),
     restrictImports(
       ['components/**', 'hooks/**'],
       noBrokenRneuiComponents,
