@@ -64,6 +64,22 @@ test('a quote drafted offline gets its number when the phone reconnects', async 
   await expect(phone.getText('Q-0001')).toBeVisible();
 });
 
+test('a quote drafted offline keeps its total when the tax rate changes meanwhile', async ({
+  phone,
+}) => {
+  await createCustomerWithWell(owner);
+  await phone.launch(owner);
+  await phone.setOffline(true);
+  await owner.call('PATCH', '/company/quote-defaults', { taxRate: 9 });
+
+  await startQuote(phone);
+  await addCustomLine(phone, 'Pressure switch', '100');
+  await phone.tap('Save draft');
+  await phone.setOffline(false);
+
+  await expect.poll(() => listItems(owner, '/quotes')).toMatchObject([{ total: 10_800 }]);
+});
+
 test('a duplicate is a new draft with the same lines', async ({ phone }) => {
   const { customer, site } = await createCustomerWithWell(owner);
   await owner.create('/quotes', { customerId: customer.id, siteId: site.id, lines: [pumpLine] });

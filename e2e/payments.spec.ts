@@ -1,6 +1,6 @@
 import { readPdfPages } from '../server/test/pdfText';
 import { createCustomerWithWell } from './support/backend';
-import { createInvoice, openDocument, pumpLine } from './support/billing';
+import { chooseMenuItem, createInvoice, openDocument, pumpLine } from './support/billing';
 import { expect, test } from './support/fixtures';
 import {
   connectPayments,
@@ -65,6 +65,17 @@ test.describe('with a sent invoice of $108', () => {
     expect(await listPayments(owner)).toMatchObject([
       { method: 'card', cents: 10_800, status: 'succeeded' },
     ]);
+  });
+
+  test('a revoked link no longer opens the pay page', async ({ page, phone }) => {
+    await openDocument(phone, 'INV-0001');
+
+    await chooseMenuItem(phone, 'Revoke link for \\+\\d+');
+    await expect(phone.getText('Revoke this link?')).toBeVisible();
+    await phone.tap('Revoke link');
+
+    await expect(phone.getText(/since revoked$/)).toBeVisible();
+    await expect.poll(async () => (await page.request.get(page.url())).status()).toBe(404);
   });
 
   test('a bank transfer is processing until the bank settles it', async ({ page }) => {

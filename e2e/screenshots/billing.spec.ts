@@ -1,4 +1,11 @@
-import { addCustomLine, createInvoice, openDocument, startQuote } from '../support/billing';
+import {
+  addCustomLine,
+  chooseMenuItem,
+  createInvoice,
+  openDocument,
+  pumpLine,
+  startQuote,
+} from '../support/billing';
 import { test } from '../support/fixtures';
 
 test.describe('the demo company', () => {
@@ -45,6 +52,17 @@ test.describe('the demo company', () => {
     await capture('billing-send');
     await phone.tap(/^Send (text|email)/);
     await capture('billing-send-waiting');
+    await phone.tap(/of credit/);
+    await capture('billing-credit');
+  });
+
+  test('revoking a link', async ({ phone, capture }) => {
+    await openDocument(phone, 'INV-0017');
+    await phone.tap('More actions');
+    await capture('billing-invoice-menu');
+    await phone.tap(/Revoke link for/);
+    await phone.getText('Revoke this link?').waitFor();
+    await capture('billing-revoke');
   });
 
   test('quote', async ({ phone, capture }) => {
@@ -85,4 +103,22 @@ test('a new company', async ({ phone, backend, capture }) => {
   await openDocument(phone, 'INV-0001');
   await phone.tap('Send');
   await capture('billing-send-blocked');
+});
+
+test('a long name and a large amount', async ({ phone, backend, capture }) => {
+  const owner = await backend.createOwner();
+  const name = 'Featherstone Ranch and Cattle Company of Blanco County';
+  const { id: customerId } = await owner.create('/customers', { name });
+  await owner.create('/invoices', { customerId, lines: [{ ...pumpLine, unitCents: 11_875_050 }] });
+  await phone.launch(owner);
+  await openDocument(phone, 'INV-0001');
+  await chooseMenuItem(phone, 'Mark as handed over');
+  await capture('billing-large-invoice');
+  await chooseMenuItem(phone, 'Void invoice');
+  await phone.getText('Void this invoice?').waitFor();
+  await capture('billing-large-void');
+  await phone.tap('Cancel');
+  await phone.tap('Back');
+  await phone.page.getByRole('searchbox').clear();
+  await capture('billing-large-money');
 });

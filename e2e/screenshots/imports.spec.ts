@@ -1,3 +1,4 @@
+import { es } from '../../i18n/es';
 import { test } from '../support/fixtures';
 import { buildCsvFile, chooseFile, openImport } from '../support/imports';
 
@@ -43,4 +44,25 @@ test('importing a spreadsheet', async ({ phone, backend, capture }) => {
   await capture('imports-9-history');
   await phone.setOffline(true);
   await capture('imports-offline');
+});
+
+test.describe('in Spanish', () => {
+  test.use({ locale: 'es-MX' });
+
+  test('importing a spreadsheet', async ({ phone, backend, capture }) => {
+    await phone.launch(await backend.createOwner());
+    await phone.openTab(es.common.tabs.customers);
+    await phone.tap(es.imports.title);
+    await capture('imports-spanish-1-start');
+    await chooseFile(phone, file, es.imports.chooseFile);
+    await phone.getText('Lee Brandt').waitFor();
+    await capture('imports-spanish-2-preview');
+    await phone.tapText(es.imports.tabs.columns);
+    await capture('imports-spanish-3-columns');
+    await phone.tap('Importar 2 filas');
+    await phone.getText(es.imports.done).waitFor();
+    await capture('imports-spanish-4-done');
+    await phone.tap(es.imports.undo);
+    await capture('imports-spanish-5-undo');
+  });
 });

@@ -6,9 +6,9 @@ export function buildCsvFile(name, lines) {
   return { name, mimeType: 'text/csv', buffer: Buffer.from(lines.join('\n')) };
 }
 
-export async function chooseFile(phone, file) {
+export async function chooseFile(phone, file, buttonName = 'Choose a file') {
   const chooser = phone.page.waitForEvent('filechooser');
-  await phone.tap('Choose a file');
+  await phone.tap(buttonName);
   await (await chooser).setFiles(file);
 }
 

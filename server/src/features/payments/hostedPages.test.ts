@@ -41,7 +41,7 @@ describe('the pay page', () => {
     return { owner, invoice, path: await getPagePath(server, owner, 'invoice', invoice) };
   }
 
-  test('an invoice keeps one link', async () => {
+  test('a link has the same address each time', async () => {
     const { owner, invoice, path } = await prepareInvoice();
 
     expect(await getPagePath(server, owner, 'invoice', invoice)).toBe(path);
