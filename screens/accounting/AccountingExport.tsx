@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { FilterChips } from '../../components/FilterChips';
 import { DateTimeField } from '../../components/forms/DateTimeField';
-import { FieldRow } from '../../components/forms/FieldFrame';
 import { Form } from '../../components/forms/Form';
 import { ErrorNotice, Notice } from '../../components/Notice';
 import { ScreenLayout } from '../../components/ScreenLayout';
@@ -15,9 +15,11 @@ import {
   type ExportPeriod,
 } from '../../domain/accounting/exportPeriods';
 import { useToday } from '../../hooks/useToday';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { useAppSelector } from '../../store/hooks';
 import { usePermission } from '../../store/session/hooks';
 import { selectIsOffline } from '../../store/sync/slice';
+import { layout } from '../../styles/layout';
 import { formatFieldError } from '../../utils/errorText';
 import { ExportFiles } from './ExportFiles';
 
@@ -39,6 +41,7 @@ function RangeResult({ range }: { range: ExportRange }): ReactElement {
 export function AccountingExport(): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
+  const { isLargeText } = useWindowLayout();
   const canExport = usePermission('accounting.manage');
   const form = useForm<ExportRange>({ defaultValues: getPeriodRange('thisMonth', today) });
   const range = form.watch();
@@ -61,13 +64,21 @@ export function AccountingExport(): ReactElement {
           value={selectedPeriod}
           onChange={period => period && form.reset(getPeriodRange(period, today))}
         />
-        <FieldRow>
-          <DateTimeField name="from" label={t('accounting.export.from')} mode="date" />
-          <DateTimeField name="to" label={t('accounting.export.to')} mode="date" />
-        </FieldRow>
+        {/* Unlike `FieldRow`, this also wraps on a small phone, where two dates with years do not fit. */}
+        <View style={isLargeText ? layout.stack : layout.wrappingRow}>
+          {(['from', 'to'] as const).map(name => (
+            <View key={name} style={!isLargeText && styles.dateField}>
+              <DateTimeField name={name} label={t(`accounting.export.${name}`)} mode="date" />
+            </View>
+          ))}
+        </View>
         <RangeResult range={range} />
         <Notice tone="neutral" text={t('accounting.export.fullExport')} />
       </ScreenLayout>
     </Form>
   );
 }
+
+const styles = StyleSheet.create({
+  dateField: { flexGrow: 1, flexBasis: 160 },
+});
