@@ -99,8 +99,8 @@ const createStyles = (palette: Palette) =>
     row: { paddingTop: spacing.small, paddingHorizontal: spacing.small },
     card: {
       flex: 1,
-      justifyContent: 'center',
-      gap: spacing.small,
+      justifyContent: 'space-between',
+      paddingVertical: 10,
       paddingHorizontal: spacing.medium,
       overflow: 'hidden',
       borderWidth: 1,
