@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
 import { Notice } from '../../components/Notice';
@@ -18,19 +18,25 @@ import type { Palette } from '../../theme';
 import { formatClockTime, formatDuration, formatRunningTime } from './timeText';
 import { useClock } from './useClock';
 
+/** In a narrower window, a running time with two hour digits does not fit beside the button. */
+const minRegularWindowWidth = 360;
+
 interface ClockFaceProps {
   label: string;
   figure: ReactNode;
   isFilled?: boolean;
+  /** Puts the button under the figure. */
+  isStacked?: boolean;
   button: ReactNode;
 }
 
-function ClockFace({ label, figure, isFilled, button }: ClockFaceProps): ReactElement {
+function ClockFace({ label, figure, isFilled, isStacked, button }: ClockFaceProps): ReactElement {
   const styles = useThemedStyles(createStyles);
   const { isLargeText } = useWindowLayout();
+  const rowStyle = (isStacked || isLargeText) && styles.fullRow;
   return (
     <View style={[styles.card, isFilled && styles.filled]}>
-      <View style={[styles.text, isLargeText && styles.fullRow]}>
+      <View style={[styles.text, rowStyle]}>
         <AppText variant="secondary" color={isFilled ? 'onPrimary' : 'muted'}>
           {label}
         </AppText>
@@ -38,7 +44,7 @@ function ClockFace({ label, figure, isFilled, button }: ClockFaceProps): ReactEl
           {figure}
         </AppText>
       </View>
-      <View style={[styles.button, isLargeText && styles.fullRow]}>{button}</View>
+      <View style={[styles.button, rowStyle]}>{button}</View>
     </View>
   );
 }
@@ -47,6 +53,7 @@ function RunningClock({ shift, onClockOut }: { shift: Shift; onClockOut(): void 
   const { t } = useTranslation();
   const { timeZone } = useCompany();
   const now = useNow(1000);
+  const isNarrow = useWindowDimensions().width < minRegularWindowWidth;
   const unbrokenTime = formatClockTime(shift.inAt, now, timeZone).replace(/ /g, '\u00a0');
   // In the dark theme the primary color is light, and a card of it would glare at night.
   const isFilled = useThemeMode() === 'light';
@@ -56,6 +63,7 @@ function RunningClock({ shift, onClockOut }: { shift: Shift; onClockOut(): void 
         label={t('time.clock.since', { time: unbrokenTime })}
         figure={formatRunningTime(shift.inAt, now)}
         isFilled={isFilled}
+        isStacked={isNarrow && countShiftMinutes(shift, now) >= 10 * 60}
         button={
           <ActionButton
             title={t('time.clock.clockOut')}
