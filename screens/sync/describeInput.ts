@@ -2,9 +2,9 @@ import { formatCents, formatNumber, joinDetails } from '../../domain/format';
 import type { Mutation } from '../../domain/mutations';
 import { formatDateAs, formatTimeOfDay } from '../../utils/format';
 
-/** IDs, instants and the values of enumerations, which mean nothing to the user. */
+/** IDs, instants, the values of enumerations and other fields that the user did not type. */
 const internalFieldPattern =
-  /^(id|svgPath|type|status|role|method|source|direction|order|phase|failureReason|color)$|Ids?$|At$/;
+  /^(id|svgPath|type|status|role|method|source|direction|order|phase|failureReason|color|shownTaxRate)$|Ids?$|At$/;
 
 function formatNumberValue(value: number, field: string): string {
   if (field.endsWith('Cents')) {
