@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
+import { LegalLinks } from '../../components/LegalLinks';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { Section } from '../../components/Section';
 import { appVersion } from '../../constants/appVersion';
@@ -124,6 +125,7 @@ export function Settings(): ReactElement {
           },
         ]}
       />
+      <LegalLinks />
       <AppText variant="secondary" style={layout.centeredText}>
         {t('settings.version', { version: appVersion })}
       </AppText>
