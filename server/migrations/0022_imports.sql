@@ -15,6 +15,8 @@ create table imports (
   progress double precision not null default 0 check (progress between 0 and 1),
   report jsonb not null,
   row_results jsonb not null,
+  -- The run plans again if a record that the plan depends on has a higher version.
+  planned_version bigint not null,
   created_at timestamptz not null default now(),
   updated_at timestamptz not null default now(),
   primary key (company_id, id),
@@ -29,6 +31,8 @@ create table import_batches (
   import_id uuid not null,
   batch_index integer not null,
   changes json not null,
+  -- A preview stores its plan as unsaved batches.
+  is_saved boolean not null default false,
   primary key (company_id, import_id, batch_index),
-  foreign key (company_id, import_id) references imports
+  foreign key (company_id, import_id) references imports on delete cascade
 );
