@@ -25,7 +25,7 @@ create table imports (
 -- Two concurrent runs would not see each other's records, and could add a customer twice.
 create unique index imports_one_running on imports (company_id) where status = 'running';
 
--- The records that one transaction of a run added, as they were then. Undo compares against them.
+-- The records that one transaction of a run adds, as they are planned. Undo compares against them.
 create table import_batches (
   company_id uuid not null,
   import_id uuid not null,
