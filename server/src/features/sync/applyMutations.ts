@@ -84,7 +84,9 @@ export async function applyMutations(
     }
     await sql`rollback to savepoint mutations`.execute(database);
     if (mutations.length === 1) {
-      context.logger.error({ stack: (error as Error).stack }, 'A mutation failed');
+      if (!(error instanceof DomainError)) {
+        context.logger.error({ stack: (error as Error).stack }, 'A mutation failed');
+      }
       return mutations.map(({ id }) => buildRejection(id, refusal));
     }
     const results: MutationResult[] = [];
