@@ -19,7 +19,7 @@ const createCustomer: Rule<{ id: string; name: string } & Partial<CustomerFields
     const customer = { phone: '', email: '', notes: '', ...input };
     validateCustomer(customer);
     yield* requireUnusedId('customer', customer.id);
-    return [putRecord('customer', { ...customer, archived: false, createdAt: occurredAt })];
+    return [putRecord('customer', { archived: false, createdAt: occurredAt, ...customer })];
   },
 };
 

@@ -49,7 +49,7 @@ function validateWell(well: WellFields): void {
 const createWell: Rule<{ id: string; siteId: string; name: string } & Partial<WellFields>> = {
   permission: 'customers.edit',
   *apply(input) {
-    const well = { ...blankWell, ...input, archived: false };
+    const well = { archived: false, ...blankWell, ...input };
     validateWell(well);
     yield* requireRecord('site', well.siteId);
     yield* requireUnusedId('well', well.id);

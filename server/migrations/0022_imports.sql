@@ -10,11 +10,11 @@ create table imports (
   kind text not null check (kind in ('customers', 'items')),
   file_name text not null,
   -- The uploaded file. It is cleared when the run ends.
-  content bytea,
+  content bytea compression lz4,
   status text not null check (status in ('draft', 'running', 'done', 'failed', 'undone')),
   progress double precision not null default 0 check (progress between 0 and 1),
   report jsonb not null,
-  row_results jsonb not null,
+  row_results jsonb compression lz4 not null,
   -- The run plans again if a record that the plan depends on has a higher version.
   planned_version bigint not null,
   created_at timestamptz not null default now(),
@@ -30,7 +30,7 @@ create table import_batches (
   company_id uuid not null,
   import_id uuid not null,
   batch_index integer not null,
-  changes json not null,
+  changes json compression lz4 not null,
   -- A preview stores its plan as unsaved batches.
   is_saved boolean not null default false,
   primary key (company_id, import_id, batch_index),

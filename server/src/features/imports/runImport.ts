@@ -1,5 +1,6 @@
 import { DomainError } from '@domain/errors';
 import type { Actor } from '@domain/permissions';
+import type { RecordChange } from '@domain/records';
 import type { Updateable } from 'kysely';
 import type { Database } from '../../db/database';
 import type { Imports } from '../../db/schema';
@@ -50,27 +51,44 @@ async function updateRunningImport(
   return numUpdatedRows > 0;
 }
 
+interface Batch {
+  batchIndex: number;
+  changes: RecordChange[];
+  /** The share of the import that is saved once this batch is. */
+  progress: number;
+}
+
+async function saveBatch(
+  { database, companyId }: CompanyScope,
+  importId: string,
+  { batchIndex, changes, progress }: Batch,
+): Promise<void> {
+  await runCompanyWrite(database, companyId, async write => {
+    if (!(await updateRunningImport(write, importId, { progress }))) {
+      throw new Error(`Import ${importId} expired while it was running`);
+    }
+    await write.saveChanges(changes);
+    await write.database
+      .updateTable('importBatches')
+      .set({ isSaved: true })
+      .where('companyId', '=', companyId)
+      .where('importId', '=', importId)
+      .where('batchIndex', '=', batchIndex)
+      .execute();
+  });
+  await analyzeGrownTables(database);
+}
+
+/** Loads each batch while PostgreSQL is saving the previous one. */
 async function saveBatches(scope: CompanyScope, importId: string): Promise<void> {
-  const { database, companyId } = scope;
   const batchIndexes = await listBatchIndexes(scope, importId, { isSaved: false });
+  let previousSave = Promise.resolve();
   for (const batchIndex of batchIndexes) {
-    const changes = await loadBatch(scope, importId, batchIndex);
-    await runCompanyWrite(database, companyId, async write => {
-      const progress = (batchIndex + 1) / batchIndexes.length;
-      if (!(await updateRunningImport(write, importId, { progress }))) {
-        throw new Error(`Import ${importId} expired while it was running`);
-      }
-      await write.saveChanges(changes);
-      await write.database
-        .updateTable('importBatches')
-        .set({ isSaved: true })
-        .where('companyId', '=', companyId)
-        .where('importId', '=', importId)
-        .where('batchIndex', '=', batchIndex)
-        .execute();
-    });
-    await analyzeGrownTables(database);
+    const [changes] = await Promise.all([loadBatch(scope, importId, batchIndex), previousSave]);
+    const progress = (batchIndex + 1) / batchIndexes.length;
+    previousSave = saveBatch(scope, importId, { batchIndex, changes, progress });
   }
+  await previousSave;
 }
 
 async function refreshPlan(scope: CompanyScope, actor: Actor, id: string): Promise<void> {

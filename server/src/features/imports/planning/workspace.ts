@@ -63,8 +63,9 @@ export class Workspace {
       const parentId = getFieldValue(record, parentField);
       idsByParentId.set(parentId, [...(idsByParentId.get(parentId) ?? []), id]);
     }
-    // The rules build records by spreading, for which V8 allocates a hidden class per record.
-    recordsById.set(id, Object.assign({}, record) as AnyRecord);
+    // V8 gives each record that a rule built by spreading its own hidden class. Parsed ones share
+    // theirs, and take half the memory.
+    recordsById.set(id, JSON.parse(JSON.stringify(record)) as AnyRecord);
   }
 
   getRecord<T extends RecordType>(type: T, id: string): RecordMap[T] | undefined {
