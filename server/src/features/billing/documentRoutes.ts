@@ -25,14 +25,12 @@ export const documentOperations: Operation[] = [
     summary: 'Add a draft quote, and assign its number',
     method: 'post',
     path: '/quotes',
-    input: quoteFieldsSchema
-      .partial()
-      .extend({
-        id: idSchema,
-        customerId: idSchema,
-        siteId: idSchema,
-        shownTaxRate: shownTaxRateSchema,
-      }),
+    input: quoteFieldsSchema.partial().extend({
+      id: idSchema,
+      customerId: idSchema,
+      siteId: idSchema,
+      shownTaxRate: shownTaxRateSchema,
+    }),
     status: 201,
     returns: 'quote',
   }),
