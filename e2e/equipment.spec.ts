@@ -1,6 +1,12 @@
 import path from 'node:path';
 import { createCustomerWithWell } from './support/backend';
-import { createWellWithJob, getChoice, listEquipment, scanBarcode } from './support/equipment';
+import {
+  createWellWithJob,
+  getChoice,
+  listEquipment,
+  logItem,
+  scanBarcode,
+} from './support/equipment';
 import { expect, test } from './support/fixtures';
 import { openWell } from './support/phone';
 
@@ -13,14 +19,6 @@ async function openWellWithPump(phone, backend, serial) {
   await phone.launch(await backend.createMember(owner, 'tech'));
   await openWell(phone);
   return { owner, job };
-}
-
-async function logItem(phone, type, serial) {
-  await phone.tap('In / out');
-  await getChoice(phone, type).click();
-  await phone.fill({ 'Serial number': serial });
-  await phone.tap('Save');
-  await expect(phone.getText('Log equipment')).toBeHidden();
 }
 
 test('acceptance 4: pulling A and installing B on a job shows both with dates', async ({

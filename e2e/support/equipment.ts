@@ -1,7 +1,16 @@
+import { expect } from '@playwright/test';
 import { createCustomerWithWell } from './backend';
 
 export function getChoice(phone, name) {
   return phone.page.getByRole('radio', { name }).last();
+}
+
+export async function logItem(phone, type, serial) {
+  await phone.tap('In / out');
+  await getChoice(phone, type).click();
+  await phone.fill({ 'Serial number': serial });
+  await phone.tap('Save');
+  await expect(phone.getText('Log equipment')).toBeHidden();
 }
 
 export async function scanBarcode(phone, text) {

@@ -1,0 +1,69 @@
+import { createCustomerWithWell } from '../support/backend';
+import { createWellWithJob, logItem } from '../support/equipment';
+import { test } from '../support/fixtures';
+import { openWell } from '../support/phone';
+
+/** The screens that load from the server, by their title in Settings. */
+const onlineScreens = {
+  security: 'Two-step and account',
+  payments: 'Payments',
+  kiosk: 'Use this device as a kiosk',
+  import: 'Import a spreadsheet',
+  export: 'Export for your bookkeeper',
+};
+
+for (const [name, title] of Object.entries(onlineScreens)) {
+  test(`${name} while loading, and after a server error`, async ({ phone, backend, capture }) => {
+    await phone.launch(await backend.openDemoSession('ray'));
+    await phone.openTab('More');
+    await phone.tap('Settings');
+    const heldRoutes = [];
+    await phone.page.route(
+      url => !/^\/(sync|notifications|files|assets)/.test(url.pathname),
+      route => heldRoutes.push(route),
+    );
+
+    await phone.tapText(title);
+    await capture(`states-${name}-loading`);
+    await Promise.all(heldRoutes.map(route => route.fulfill({ status: 502 })));
+    await capture(`states-${name}-error`);
+  });
+}
+
+test('a job that has no well', async ({ phone, backend, capture }) => {
+  const owner = await backend.createOwner();
+  const { site } = await createCustomerWithWell(owner);
+  const job = await owner.create('/jobs', { siteId: site.id, title: 'No water' });
+  await owner.call('POST', `/jobs/${job.id}/start`);
+  await phone.launch(owner);
+  await phone.tap('Open job');
+  await phone.tapText('Choose the well');
+  await capture('states-job-well-choice');
+  await phone.tap(/^Add/);
+  await phone.getField('Static level').waitFor();
+  await capture('states-job-new-well');
+});
+
+test('a rejected serial', async ({ phone, backend, capture }) => {
+  const owner = await backend.createOwner();
+  const { well } = await createWellWithJob(owner);
+  await phone.launch(owner);
+  await openWell(phone);
+  await phone.setOffline(true);
+  await logItem(phone, 'Pump', 'B200');
+  await owner.create('/equipment', { wellId: well.id, type: 'pump', serial: 'B200' });
+  await phone.setOffline(false);
+  await phone.tap(/1 change was not saved/);
+  await phone.tap('Fix');
+  await capture('states-serial-correction');
+});
+
+test('a denied permission', async ({ phone, backend, capture }) => {
+  await phone.page.context().grantPermissions([]);
+  await phone.launch(await backend.createOwner());
+  await phone.openTab('Customers');
+  await phone.tap(/Add.* customer/);
+  await phone.tap('Use my location');
+  await phone.getText(/needs your location/).waitFor();
+  await capture('states-permission-denied');
+});
