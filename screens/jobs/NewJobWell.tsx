@@ -10,6 +10,7 @@ import { useAppDispatch, usePlatform } from '../../store/hooks';
 import { submitMutations } from '../../store/outbox/actions';
 import { useRecord } from '../../store/records/hooks';
 import { formatWellValues, parseWellValues, type WellValues } from '../customers/formValues';
+import { useSiteWells } from '../customers/useCustomerRecords';
 import { WellFieldset } from '../customers/WellFieldset';
 
 /** Adds a well at the job's site and makes it the job's well. */
@@ -19,11 +20,8 @@ export function NewJobWell({ route }: ScreenProps<'NewJobWell'>): ReactElement {
   const dispatch = useAppDispatch();
   const { generateId } = usePlatform();
   const site = useRecord('site', useRecord('job', jobId)?.siteId);
-  const form = useForm({
-    defaultValues: {
-      well: formatWellValues({ ...blankWell, name: customerText.defaultWellName }),
-    },
-  });
+  const name = useSiteWells(site?.id ?? '').length === 0 ? customerText.defaultWellName : '';
+  const form = useForm({ defaultValues: { well: formatWellValues({ ...blankWell, name }) } });
 
   if (!site) {
     return <UnavailableScreen title={t('jobs.job')} reason="missing" />;
