@@ -1,4 +1,5 @@
 import { deliveryMethods } from '@domain/billing/records';
+import { maxLengths } from '@domain/validation';
 import { z } from 'zod';
 import type { Operation } from '../../http/operation';
 import { idParamsSchema, idSchema, textSchema } from '../../http/schemas';
@@ -136,6 +137,6 @@ export const documentOperations: Operation[] = [
     summary: 'Revoke the links to a quote or an invoice that were sent to one recipient',
     method: 'post',
     path: '/link-revocations',
-    input: documentReferenceSchema.extend({ recipient: textSchema }),
+    input: documentReferenceSchema.extend({ recipient: textSchema.max(maxLengths.email) }),
   }),
 ];

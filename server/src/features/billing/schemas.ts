@@ -12,7 +12,7 @@ import {
   type BillingRecords,
 } from '@domain/billing/records';
 import { z } from 'zod';
-import { dateSchema, idSchema, instantSchema, textSchema } from '../../http/schemas';
+import { dateSchema, idSchema, instantSchema, numberSchema, textSchema } from '../../http/schemas';
 import type { RecordTables } from '../../records/recordTable';
 
 export const preferencesSchema = z.strictObject({
@@ -59,7 +59,7 @@ export const invoiceFieldsSchema = contentSchema.extend({
   dueDate: dateSchema,
 });
 
-export const shownTaxRateSchema = z.number().optional().meta({
+export const shownTaxRateSchema = numberSchema.optional().meta({
   description: 'The rate that the user saw. A draft keeps it if the company has ever had it.',
 });
 
