@@ -171,7 +171,7 @@ test('a completion that meets a cancellation applies after a reopen', async ({
   await phone.tap('More actions');
   await phone.tap(/Reopen job/);
   await phone.tap(/1 change was not saved/);
-  await phone.tap('Try again');
+  await phone.tap('Retry');
 
   await expect.poll(() => listItems(owner, '/jobs')).toMatchObject([{ status: 'done' }]);
   expect(await listItems(owner, '/job-notes')).toHaveLength(1);

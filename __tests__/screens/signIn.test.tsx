@@ -61,7 +61,7 @@ test('a failure at start is reported and offers to try again', async () => {
   jest.spyOn(platform, 'openStorage').mockRejectedValueOnce(error);
   render(<App platform={platform} />);
 
-  await pressButton('Try again');
+  await pressButton('Retry');
 
   expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
   expect(platform.reportedErrors).toEqual([error]);

@@ -23,7 +23,7 @@ export const common = {
   openSettings: 'Open Settings',
   permissionDenied: 'Allow access in Settings',
   remove: 'Remove',
-  retry: 'Try again',
+  retry: 'Retry',
   save: 'Save',
   search: 'Search',
   searchForMore: 'Search to find the rest.',
