@@ -92,6 +92,14 @@ describe('piece work', () => {
     expect(rules.get('pieceEntry', 'entry').rateCents).toBe(expectedCents);
   });
 
+  test('the limit of a rate is reported in dollars', () => {
+    const error = rules.getRefusal('updatePieceKind', { id: 'kind', rateCents: 2_000_000 });
+
+    expect(error.fieldErrors).toEqual([
+      { field: 'rateCents', code: 'above_maximum', limit: 10_000 },
+    ]);
+  });
+
   test('a logged entry keeps its rate through a raise and a correction', () => {
     rules.apply('logPieceWork', { ...entry, date: '2027-01-11' }, technician);
 

@@ -1,15 +1,10 @@
-import { toCalendarDate, type CalendarDate } from '../calendar';
+import { checkAmountCents } from '../billing/documents';
+import type { CalendarDate } from '../calendar';
+import { findToday } from '../company/today';
 import { DomainError } from '../errors';
 import { hasPermission } from '../permissions';
 import { putRecord } from '../records';
-import {
-  requireRecord,
-  requireUnusedId,
-  type Patch,
-  type Rule,
-  type RuleContext,
-  type RuleSteps,
-} from '../rule';
+import { requireRecord, requireUnusedId, type Patch, type Rule, type RuleContext } from '../rule';
 import { assertValid, checkNumber, checkText } from '../validation';
 import { checkEditNote } from './officeRules';
 import { canAccessTimeOf, type PieceEntry, type PieceKind } from './records';
@@ -21,6 +16,7 @@ export interface PieceKindFields {
   rateCents: number;
 }
 
+const maxRateCents = 1_000_000;
 const qtyConstraints = { max: 100_000, decimalPlaces: 3 };
 
 /** A date before the kind was defined takes its first rate. A role that sees no rates gets 0. */
@@ -29,16 +25,11 @@ export function getRateCents({ rates }: PieceKind, date: CalendarDate): number {
   return rate?.rateCents ?? 0;
 }
 
-function* findToday({ companyId, occurredAt }: RuleContext): RuleSteps<CalendarDate> {
-  const company = yield* requireRecord('company', companyId);
-  return toCalendarDate(occurredAt, company.timeZone);
-}
-
 function validateKind({ name, unit, rateCents }: PieceKindFields): void {
   assertValid({
     name: checkText(name, { required: true, maxLength: 60 }),
     unit: checkText(unit, { required: true, maxLength: 20 }),
-    rateCents: checkNumber(rateCents, { above: 0, max: 1_000_000, decimalPlaces: 0 }),
+    rateCents: checkAmountCents(rateCents, maxRateCents),
   });
 }
 

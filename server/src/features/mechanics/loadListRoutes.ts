@@ -54,7 +54,7 @@ export const loadListOperations: Operation[] = [
   }),
   defineMutation({
     type: 'setItemLoaded',
-    summary: 'Tick or untick a load item',
+    summary: 'Mark a load item as loaded or not loaded',
     method: 'put',
     path: '/load-items/{id}/loaded',
     input: idParamsSchema.extend({ isLoaded: z.boolean() }),

@@ -7,7 +7,7 @@ import { defineReadOperations } from '../../records/readOperations';
 const kindFieldsSchema = z.strictObject({
   name: textSchema,
   unit: textSchema,
-  rateCents: z.number(),
+  rateCents: z.int(),
 });
 
 export const pieceOperations: Operation[] = [
