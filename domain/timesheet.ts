@@ -17,13 +17,10 @@ export interface WorkedMinutes {
   overtimeMinutes: number;
 }
 
-export interface WeeklyTotal extends WorkedMinutes {
-  weekStart: CalendarDate;
-}
-
 /** The part of a shift that lies in one week. */
-export interface ShiftSegment<Item> extends WeeklyTotal {
+export interface ShiftSegment<Item> extends WorkedMinutes {
   shift: Item;
+  weekStart: CalendarDate;
   /** The shift's start day, or the first day of the week that the shift runs into. */
   date: CalendarDate;
 }
@@ -94,17 +91,4 @@ export function sumWorkedMinutes(items: readonly WorkedMinutes[]): WorkedMinutes
     regularMinutes: items.reduce((sum, item) => sum + item.regularMinutes, 0),
     overtimeMinutes: items.reduce((sum, item) => sum + item.overtimeMinutes, 0),
   };
-}
-
-/** One member's totals for each week that has a closed shift, oldest first. */
-export function calculateWeeklyTotals(
-  shifts: readonly ShiftTimes[],
-  workWeek: WorkWeek,
-): WeeklyTotal[] {
-  const segments = splitShiftsByWeek(shifts, workWeek);
-  const weekStarts = [...new Set(segments.map(segment => segment.weekStart))].sort();
-  return weekStarts.map(weekStart => ({
-    weekStart,
-    ...sumWorkedMinutes(segments.filter(segment => segment.weekStart === weekStart)),
-  }));
 }
