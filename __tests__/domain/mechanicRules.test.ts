@@ -3,7 +3,7 @@ import { mechanicRules } from '../../domain/mechanics/rules';
 import { hasPermission } from '../../domain/permissions';
 import { createShopRunner, oilChange, serviceEntry, truckFields } from '../../test/mechanics';
 
-test('a technician can tick a load list, request parts and report a problem, and nothing more', () => {
+test('a technician can mark items as loaded, request parts and report a problem, and nothing more', () => {
   const allowedTypes = Object.keys(mechanicRules).filter(type =>
     hasPermission('tech', mechanicRules[type].permission),
   );
@@ -56,6 +56,35 @@ describe('maintenance', () => {
     expect(shop.get('truck', 'truck').odometerMiles).toBe(expectedMiles);
   });
 
+  test('changing the cost of an entry keeps a corrected odometer', () => {
+    const shop = createShopRunner();
+    shop.apply('logMaintenance', { ...serviceEntry, odometerMiles: 845_000 });
+    shop.apply('updateTruck', { id: 'truck', odometerMiles: 84_500 });
+
+    shop.apply('updateMaintenanceEntry', { id: 'entry', costCents: 9000 });
+
+    expect(shop.get('truck', 'truck').odometerMiles).toBe(84_500);
+  });
+
+  test('renaming an interval keeps a corrected odometer', () => {
+    const shop = createShopRunner();
+    shop.apply('createServiceInterval', { ...oilChange, startMiles: 845_000 });
+    shop.apply('updateTruck', { id: 'truck', odometerMiles: 84_500 });
+
+    shop.apply('updateServiceInterval', { id: 'oil', name: 'Oil change' });
+
+    expect(shop.get('truck', 'truck').odometerMiles).toBe(84_500);
+  });
+
+  test("raising the reading of an entry advances the truck's odometer", () => {
+    const shop = createShopRunner();
+    shop.apply('logMaintenance', serviceEntry);
+
+    shop.apply('updateMaintenanceEntry', { id: 'entry', odometerMiles: 85_000 });
+
+    expect(shop.get('truck', 'truck').odometerMiles).toBe(85_000);
+  });
+
   test('a service needs the reading that its interval counts', () => {
     const shop = createShopRunner();
     shop.apply('createServiceInterval', oilChange);
@@ -101,13 +130,19 @@ describe('load lists', () => {
   test.each([
     ['hr', false],
     ['Hours', false],
+    ['horas', false],
+    ['Día', false],
     ['ft', true],
     ['', true],
   ])('a line with the unit "%s" is preselected: %s', (unit, isExpected) => {
-    expect(isLoadableLine({ unit })).toBe(isExpected);
+    expect(isLoadableLine({ unit, unitCents: 100 })).toBe(isExpected);
   });
 
-  test('making the same list again keeps its items and ticks', () => {
+  test('a discount is not preselected', () => {
+    expect(isLoadableLine({ unit: '', unitCents: -5000 })).toBe(false);
+  });
+
+  test('making the same list again keeps its loaded items', () => {
     const shop = createLoadedShop();
 
     shop.apply('saveLoadList', loadList);
@@ -117,7 +152,7 @@ describe('load lists', () => {
     ]);
   });
 
-  test('a move to another truck clears the ticks', () => {
+  test('a move to another truck marks the items as not loaded', () => {
     const shop = createLoadedShop();
     shop.apply('createTruck', { ...truckFields, id: 'second', unitNumber: '14' });
 
@@ -126,7 +161,7 @@ describe('load lists', () => {
     expect(shop.get('loadItem', 'line').loadedByMemberId).toBeNull();
   });
 
-  test('a larger quantity clears the tick', () => {
+  test('a larger quantity marks the item as not loaded', () => {
     const shop = createLoadedShop();
 
     shop.apply('updateLoadItem', { id: 'line', qty: 240 });

@@ -7,9 +7,12 @@ import { checkDescription, checkQuantity } from './validation';
 
 const maxUnitLength = 20;
 
-/** A line that is billed by time or distance has nothing to load. */
-export function isLoadableLine({ unit }: JobLine): boolean {
-  return !/^(h|hr|hour|day|mi|mile|trip)s?\.?$/i.test(unit);
+/** Units are free text, in English or Spanish. */
+const timeOrDistanceUnitPattern = /^(h|hr|hour|hora|day|d[ií]a|mi|mile|milla|trip|viaje)s?\.?$/i;
+
+/** A discount has nothing to load, and nor has a line that is billed by time or distance. */
+export function isLoadableLine({ unit, unitCents }: JobLine): boolean {
+  return unitCents >= 0 && !timeOrDistanceUnitPattern.test(unit);
 }
 
 export function countLoadedItems(items: readonly LoadItem[]): number {
@@ -30,7 +33,7 @@ function getNextOrder(items: readonly LoadItem[]): number {
 
 /**
  * Creates or updates the list of the job `id`, and copies those of `jobLineIds` that it lacks.
- * A move to another truck clears the ticks, because the items are still on the previous truck.
+ * A move to another truck marks the items as not loaded, because they are still on the previous truck.
  */
 const saveLoadList: Rule<LoadList & { jobLineIds: string[] }> = {
   permission: 'mechanics.edit',
@@ -83,7 +86,7 @@ const addLoadItem: Rule<{ id: string; jobId: string } & LoadItemFields> = {
   },
 };
 
-/** A larger quantity clears the tick, because the difference has not been loaded. */
+/** A larger quantity marks the item as not loaded, because the difference is not on the truck. */
 const updateLoadItem: Rule<Patch<LoadItemFields>> = {
   permission: 'mechanics.edit',
   *apply(patch) {

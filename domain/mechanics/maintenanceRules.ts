@@ -1,4 +1,5 @@
-import { toCalendarDate, type CalendarDate } from '../calendar';
+import type { CalendarDate } from '../calendar';
+import { findToday } from '../company/today';
 import { deleteRecord, putRecord, type RecordChange } from '../records';
 import {
   findRecords,
@@ -29,16 +30,18 @@ function checkCostCents(costCents: number | null): Violation | null {
 }
 
 function* checkServiceDate(date: CalendarDate, context: RuleContext): RuleSteps<Violation | null> {
-  const { timeZone } = yield* requireRecord('company', context.companyId);
-  const isFuture = date > toCalendarDate(context.occurredAt, timeZone);
+  const isFuture = date > (yield* findToday(context));
   return isFuture ? { code: 'service_date_in_future' } : checkYear(date);
 }
 
-/** The truck's readings only increase, because a service can be logged long after it was done. */
+/**
+ * The truck's readings only increase, because a service can be logged long after it was done.
+ * An update passes only the readings that it changes, so that it cannot undo a corrected meter.
+ */
 function* advanceMeters(
   truckId: string,
-  miles: number | null,
-  hours: number | null,
+  miles: number | null = null,
+  hours: number | null = null,
 ): RuleSteps<RecordChange> {
   const truck = yield* requireRecord('truck', truckId);
   return putRecord('truck', {
@@ -48,7 +51,7 @@ function* advanceMeters(
   });
 }
 
-function* saveInterval(interval: ServiceInterval, context: RuleContext): RuleSteps<RecordChange[]> {
+function* validateInterval(interval: ServiceInterval, context: RuleContext): RuleSteps<void> {
   const { everyMiles, everyHours, everyMonths, startMiles, startHours } = interval;
   const hasPeriod = [everyMiles, everyHours, everyMonths].some(period => period !== null);
   assertValid({
@@ -62,25 +65,29 @@ function* saveInterval(interval: ServiceInterval, context: RuleContext): RuleSte
     startMiles: checkNumber(startMiles, { ...milesConstraints, required: everyMiles !== null }),
     startHours: checkNumber(startHours, { ...hoursConstraints, required: everyHours !== null }),
   });
-  return [
-    putRecord('serviceInterval', interval),
-    yield* advanceMeters(interval.truckId, startMiles, startHours),
-  ];
 }
 
 const createServiceInterval: Rule<ServiceInterval> = {
   permission: 'mechanics.edit',
   *apply(interval, context) {
     yield* requireUnusedId('serviceInterval', interval.id);
-    return yield* saveInterval(interval, context);
+    yield* validateInterval(interval, context);
+    return [
+      putRecord('serviceInterval', interval),
+      yield* advanceMeters(interval.truckId, interval.startMiles, interval.startHours),
+    ];
   },
 };
 
 const updateServiceInterval: Rule<Patch<ServiceIntervalFields>> = {
   permission: 'mechanics.edit',
   *apply(patch, context) {
-    const interval = yield* requireRecord('serviceInterval', patch.id);
-    return yield* saveInterval({ ...interval, ...patch }, context);
+    const interval = { ...(yield* requireRecord('serviceInterval', patch.id)), ...patch };
+    yield* validateInterval(interval, context);
+    return [
+      putRecord('serviceInterval', interval),
+      yield* advanceMeters(interval.truckId, patch.startMiles, patch.startHours),
+    ];
   },
 };
 
@@ -98,7 +105,7 @@ const deleteServiceInterval: Rule<{ id: string }> = {
 };
 
 /** An entry needs each reading that its interval counts, or that period could not restart. */
-function* saveEntry(entry: MaintenanceEntry, context: RuleContext): RuleSteps<RecordChange[]> {
+function* validateEntry(entry: MaintenanceEntry, context: RuleContext): RuleSteps<void> {
   const { truckId, intervalId, odometerMiles, engineHours } = entry;
   const interval = intervalId === null ? null : yield* requireRecord('serviceInterval', intervalId);
   assertValid({
@@ -116,25 +123,30 @@ function* saveEntry(entry: MaintenanceEntry, context: RuleContext): RuleSteps<Re
     }),
     costCents: checkCostCents(entry.costCents),
   });
-  return [
-    putRecord('maintenanceEntry', entry),
-    yield* advanceMeters(truckId, odometerMiles, engineHours),
-  ];
 }
 
 const logMaintenance: Rule<Omit<MaintenanceEntry, 'memberId'>> = {
   permission: 'mechanics.edit',
   *apply(input, context) {
     yield* requireUnusedId('maintenanceEntry', input.id);
-    return yield* saveEntry({ ...input, memberId: context.memberId }, context);
+    const entry = { ...input, memberId: context.memberId };
+    yield* validateEntry(entry, context);
+    return [
+      putRecord('maintenanceEntry', entry),
+      yield* advanceMeters(entry.truckId, entry.odometerMiles, entry.engineHours),
+    ];
   },
 };
 
 const updateMaintenanceEntry: Rule<Patch<MaintenanceFields>> = {
   permission: 'mechanics.edit',
   *apply(patch, context) {
-    const entry = yield* requireRecord('maintenanceEntry', patch.id);
-    return yield* saveEntry({ ...entry, ...patch }, context);
+    const entry = { ...(yield* requireRecord('maintenanceEntry', patch.id)), ...patch };
+    yield* validateEntry(entry, context);
+    return [
+      putRecord('maintenanceEntry', entry),
+      yield* advanceMeters(entry.truckId, patch.odometerMiles, patch.engineHours),
+    ];
   },
 };
 

@@ -94,7 +94,7 @@ export interface LoadItem extends LoadItemFields {
   jobId: string;
   /** Sorts the items of one list. */
   order: number;
-  /** The member who ticked the item, or `null` while it is not loaded. */
+  /** The member who loaded the item, or `null` while it is not loaded. */
   loadedByMemberId: string | null;
 }
 
