@@ -41,7 +41,7 @@ test('a mechanic adds a truck, sees its service overdue and logs it', async ({
   ).toEqual([{ odometer_miles: 84_350, cost_cents: 18_450 }]);
 });
 
-test('a tool check marks the tools that were not ticked as missing', async ({
+test('a tool check marks the tools that were not checked off as missing', async ({
   phone,
   openPhone,
   backend,
@@ -68,7 +68,7 @@ test('a tool check marks the tools that were not ticked as missing', async ({
   ).toEqual([{ name: 'Megohmmeter' }]);
 });
 
-test('a load list is made and ticked offline, survives a restart and shows on the job', async ({
+test('a load list is made and loaded offline, survives a restart and shows on the job', async ({
   phone,
   openPhone,
   backend,

@@ -137,7 +137,7 @@ export const time: Translation['time'] = {
     unitHint: 'Por ejemplo, ft o bomba',
     rateHint: 'Una tarifa nueva aplica desde hoy. Lo ya registrado conserva su tarifa.',
     archivedHint: 'Ya no se puede registrar en los trabajos.',
-    archived: 'Sin usar',
+    archived: 'Fuera de uso',
   },
   export: {
     title: 'Exportar para nómina',

@@ -17,7 +17,7 @@ import { useRecord, useRecordsBy } from '../../store/records/hooks';
 import { getRecord } from '../../store/records/queries';
 import { layout } from '../../styles/layout';
 import { LoadProgress } from './LoadProgress';
-import { formatTruckName } from './shopText';
+import { formatItemSummary, formatTruckName } from './shopText';
 import { useLoadItems } from './useLoadItems';
 import { useShopAccess } from './useShopAccess';
 import { useTrucks } from './useTrucks';
@@ -33,8 +33,8 @@ function LoadListRow({ job }: { job: Job }): ReactElement {
       trailing={<LoadProgress items={items} />}
       onPress={() => navigation.navigate('LoadListDetail', { jobId: job.id })}
     >
-      <AppText variant="secondary" color="text" numberOfLines={2}>
-        {joinDetails(...items.map(item => item.desc))}
+      <AppText variant="secondary" color="text">
+        {formatItemSummary(items)}
       </AppText>
     </ListRow>
   );

@@ -13,7 +13,7 @@ import { useRecord } from '../../store/records/hooks';
 import { layout } from '../../styles/layout';
 import { sortNewestFirst } from '../../utils/sorting';
 import { ExpandableRows } from '../jobs/ExpandableRows';
-import { formatTruckName } from './shopText';
+import { formatItemSummary, formatTruckName } from './shopText';
 
 const toneByStatus = {
   requested: 'warning',
@@ -36,7 +36,7 @@ function OrderRow({ order }: { order: ShopOrder }): ReactElement {
   const job = useRecord('job', order.jobId);
   return (
     <ListRow
-      title={joinDetails(...order.items.map(item => item.desc))}
+      title={formatItemSummary(order.items)}
       subtitle={joinDetails(
         order.supplier,
         truck && formatTruckName(truck),

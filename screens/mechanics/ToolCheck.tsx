@@ -44,7 +44,7 @@ export function ToolCheck({ route }: ScreenProps<'ToolCheck'>): ReactElement {
           presentCount: tools.length - missingCount,
           totalCount: tools.length,
         })}
-        note={t('mechanics.tools.tickAll')}
+        note={t('mechanics.tools.selectAll')}
         onNotePress={() =>
           form.setValue(
             'presentIds',

@@ -8,6 +8,8 @@ import type {
 import type { ServiceStatus } from '../../domain/mechanics/serviceStatus';
 import { i18n } from '../../i18n';
 
+const maxSummaryItemCount = 2;
+
 export function formatTruckName({ unitNumber }: Truck): string {
   return i18n.t('mechanics.truckName', { unitNumber });
 }
@@ -41,6 +43,15 @@ export function formatRemaining({ unit, remaining }: ServiceStatus): string {
   return i18n.t(remaining < 0 ? 'mechanics.intervals.past' : 'mechanics.intervals.left', {
     amount,
   });
+}
+
+/** Such as "Oil filter · Drop pipe · 3 more". */
+export function formatItemSummary(items: readonly { desc: string }[]): string {
+  const remainingCount = items.length - maxSummaryItemCount;
+  return joinDetails(
+    ...items.slice(0, maxSummaryItemCount).map(item => item.desc),
+    remainingCount > 0 && i18n.t('mechanics.moreItems', { count: remainingCount }),
+  );
 }
 
 export function formatQuantity({ qty, unit }: LoadItemFields): string {
