@@ -1,14 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildLine } from '../../test/billing';
-import { pressButton, renderApp } from '../../test/renderApp';
-import {
-  applyOnServer,
-  listOnServer,
-  openPhone,
-  seedWell,
-  startApiServer,
-} from '../../test/testPhone';
+import { openCorrection } from '../../test/corrections';
+import { pressButton } from '../../test/renderApp';
+import { applyOnServer, listOnServer, seedWell, startApiServer } from '../../test/testPhone';
 
 const lines = [buildLine(10_000)];
 const notes = 'Gate code 1234';
@@ -22,19 +17,6 @@ beforeEach(async () => {
 });
 
 const createOnServer = type => applyOnServer(server, type, { ...site, lines });
-
-/** Opens the app with one mutation that the server has rejected, as it does for a mechanic. */
-async function renderWithRejection(type, input) {
-  const phone = await openPhone(server);
-  const { pushMutations } = server.handlers;
-  server.handlers.pushMutations = ({ actor, body }) =>
-    server.company.push({ ...actor, role: 'mechanic' }, { ...body, cursor: null });
-  phone.submit(type, input);
-  await phone.sync();
-  phone.store.close();
-  server.handlers.pushMutations = pushMutations;
-  await renderApp(server, phone.member, phone.platform);
-}
 
 test.each([
   {
@@ -95,10 +77,8 @@ test.each([
 ])(
   'a rejected $type is saved again from its editor',
   async ({ type, buildInput, buttonName, recordType, expected }) => {
-    await renderWithRejection(type, buildInput());
+    await openCorrection(server, { type, input: buildInput() });
 
-    await pressButton(/1 change was not saved/);
-    await pressButton('Fix');
     await pressButton(buttonName);
 
     await waitFor(() => expect(listOnServer(server, recordType)).toMatchObject([expected]));

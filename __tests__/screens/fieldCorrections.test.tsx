@@ -1,14 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
-import { writeOutbox } from '../../store/outbox/outboxStorage';
-import { fillFields, pressButton, renderApp } from '../../test/renderApp';
-import {
-  applyOnServer,
-  createSignedInPlatform,
-  listOnServer,
-  seedWell,
-  startApiServer,
-} from '../../test/testPhone';
+import { openCorrection, openRejection } from '../../test/corrections';
+import { fillFields, pressButton } from '../../test/renderApp';
+import { applyOnServer, listOnServer, seedWell, startApiServer } from '../../test/testPhone';
 
 const color = '#1583B0';
 
@@ -99,25 +93,14 @@ function seedRecords(server) {
   };
 }
 
-async function renderWithRejection(server, mutation) {
-  const member = server.addMember('owner');
-  const platform = await createSignedInPlatform(server, member);
-  writeOutbox(platform.getStorage(`member-${member.actor.memberId}`), [
-    { ...mutation, id: randomUUID(), occurredAt: new Date().toISOString(), status: 'rejected' },
-  ]);
-  await renderApp(server, member, platform);
-}
-
 test.each(cases)(
   'a rejected $type reopens with its input, and saves under the same ID',
   async ({ type, recordType, field, label, buildInput }) => {
     const server = await startApiServer();
     const ids = seedRecords(server);
     const input = { id: randomUUID(), ...buildInput?.(ids), [field]: 'Rejected text' };
-    await renderWithRejection(server, { type, input });
+    await openCorrection(server, { type, input });
 
-    await pressButton(/1 change was not saved/);
-    await pressButton('Fix');
     expect(await screen.findByLabelText(label)).toHaveDisplayValue('Rejected text');
     await fillFields({ [label]: 'Corrected text' });
     await pressButton(/^(Save|Book job)$/);
@@ -134,9 +117,8 @@ test('a rejected change to a job links to that job', async () => {
   const server = await startApiServer();
   const { jobId } = seedRecords(server);
   applyOnServer(server, 'cancelJob', { id: jobId });
-  await renderWithRejection(server, { type: 'startJob', input: { id: jobId } });
+  await openRejection(server, { type: 'startJob', input: { id: jobId } });
 
-  await pressButton(/1 change was not saved/);
   await pressButton('Open job');
 
   expect(await screen.findByText('Cancelled')).toBeOnTheScreen();

@@ -1,17 +1,9 @@
-import { render, waitFor } from '@testing-library/react-native';
-import { App } from '../../App';
-import { toErrorBody, DomainError } from '../../domain/errors';
+import { waitFor } from '@testing-library/react-native';
 import { putRecord } from '../../domain/records';
-import { writeOutbox } from '../../store/outbox/outboxStorage';
+import { openCorrection } from '../../test/corrections';
 import { oilChange, serviceEntry, truckFields } from '../../test/mechanics';
 import { pressButton } from '../../test/renderApp';
-import {
-  applyOnServer,
-  createSignedInPlatform,
-  listOnServer,
-  seedWell,
-  startApiServer,
-} from '../../test/testPhone';
+import { applyOnServer, listOnServer, seedWell, startApiServer } from '../../test/testPhone';
 
 const date = '2026-03-02';
 const shift = { inAt: `${date}T13:00:00.000Z`, outAt: `${date}T21:00:00.000Z`, note: 'Missed' };
@@ -50,21 +42,6 @@ function seedCompany(server) {
     requestParts: { ...order, id: 'order' },
   };
   Object.entries(inputsByType).forEach(([type, input]) => applyOnServer(server, type, input));
-}
-
-async function renderWithRejectedMutation(server, mutation) {
-  const owner = server.addMember('owner');
-  const platform = await createSignedInPlatform(server, owner);
-  writeOutbox(platform.getStorage(`member-${owner.actor.memberId}`), [
-    {
-      ...mutation,
-      id: 'rejected',
-      occurredAt: new Date().toISOString(),
-      status: 'rejected',
-      error: toErrorBody(new DomainError('forbidden')),
-    },
-  ]);
-  render(<App platform={platform} />);
 }
 
 function recordPushedMutations(server) {
@@ -120,10 +97,8 @@ test.each(
   const server = await startApiServer();
   seedCompany(server);
   const pushedMutations = recordPushedMutations(server);
-  await renderWithRejectedMutation(server, { type, input });
+  await openCorrection(server, { type, input });
 
-  await pressButton(/1 change was not saved/);
-  await pressButton('Fix');
   await pressButton(submitTitle);
 
   await waitFor(() => expect(pushedMutations).toMatchObject([{ type, input }]));
