@@ -1,5 +1,5 @@
-import type { ErrorBody } from '../../domain/errors';
 import { maxMutationsPerPush } from '../../domain/mutations';
+import type { ApiSchemas } from '../../services/apiClient';
 import { ApiError } from '../../services/apiError';
 import { replaceOutbox } from '../outbox/actions';
 import type { OutboxEntry } from '../outbox/entries';
@@ -8,9 +8,8 @@ import { readCursor } from '../records/recordLog';
 import { replicaUpdated } from '../records/replica';
 import type { AppThunk } from '../types';
 
-type MutationResult = { id: string } & (
-  { outcome: 'applied' } | { outcome: 'rejected'; error: ErrorBody }
-);
+type MutationResult = ApiSchemas['MutationResult'];
+type Refusal = Omit<Extract<MutationResult, { outcome: 'rejected' }>, 'id'>;
 
 // Small enough to upload inside the request timeout on a weak signal.
 const maxBatchCharacters = 250_000;
@@ -42,9 +41,9 @@ function recordResults(outbox: OutboxEntry[], results: MutationResult[]): Outbox
 }
 
 /** The server's reason for refusing a request as malformed or too large, if it did. */
-function getRequestRefusal(error: unknown): ErrorBody | null {
-  return error instanceof ApiError && (error.status === 400 || error.status === 413)
-    ? error.body
+function getRequestRefusal(error: unknown): Refusal | null {
+  return error instanceof ApiError && error.body && (error.status === 400 || error.status === 413)
+    ? { outcome: 'rejected', status: error.status, error: error.body }
     : null;
 }
 
@@ -81,7 +80,7 @@ function pushBatch(batch: OutboxEntry[]): AppThunk<Promise<boolean>> {
         throw error;
       }
       if (batch.length === 1) {
-        dispatch(saveResults(batch.map(({ id }) => ({ id, outcome: 'rejected', error: refusal }))));
+        dispatch(saveResults(batch.map(({ id }) => ({ id, ...refusal }))));
         return true;
       }
       // One malformed entry fails its whole request, so the batch is halved until it is alone.
