@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,6 +11,7 @@ import { layout } from '../styles/layout';
 import { radii, sizes, spacing } from '../styles/tokens';
 import type { Palette } from '../theme';
 import { AppText } from './AppText';
+import { FieldScrollView } from './forms/FieldScrollView';
 import { IconAction } from './IconAction';
 
 export interface SheetProps {
@@ -90,9 +91,7 @@ export function ModalSheet(props: ModalSheetProps): ReactElement {
             />
           </View>
           {header}
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={layout.stack}>
-            {children}
-          </ScrollView>
+          <FieldScrollView contentStyle={layout.stack}>{children}</FieldScrollView>
           {footer}
         </View>
       </KeyboardAvoidingView>

@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useThemedStyles } from '../hooks/useThemedStyles';
 import { useWindowLayout } from '../hooks/useWindowLayout';
 import { layout } from '../styles/layout';
 import { spacing } from '../styles/tokens';
 import type { Palette } from '../theme';
+import { FieldScrollView } from './forms/FieldScrollView';
 import { ScreenHeading, type ScreenHeadingProps } from './ScreenHeading';
 import { SyncBanner } from './SyncBanner';
 import { useSyncRefreshControl } from './useSyncRefreshControl';
@@ -38,18 +39,17 @@ export function ScreenLayout({
         {body === 'fixed' ? (
           <View style={[column, layout.fill, layout.stack]}>{children}</View>
         ) : (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
+          <FieldScrollView
             keyboardDismissMode="interactive"
             refreshControl={body === 'refresh' ? refreshControl : undefined}
-            contentContainerStyle={[
+            contentStyle={[
               column,
               styles.content,
               { paddingBottom: spacing.large + (footer ? 0 : insets.bottom) },
             ]}
           >
             {children}
-          </ScrollView>
+          </FieldScrollView>
         )}
       </SafeAreaView>
       {footer ? (

@@ -7,6 +7,7 @@ import { radii, spacing } from '../../styles/tokens';
 import type { Palette } from '../../theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
+import { useErrorScrollTarget } from './Form';
 
 interface FieldFrameProps {
   label: string;
@@ -18,8 +19,9 @@ interface FieldFrameProps {
 /** The label above a control, and its error or hint below. */
 export function FieldFrame({ label, hint, errorText, children }: FieldFrameProps): ReactElement {
   useAnnouncement(errorText);
+  const frameRef = useErrorScrollTarget(Boolean(errorText));
   return (
-    <View style={styles.frame}>
+    <View ref={frameRef} style={styles.frame}>
       <AppText variant="label" color="primary">
         {label}
       </AppText>
