@@ -9,6 +9,7 @@ import { uploadImage } from '../../../test/records';
 import { pullRecords } from '../../../test/sync';
 import { setPassword } from '../../../test/team';
 import { startTestServer } from '../../../test/testServer';
+import { createCompany } from '../company/membership';
 import { createSession } from './sessions';
 
 const server = await startTestServer();
@@ -35,6 +36,20 @@ test("the company keeps a deleted member's name, and not their email", async () 
 
   expect(await pullRecords(owner, 'member')).toContainEqual(
     expect.objectContaining({ id: member.memberId, name: 'Sam Tester', email: '', active: false }),
+  );
+});
+
+test("a former company also loses the deleted member's email", async () => {
+  const formerOwner = await createOwner(server);
+  const member = await createMember(server, formerOwner, 'tech');
+  await formerOwner.api.post(`/members/${member.memberId}/deactivate`).expect(204);
+  await createCompany(server.database, member.userId, { name: 'New Wells', timeZone: 'UTC' });
+  const api = server.createClient(await createSession(server.database, member.userId, 'Phone'));
+
+  await postDeletion({ ...member, api }, 'New Wells');
+
+  expect(await pullRecords(formerOwner, 'member')).toContainEqual(
+    expect.objectContaining({ id: member.memberId, name: 'Sam Tester', email: '' }),
   );
 });
 

@@ -1,3 +1,4 @@
+import type { Member } from '@domain/company/records';
 import { DomainError } from '@domain/errors';
 import { putRecord } from '@domain/records';
 import { requireRecord } from '@domain/rule';
@@ -13,6 +14,11 @@ import { confirmPassword } from './passwords';
 
 async function deleteUser(database: Database, userId: string): Promise<void> {
   await database.deleteFrom('users').where('id', '=', userId).execute();
+}
+
+/** The name stays, because the company's money and time records refer to it. */
+function clearMemberContact(member: Member): Member {
+  return { ...member, active: false, crewId: null, email: '', phone: '' };
 }
 
 /** Returns the storage keys of the company's files, to delete once the transaction has committed. */
@@ -44,12 +50,25 @@ async function removeMember(
   if (outcome === 'closesCompany') {
     return closeCompany(write, companyName);
   }
-  // The name stays, because the company's money and time records refer to it.
-  await write.saveChanges([
-    putRecord('member', { ...member, active: false, crewId: null, email: '', phone: '' }),
-  ]);
+  await write.saveChanges([putRecord('member', clearMemberContact(member))]);
   await deleteKioskPin(write, memberId);
   return [];
+}
+
+/** Covers the companies that the user left for another, which `users` no longer refers to. */
+async function clearFormerMemberContacts(database: Database, email: string): Promise<void> {
+  const rows = await database
+    .selectFrom('members')
+    .select(['companyId', 'id'])
+    .where('email', '=', email)
+    .where('active', '=', false)
+    .execute();
+  for (const { companyId, id } of rows) {
+    await runCompanyWrite(database, companyId, async write => {
+      const member = await runRuleSteps(write, requireRecord('member', id));
+      await write.saveChanges([putRecord('member', clearMemberContact(member))]);
+    });
+  }
 }
 
 /** `companyName` confirms the closing of a company whose only active member is this user. */
@@ -58,15 +77,18 @@ export async function deleteAccount(
   userId: string,
   { password, companyName = '' }: { password: string; companyName?: string },
 ): Promise<void> {
-  const { companyId, memberId } = await confirmPassword(services, userId, password);
+  const { database, gateways } = services;
+  const { companyId, memberId, email } = await confirmPassword(services, userId, password);
   if (companyId === null || memberId === null) {
-    return deleteUser(services.database, userId);
+    await deleteUser(database, userId);
+  } else {
+    const fileKeys = await runCompanyWrite(database, companyId, async write => {
+      await deleteUser(write.database, userId);
+      return removeMember(write, memberId, companyName);
+    });
+    for (const fileKey of fileKeys) {
+      await gateways.files.deleteFile(fileKey);
+    }
   }
-  const fileKeys = await runCompanyWrite(services.database, companyId, async write => {
-    await deleteUser(write.database, userId);
-    return removeMember(write, memberId, companyName);
-  });
-  for (const fileKey of fileKeys) {
-    await services.gateways.files.deleteFile(fileKey);
-  }
+  await clearFormerMemberContacts(database, email);
 }
