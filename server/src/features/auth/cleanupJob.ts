@@ -1,4 +1,5 @@
 import type { BackgroundJob } from '../../jobs/job';
+import { deleteExpiredWebSessions } from '../plans/web/webSessions';
 import { sessionIdleTimeoutMs } from './sessions';
 
 export const deleteExpiredCredentialsJob: BackgroundJob<unknown> = {
@@ -12,6 +13,7 @@ export const deleteExpiredCredentialsJob: BackgroundJob<unknown> = {
     await database.deleteFrom('signInChallenges').where('expiresAt', '<', now).execute();
     await database.deleteFrom('passwordResets').where('expiresAt', '<', now).execute();
     await database.deleteFrom('sessions').where('lastUsedAt', '<', idleCutoff).execute();
+    await deleteExpiredWebSessions(database);
     await database.deleteFrom('rateLimits').where('expire', '<', Date.now()).execute();
   },
 };

@@ -3,7 +3,9 @@ import { createSmsAccount, password, readLatestCode, signUpUser } from '../../..
 import { createMember, createOwner } from '../../../../test/members';
 import { startTestServer } from '../../../../test/testServer';
 import { createSignedInBrowser, createWebBrowser } from '../../../../test/webBrowser';
+import { deleteExpiredCredentialsJob } from '../../auth/cleanupJob';
 import { createCompany } from '../../company/membership';
+import { createOwnerSession } from './webSessions';
 
 const server = await startTestServer();
 
@@ -18,6 +20,14 @@ async function startOwnerSignIn() {
 
 async function isSignedIn(browser) {
   return (await browser.openPage('/web')).status === 200;
+}
+
+function backdateSessions({ userId }, hourCount) {
+  return server.database
+    .updateTable('sessions')
+    .set({ createdAt: new Date(Date.now() - hourCount * 60 * 60 * 1000).toISOString() })
+    .where('userId', '=', userId)
+    .execute();
 }
 
 test('the password and the code sign an owner in', async () => {
@@ -72,16 +82,25 @@ test.each(['office', 'tech', 'mechanic'])('the role %s is refused', async role =
 
 test('a session ends after 12 hours', async () => {
   const owner = await createOwner(server);
-  const createdAt = new Date(Date.now() - 13 * 60 * 60 * 1000).toISOString();
-  await server.database
-    .updateTable('sessions')
-    .set({ createdAt })
-    .where('userId', '=', owner.userId)
-    .execute();
+  await backdateSessions(owner, 13);
 
   const response = await createSignedInBrowser(server, owner).openPage('/web');
 
   expect(response.headers.location).toBe('/web/sign-in');
+});
+
+test.each([
+  { hourCount: 11, deviceNames: ['Test phone', 'Web account'] },
+  { hourCount: 13, deviceNames: ['Test phone'] },
+])('after $hourCount hours the cleanup leaves $deviceNames', async ({ hourCount, deviceNames }) => {
+  const owner = await createOwner(server);
+  await createOwnerSession(server.services, owner.userId);
+  await backdateSessions(owner, hourCount);
+
+  await deleteExpiredCredentialsJob.run({}, server.services);
+
+  const { devices } = (await owner.api.get('/account/security')).body;
+  expect(devices.map(device => device.deviceName).sort()).toEqual(deviceNames);
 });
 
 test('signing out ends the session on the server', async () => {

@@ -6,10 +6,24 @@ import { authenticateToken, createSession, deleteSession, requireActor } from '.
 
 /** Much shorter than a phone's session, because an office computer is shared and has no app lock. */
 const webSessionLifetimeMs = 12 * 60 * 60 * 1000;
+const webDeviceName = 'Web account';
 
 export interface WebSession {
   id: string;
   actor: Actor;
+}
+
+function calculateLifetimeCutoff(): string {
+  return new Date(Date.now() - webSessionLifetimeMs).toISOString();
+}
+
+/** Without this, an expired web session would stay a signed-in device until the idle timeout. */
+export async function deleteExpiredWebSessions(database: Database): Promise<void> {
+  await database
+    .deleteFrom('sessions')
+    .where('deviceName', '=', webDeviceName)
+    .where('createdAt', '<', calculateLifetimeCutoff())
+    .execute();
 }
 
 async function assertWithinLifetime(database: Database, sessionId: string): Promise<void> {
@@ -17,7 +31,7 @@ async function assertWithinLifetime(database: Database, sessionId: string): Prom
     .selectFrom('sessions')
     .select('id')
     .where('id', '=', sessionId)
-    .where('createdAt', '>', new Date(Date.now() - webSessionLifetimeMs).toISOString())
+    .where('createdAt', '>', calculateLifetimeCutoff())
     .executeTakeFirstOrThrow(() => new DomainError('unauthenticated'));
 }
 
@@ -44,7 +58,7 @@ export async function authenticateOwner(
 
 /** Returns the session token for the cookie. Throws unless `userId` is an active owner. */
 export async function createOwnerSession(services: Services, userId: string): Promise<string> {
-  const token = await createSession(services.database, userId, 'Web account');
+  const token = await createSession(services.database, userId, webDeviceName);
   await authenticateOwner(services, token);
   return token;
 }
