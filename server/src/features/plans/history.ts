@@ -15,13 +15,25 @@ export interface PlanChange {
   newValue: string;
 }
 
+/** The stored value of a `brand` change for a member without a plan brand. */
+export const noBrandValue = 'none';
+
+function formatBrandChange({ memberName, previousValue, newValue }: PlanChange): string {
+  if (previousValue === noBrandValue) {
+    return `Brand for ${memberName} set to ${newValue}`;
+  }
+  return newValue === noBrandValue
+    ? `Brand for ${memberName} removed (was ${previousValue})`
+    : `Brand for ${memberName} changed from ${previousValue} to ${newValue}`;
+}
+
 export function formatPlanChange(change: PlanChange): string {
-  const { setting, memberName, previousValue, newValue } = change;
+  const { setting, previousValue, newValue } = change;
   const descriptions = {
     seats: `Seats changed from ${previousValue} to ${newValue}`,
     mechanics: `Mechanics turned ${newValue}`,
     connect: `Connect turned ${newValue}`,
-    brand: `Brand for ${memberName} changed from ${previousValue} to ${newValue}`,
+    brand: formatBrandChange(change),
   };
   return descriptions[setting];
 }

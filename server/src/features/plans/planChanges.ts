@@ -8,7 +8,7 @@ import { loadRecords } from '../../records/recordQueries';
 import type { Services } from '../../services';
 import { assertBrandExists } from '../pumps/unlocks';
 import { countUsedSeats } from '../team/seats';
-import { recordPlanChange } from './history';
+import { noBrandValue, recordPlanChange } from './history';
 
 // A change applies at once. Stating the current value again changes and records nothing.
 
@@ -90,8 +90,8 @@ export function assignPlanBrand(
       {
         setting: 'brand',
         memberName: member.name,
-        previousValue: current?.brand ?? 'none',
-        newValue: brand ?? 'none',
+        previousValue: current?.brand ?? noBrandValue,
+        newValue: brand ?? noBrandValue,
       },
     );
   });
