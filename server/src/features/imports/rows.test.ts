@@ -71,6 +71,46 @@ describe('numbers and dates', () => {
   });
 });
 
+describe('column titles', () => {
+  test('“Customer #” is not taken for the name', async () => {
+    const { records } = await previewLines(['Customer #,Customer Name', '1042,Ann Lee']);
+
+    expect(records).toMatchObject([{ name: 'Ann Lee' }]);
+  });
+
+  test('“Part #” is not taken for the name of an item', async () => {
+    const lines = ['Part #,Description,Price', '88-104,Check valve,42'];
+
+    expect((await previewLines(lines, 'items')).records).toMatchObject([{ name: 'Check valve' }]);
+  });
+
+  test.each([
+    ['Credit balance', '40.00'],
+    ['Static date', '8/3/2019'],
+    ['Email opt in', 'Yes'],
+  ])('“%s” is left out, and reported', async (title, text) => {
+    expect((await previewColumn(title, text)).ignoredColumns).toEqual([title]);
+  });
+
+  test.each(['Depth to bedrock', 'Depth of casing', 'Depth to pump', 'Depth to static'])(
+    '“%s” is not taken for the depth of the well',
+    async title => {
+      const preview = await previewLines([
+        `Name,Address,${title},Depth of well`,
+        'Ann,1 Oak St,35,240',
+      ]);
+
+      expect(getWell(preview).depthFt).toBe(240);
+    },
+  );
+
+  test('“Depth to pump” is the setting of the pump', async () => {
+    expect(getWell(await previewColumn('Depth to pump', '200')).equipment).toMatchObject([
+      { type: 'pump', settingDepthFt: 200 },
+    ]);
+  });
+});
+
 describe('nothing is dropped silently', () => {
   test('a negative balance is reported and kept in the notes', async () => {
     const { records, warnings } = await previewColumn('Balance', '($40.00)');

@@ -6,7 +6,7 @@ import type { CompanyImportPlan } from './planCompanyImport';
 /** The records of one transaction. The company's other writers wait for at most one batch. */
 const batchSize = 2000;
 
-/** Neighbors of one type are written in one statement. */
+/** Consecutive changes of one type are written in one statement. */
 function groupByType(changes: RecordChange[]): RecordChange[] {
   return importedTypes.flatMap(type => changes.filter(change => change.type === type));
 }

@@ -145,7 +145,7 @@ function buildReport(
   };
 }
 
-/** Works out what `source` adds to `existingRecords`, which include the company. Writes nothing. */
+/** Calculates what `source` adds to `existingRecords`, which include the company. Writes nothing. */
 export async function planImport(
   { kind, content, fields }: ImportSource,
   existingRecords: RecordChange[],

@@ -63,9 +63,9 @@ export function readRowCells(row: SheetRow, columns: Column[]): RowCells {
   function find(field: ImportField, siteNumber?: number): Cell | undefined {
     const cells = list(field, siteNumber);
     const first = cells[0];
-    const rival = cells.find(cell => cell.text !== first?.text);
-    if (first && rival) {
-      throw buildCellError(rival, 'conflicting_columns', { otherTitle: first.title });
+    const conflictingCell = cells.find(cell => cell.text !== first?.text);
+    if (first && conflictingCell) {
+      throw buildCellError(conflictingCell, 'conflicting_columns', { otherTitle: first.title });
     }
     return first;
   }

@@ -22,9 +22,10 @@ const repeatableFields = new Set<ImportField>([
 
 const maxTitleLength = 80;
 
-/** Lower case words, so that `Address_1 ZipCode` reads `address 1 zip code`. */
+/** Lower case words: `Address_1 ZipCode` is `address 1 zip code`, and `Acct #` is `acct number`. */
 export function normalizeTitle(title: string): string {
   return title
+    .replace(/#$/, ' number')
     .replace(/([a-z])([A-Z][a-z]|\d)/g, '$1 $2')
     .toLowerCase()
     .replace(/[^a-z\d]+/g, ' ')

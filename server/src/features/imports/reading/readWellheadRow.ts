@@ -62,7 +62,7 @@ function readSites(readText: TextReader): SiteDraft[] {
   return well || Object.values(fields).some(Boolean) ? [{ id, fields, archived, well }] : [];
 }
 
-/** Reads a row of `buildWellheadRow` verbatim, with none of the tidying that other files get. */
+/** Reads a row of `buildWellheadRow` verbatim, with none of the normalization that other files get. */
 export function readWellheadRow({ cells }: SheetRow, columns: Column[]): CustomerDraft {
   const readText: TextReader = title =>
     unescapeFormula(cells[columns.findIndex(column => column.title === title)] ?? '');

@@ -4,7 +4,9 @@ import type { ImportField, ImportKind } from '@domain/imports/fields';
 type TitlePatterns = [RegExp, ImportField | null][];
 
 const customerPatterns: TitlePatterns = [
-  [/^is |\b(fax|country|county|created|type|sent|received|subscribed)\b|^billing$/, null],
+  [/^is |\b(fax|country|county|created|type|sent|received|subscribed|opt)\b|^billing$/, null],
+  // These name a value, and hold something else about it: `Static date`, `Credit balance`.
+  [/^(?!.*(install|drill)).*\b(date|year)$|^credit\b/, null],
   [/\be ?mails?\b/, 'email'],
   [/\b(phones?|telephone|tel|mobile|cell)\b|^(home|work|contact) (number|no)$/, 'phone'],
   [
@@ -37,15 +39,19 @@ const customerPatterns: TitlePatterns = [
   [/^pump (gpm|flow)\b/, 'pumpFlowGpm'],
   [/\b(hp|horsepower)\b/, 'hp'],
   [/\b(volts?|voltage)\b/, 'volts'],
-  [/^(pump )?(setting|set at|set depth)\b|^pump depth\b/, 'settingDepthFt'],
+  [
+    /^(pump )?(setting|set at|set depth)\b|^pump depth\b|^depth (to |of )?(pump|set)\b/,
+    'settingDepthFt',
+  ],
   [/^(pump |date )?install(ed|ation)?( date| on)?$/, 'installedAt'],
-  [/^static\b|^swl\b|^water level\b|^depth to water\b/, 'staticLevelFt'],
+  [/^static\b|^swl\b|^water level\b|^depth to (water|static)\b/, 'staticLevelFt'],
   [/^pumping (water )?level\b|^pwl\b/, 'pumpingLevelFt'],
-  [/^(well |total )*depth\b/, 'depthFt'],
+  // A well log also has such columns as `Depth to bedrock` and `Depth of casing`.
+  [/^(well |total )*depth\b(?! (to|of) (?!well|bottom))/, 'depthFt'],
   [/^(well )?(casing( size| diameter| dia)?|diameter)( in| inches)?$/, 'casingIn'],
   [/^(well )?(yield|gpm|flow)\b/, 'yieldGpm'],
   [/^(year |date )?drilled( year| date)?$|^drill (year|date)$/, 'drilledYear'],
-  [/^well( name)?$/, 'wellName'],
+  [/^well( name| number| no)?$/, 'wellName'],
   [/^(well|pump) (notes?|comments?)$/, 'wellNotes'],
   [/^(access|gate|directions)\b|^(address|site|property)( \d+)? notes?$/, 'accessNotes'],
   [/^(customer |client )?(notes?|comments?|memo|remarks|tags)$/, 'notes'],
