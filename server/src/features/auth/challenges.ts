@@ -82,7 +82,7 @@ async function sendSmsCode(services: Services, token: string, smsPhone: string):
   });
 }
 
-/** Starts the second step for a `user` who has proved the first. `newPasswordHash` takes effect with it. */
+/** Starts the second step for a `user` who has passed the first. `newPasswordHash` takes effect with it. */
 export async function startChallenge(
   services: Services,
   user: User,

@@ -13,12 +13,12 @@ import { generateCode, generateToken, hashCode, hashPassword, hashToken } from '
 
 function renderResetMail(to: string, code: string | undefined): MailMessage {
   const instruction = code
-    ? `Enter this code in the app. It works for ${codeLifetimeMinutes} minutes.`
+    ? `Enter the code below in the app. It works for ${codeLifetimeMinutes} minutes.`
     : 'This address has no Wellhead account. Try the address that you signed up with.';
   return renderMail({
     to,
     subject: 'Reset your Wellhead password',
-    paragraphs: ['If you did not ask for a new password, ignore this message.', instruction],
+    paragraphs: [instruction, 'If you did not ask for a new password, ignore this message.'],
     code,
   });
 }

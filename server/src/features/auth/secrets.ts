@@ -49,11 +49,11 @@ export function hashPassword(password: string): Promise<string> {
   return hash(password.normalize('NFKC'));
 }
 
-const decoyPasswordHash = hashPassword(generateToken());
+const dummyPasswordHash = hashPassword(generateToken());
 
 /** Takes as long without a `passwordHash` as with one, so timing reveals no account. */
 export async function verifyPassword(password: string, passwordHash?: string): Promise<boolean> {
-  return verify(passwordHash ?? (await decoyPasswordHash), password.normalize('NFKC'));
+  return verify(passwordHash ?? (await dummyPasswordHash), password.normalize('NFKC'));
 }
 
 export function encryptSecret(secret: string, secretKey: string): string {

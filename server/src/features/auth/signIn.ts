@@ -19,8 +19,8 @@ export async function startSignIn(
     .selectAll()
     .where('email', '=', email)
     .executeTakeFirst();
-  const isPasswordRight = await verifyPassword(password, user?.passwordHash);
-  if (!user || !isPasswordRight) {
+  const isPasswordCorrect = await verifyPassword(password, user?.passwordHash);
+  if (!user || !isPasswordCorrect) {
     throw new DomainError('wrong_credentials');
   }
   await resetAttempts(services, 'password', email);
@@ -41,7 +41,7 @@ async function completeEnrollment(database: Database, challenge: ChallengeRow): 
 
 /**
  * The second step. `code` is a six-digit code or a recovery code. Uses up the challenge, and
- * returns the ID of the user who is now proved.
+ * returns the ID of the user who is now authenticated.
  */
 export async function verifySecondStep(
   services: Services,

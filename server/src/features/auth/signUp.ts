@@ -14,7 +14,10 @@ function renderConfirmationMail(to: string, code: string): MailMessage {
   return renderMail({
     to,
     subject: 'Confirm your email for Wellhead',
-    paragraphs: [`Enter this code in the app. It works for ${codeLifetimeMinutes} minutes.`],
+    paragraphs: [
+      `Enter the code below in the app. It works for ${codeLifetimeMinutes} minutes.`,
+      'If you did not create a Wellhead account, ignore this message.',
+    ],
     code,
   });
 }

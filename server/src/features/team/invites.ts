@@ -29,9 +29,10 @@ async function mailInvite(
     to,
     subject: `Join ${company.name} on Wellhead`,
     paragraphs: [
-      `${sender.name} invited you to ${company.name}.`,
-      'Install Wellhead on your phone, then open the link below. Or create an account in the app, ' +
-        `choose “I have an invite code” and enter this code. It works once, for ${inviteLifetimeDays} days.`,
+      `${sender.name} invited you to join ${company.name}.`,
+      'Install Wellhead on your phone, then choose “Open in Wellhead” below.',
+      'If the app does not open, create an account in it, choose “I have an invite code” and ' +
+        `enter this code. It works once, for ${inviteLifetimeDays} days.`,
     ],
     code,
     link: { label: 'Open in Wellhead', url: buildInviteLink(code) },
