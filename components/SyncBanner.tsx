@@ -12,17 +12,18 @@ import { Notice } from './Notice';
 export function SyncBanner(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const isSyncScreen = useRoute().name === 'Sync';
+  const { name, params } = useRoute();
+  const isCorrecting = params !== undefined && 'rejectedId' in params && Boolean(params.rejectedId);
   const isReady = useAppSelector(state => selectAppStage(state) === 'ready');
   const problem = useAppSelector(selectSyncProblem);
   const queuedCount = useAppSelector(selectQueuedCount);
   const rejectedCount = useAppSelector(selectRejectedCount);
   const handlePress = (): void => navigation.navigate('Sync');
 
-  if (!isReady || isSyncScreen) {
+  if (!isReady || name === 'Sync') {
     return null;
   }
-  if (rejectedCount > 0) {
+  if (rejectedCount > 0 && !isCorrecting) {
     const text = t('sync.rejectedCount', { count: rejectedCount });
     return (
       <Notice tone="error" text={text} trailingText={t('sync.review')} onPress={handlePress} />

@@ -24,15 +24,20 @@ const inputPropsByKind = {
   phone: { keyboardType: 'phone-pad' },
   integer: { keyboardType: 'number-pad' },
   decimal: { keyboardType: 'decimal-pad' },
+  currency: { keyboardType: 'decimal-pad' },
   // The decimal pad has no minus sign, slash or space. Android shows its full keyboard for this type.
   signedOrFraction: { keyboardType: 'numbers-and-punctuation', autoCorrect: false },
 } satisfies Record<string, TextInputProps>;
+
+type FieldKind = keyof typeof inputPropsByKind;
+
+const decimalKinds: FieldKind[] = ['decimal', 'currency', 'signedOrFraction'];
 
 export interface TextFieldProps extends TextInputProps {
   /** The path of a string in the form's values. */
   name: string;
   label: string;
-  kind?: keyof typeof inputPropsByKind;
+  kind?: FieldKind;
   unit?: string;
   hint?: string;
   /** Replaces the form's error for this field. */
@@ -50,6 +55,7 @@ export function TextField(props: TextFieldProps): ReactElement {
   const focusNextField = useFocusOrder(inputRef);
   const [isFocused, setIsFocused] = useState(false);
   const shownError = errorText ?? fieldState.error?.message;
+  const prefix = kind === 'currency' ? '$' : undefined;
 
   function handleRef(input: TextInput | null): void {
     inputRef.current = input;
@@ -57,8 +63,7 @@ export function TextField(props: TextFieldProps): ReactElement {
   }
 
   function handleChangeText(text: string): void {
-    const isDecimal = kind === 'decimal' || kind === 'signedOrFraction';
-    field.onChange(isDecimal ? normalizeDecimalInput(text) : text);
+    field.onChange(decimalKinds.includes(kind) ? normalizeDecimalInput(text) : text);
   }
 
   function handleBlur(): void {
@@ -77,10 +82,15 @@ export function TextField(props: TextFieldProps): ReactElement {
             Boolean(shownError) && boxStyles.invalid,
           ]}
         >
+          {prefix ? (
+            <AppText variant="input" color="muted">
+              {prefix}
+            </AppText>
+          ) : null}
           <TextInput
             ref={handleRef}
             aria-label={label}
-            accessibilityHint={joinDetails(unit, shownError ?? hint)}
+            accessibilityHint={joinDetails(prefix, unit, shownError ?? hint)}
             maxFontSizeMultiplier={maxFontScales.body}
             value={field.value}
             onChangeText={handleChangeText}

@@ -16,6 +16,9 @@ const webOnlyRules = [
 /** A `SwitchRow` hides its native switch, which react-native-web renders as an input. */
 const hiddenSwitchSelector = '[aria-hidden="true"] > :has(> input[role="switch"])';
 
+/** react-native-web takes the role from a sheet that another covers, and leaves its `aria-modal`. */
+const coveredSheetSelector = '[aria-modal="true"]:not([role])';
+
 const maxSubjectCount = 5;
 const reportName = 'audit.txt';
 
@@ -27,7 +30,7 @@ export async function findAxeProblems(page, { isContrastOnly = false } = {}) {
   if (isContrastOnly) {
     axe.withRules('color-contrast');
   } else if (isApp) {
-    axe.withTags(wcagTags).disableRules(webOnlyRules);
+    axe.withTags(wcagTags).disableRules(webOnlyRules).exclude(coveredSheetSelector);
     await page
       .locator(hiddenSwitchSelector)
       .evaluateAll(switches => switches.forEach(element => (element.inert = true)));

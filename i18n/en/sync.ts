@@ -48,7 +48,7 @@ export const sync = {
   unsent: 'Unsent',
   syncNow: 'Sync now',
   fix: 'Fix',
-  photo: 'Photo',
+  photo: 'Photo upload',
   uploading: 'Uploading, {{percent}}%',
   discardTitle: 'Discard this change?',
   discardMessage: 'It was never saved to your company, and cannot be brought back.',

@@ -22,7 +22,7 @@ export const sync: Translation['sync'] = {
   unsent: 'Sin enviar',
   syncNow: 'Sincronizar',
   fix: 'Corregir',
-  photo: 'Foto',
+  photo: 'Envío de foto',
   uploading: 'Subiendo, {{percent}}%',
   discardTitle: '¿Descartar este cambio?',
   discardMessage: 'Nunca se guardó en su empresa y no se puede recuperar.',

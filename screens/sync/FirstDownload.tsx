@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { ListPlaceholder } from '../../components/ListPlaceholder';
-import { LoadingRows } from '../../components/LoadingRows';
 import { RetryNotice } from '../../components/RetryNotice';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { formatNumber } from '../../domain/format';
+import { usePalette } from '../../hooks/useThemedStyles';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { signOut } from '../../store/session/actions';
 import { selectSyncProblem, syncRequested } from '../../store/sync/slice';
@@ -13,6 +14,7 @@ import { selectSyncProblem, syncRequested } from '../../store/sync/slice';
 export function FirstDownload(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const palette = usePalette();
   const problem = useAppSelector(selectSyncProblem);
   const recordCount = useAppSelector(state => state.sync.downloadedRecordCount);
   return (
@@ -43,7 +45,11 @@ export function FirstDownload(): ReactElement {
             />
           </>
         ) : (
-          <LoadingRows rowCount={2} />
+          <ActivityIndicator
+            size="large"
+            color={palette.primary}
+            aria-label={t('common.loading')}
+          />
         )}
       </ListPlaceholder>
     </ScreenLayout>

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { ActionButton, ButtonRow } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -8,6 +9,7 @@ import { ErrorNotice } from '../../components/Notice';
 import type { ErrorBody } from '../../domain/errors';
 import { useRequest } from '../../hooks/useRequest';
 import { useToggle } from '../../hooks/useToggle';
+import { spacing } from '../../styles/tokens';
 import { formatErrorBody } from '../../utils/errorText';
 
 interface RejectedCardProps {
@@ -18,6 +20,8 @@ interface RejectedCardProps {
   fixTitle: string;
   onFix(): void;
   onDiscard(): void;
+  /** For a change that concerns a job. */
+  onOpenJob?(): void;
 }
 
 export function RejectedCard({
@@ -27,14 +31,17 @@ export function RejectedCard({
   fixTitle,
   onFix,
   onDiscard,
+  onOpenJob,
 }: RejectedCardProps): ReactElement {
   const { t } = useTranslation();
   const discardSheet = useToggle();
   const choice = useRequest((action: () => void) => action());
   return (
     <Card>
-      <AppText variant="rowTitle">{title}</AppText>
-      {children}
+      <View style={styles.details}>
+        <AppText variant="rowTitle">{title}</AppText>
+        {children}
+      </View>
       <ErrorNotice text={choice.errorText ?? (error && formatErrorBody(error))} />
       <ButtonRow>
         <ActionButton
@@ -43,6 +50,14 @@ export function RejectedCard({
           isCompact
           onPress={discardSheet.open}
         />
+        {onOpenJob && (
+          <ActionButton
+            title={t('today.openJob')}
+            variant="secondary"
+            isCompact
+            onPress={onOpenJob}
+          />
+        )}
         <ActionButton title={fixTitle} isCompact onPress={() => choice.run(onFix)} />
       </ButtonRow>
       <ConfirmSheet
@@ -57,3 +72,5 @@ export function RejectedCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ details: { gap: spacing.tiny } });

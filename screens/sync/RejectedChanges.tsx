@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { ActionButton } from '../../components/ActionButton';
 import { Section } from '../../components/Section';
 import { StoredImage } from '../../components/StoredImage';
 import { useAppNavigation } from '../../navigation/routes';
@@ -32,17 +31,9 @@ function RejectedMutation({ entry }: { entry: OutboxEntry }): ReactElement {
           : dispatch(retryRejectedEntry(entry))
       }
       onDiscard={() => dispatch(discardRejectedEntry(entry.id))}
+      onOpenJob={job && (() => navigation.navigate('JobDetail', { jobId: job.id }))}
     >
       <MutationDetails mutation={entry} />
-      {job && (
-        <ActionButton
-          title={t('today.openJob')}
-          icon="open-outline"
-          variant="plain"
-          isCompact
-          onPress={() => navigation.navigate('JobDetail', { jobId: job.id })}
-        />
-      )}
     </RejectedCard>
   );
 }
