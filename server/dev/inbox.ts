@@ -12,6 +12,8 @@ interface InboxMessage {
   to: string;
   subject: string;
   text: string;
+  /** The HTML part of a mail, with its inline images as data URLs. */
+  html?: string;
   receivedAt: string;
 }
 
@@ -34,9 +36,15 @@ export async function startDevInbox(): Promise<DevInbox> {
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     onData(stream, session, callback) {
-      simpleParser(stream).then(({ subject = '', text = '' }) => {
+      simpleParser(stream).then(({ subject = '', text = '', html }) => {
         for (const recipient of session.envelope.rcptTo) {
-          addMessage({ channel: 'mail', to: recipient.address, subject, text });
+          addMessage({
+            channel: 'mail',
+            to: recipient.address,
+            subject,
+            text,
+            html: html || undefined,
+          });
         }
         callback();
       }, callback);

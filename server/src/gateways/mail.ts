@@ -15,6 +15,8 @@ export interface MailAttachment {
   filename: string;
   contentType: string;
   content: Buffer;
+  /** The content ID by which the HTML shows an image, as `cid:<cid>`. */
+  cid?: string;
 }
 
 export interface MailGateway {

@@ -111,3 +111,18 @@ export function drawTotals(pdf: Pdf, rows: LabeledValue[], result: LabeledValue)
   applyTextStyle(pdf, 'figure').text(result.value, x, top + 7, { width, align: 'right' });
   pdf.y = top + resultHeight + spacing.large;
 }
+
+/** A line to sign on above `label`, and one for the date beside it. */
+export function drawSignatureLines(pdf: Pdf, label: string): void {
+  const [writingHeight, labelHeight, dateWidth] = [36, 18, 140];
+  reserveHeight(pdf, writingHeight + labelHeight);
+  const y = pdf.y + writingHeight;
+  const dateLeft = page.right - dateWidth;
+  for (const { text, left, right } of [
+    { text: label, left: page.left, right: dateLeft - spacing.large },
+    { text: 'Date', left: dateLeft, right: page.right },
+  ]) {
+    pdf.moveTo(left, y).lineTo(right, y).lineWidth(0.75).stroke(colors.muted);
+    applyTextStyle(pdf, 'label').text(text, left, y + 4, { width: right - left });
+  }
+}

@@ -10,7 +10,7 @@ import { applyTextStyle, page, spacing, type Pdf } from './theme';
 export interface Letterhead {
   company: Company;
   /** `null` without a logo, and while the phone that chose one has yet to upload it. */
-  logo: Buffer | null;
+  logo: { content: Buffer; contentType: string } | null;
 }
 
 const logoSize = 60;
@@ -20,18 +20,21 @@ const titleWidth = 170;
 async function loadLogo(
   { database, gateways }: Services,
   company: Company,
-): Promise<Buffer | null> {
+): Promise<Letterhead['logo']> {
   const file = await database
     .selectFrom('files')
-    .select('storageKey')
+    .select(['storageKey', 'contentType'])
     .where('companyId', '=', company.id)
     .where('id', '=', company.logoFileId)
     .executeTakeFirst();
   if (!file) {
     return null;
   }
-  const content = await gateways.files.loadFile(file.storageKey);
-  return sharp(content).resize(logoPixels, logoPixels, { fit: 'inside' }).toBuffer();
+  const original = await gateways.files.loadFile(file.storageKey);
+  const content = await sharp(original)
+    .resize(logoPixels, logoPixels, { fit: 'inside' })
+    .toBuffer();
+  return { content, contentType: file.contentType };
 }
 
 export async function loadLetterhead(services: Services, companyId: string): Promise<Letterhead> {
@@ -52,7 +55,7 @@ export function drawLetterhead(
   const titleBottom = pdf.y;
 
   if (logo) {
-    pdf.image(logo, page.left, page.top, { fit: [logoSize, logoSize] });
+    pdf.image(logo.content, page.left, page.top, { fit: [logoSize, logoSize] });
   }
   const left = page.left + (logo ? logoSize + spacing.medium : 0);
   const width = titleLeft - left - spacing.medium;

@@ -1,22 +1,20 @@
-import type { Company } from '@domain/company/records';
 import { joinDetails } from '@domain/format';
+import type { Letterhead } from '../../pdf/letterhead';
 import { pdfContentType } from '../../pdf/renderPdf';
 import type { Services } from '../../services';
-import { renderMail } from '../../views';
+import { renderMail, type MailContent } from '../../views';
 
-interface ContractorMail {
-  to: string;
-  subject: string;
-  paragraphs: string[];
-  link?: { label: string; url: string };
+interface ContractorMail extends Omit<MailContent, 'sender'> {
   pdf: { baseName: string; content: Buffer };
 }
 
-/** Sends from the server's address under the company's name. A reply goes to its owner. */
+const logoContentId = 'logo@wellhead';
+
+/** Sends from the server's address under the company's name and logo. A reply goes to its owner. */
 export async function sendContractorMail(
   { database, gateways }: Services,
-  company: Company,
-  { pdf, paragraphs, ...content }: ContractorMail,
+  { company, logo }: Letterhead,
+  { pdf, ...content }: ContractorMail,
 ): Promise<void> {
   const owner = await database
     .selectFrom('members')
@@ -31,12 +29,14 @@ export async function sendContractorMail(
     company.phone,
     company.licenseNo && `License ${company.licenseNo}`,
   );
+  const sender = { name: company.name, logoUrl: logo && `cid:${logoContentId}`, signature };
   await gateways.mail.sendMail({
-    ...renderMail({ ...content, paragraphs: [...paragraphs, signature] }),
+    ...renderMail({ ...content, sender }),
     senderName: company.name,
     replyTo: owner?.email,
     attachments: [
       { filename: `${pdf.baseName}.pdf`, contentType: pdfContentType, content: pdf.content },
+      ...(logo ? [{ ...logo, filename: 'logo', cid: logoContentId }] : []),
     ],
   });
 }

@@ -1,13 +1,21 @@
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { sql } from 'kysely';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import { afterAll, expect, test } from 'vitest';
-import { buildDelivery, createInvoice, markPaymentsReady, recordCash } from '../../../test/billing';
+import {
+  buildDelivery,
+  createInvoice,
+  createQuote,
+  markPaymentsReady,
+  recordCash,
+} from '../../../test/billing';
 import { createEmailAddress } from '../../../test/documents';
 import { createMember, createOwner } from '../../../test/members';
+import { handOverDocument } from '../../../test/payments';
 import { readPdfPages } from '../../../test/pdfText';
-import { postRecord } from '../../../test/records';
+import { postRecord, uploadImage } from '../../../test/records';
 import { startTestServer } from '../../../test/testServer';
 import { createSmtpGateway } from '../../gateways/mail';
 import { runDueJobs } from '../../jobs/runner';
@@ -63,6 +71,33 @@ test('an emailed invoice arrives with its pay link and PDF, and is marked as sen
   expect(status).toBe('sent');
   expect(mail.text).toMatch(/View and pay: https:\/\/wellhead\.example\/pay\/\S+/);
   expect(mail.attachments).toMatchObject([{ filename: `${invoice.number}.pdf` }]);
+});
+
+test("mail embeds the contractor's logo", async () => {
+  const logoOwner = await createOwner(server);
+  await markPaymentsReady(server, logoOwner);
+  await logoOwner.api
+    .patch('/company')
+    .send({ logoFileId: await uploadImage(logoOwner) })
+    .expect(200);
+  const delivery = await sendInvoice(logoOwner, await createInvoice(logoOwner));
+
+  await runDueJobs(server.services);
+
+  // The parser replaces each `cid:` address with the image that it refers to.
+  expect(listMails(delivery)[0].html).toContain('<img src="data:image/');
+});
+
+test('a quote whose invoice is issued is sent without a request for its deposit', async () => {
+  const quote = await createQuote(owner, { depositCents: 4_000 });
+  const invoice = { id: randomUUID() };
+  await owner.api.post(`/quotes/${quote.id}/convert`).send({ invoiceId: invoice.id }).expect(200);
+  await handOverDocument(owner, 'invoice', invoice);
+  const delivery = await sendInvoice(owner, quote, { type: 'quote' });
+
+  await runAttempt(delivery);
+
+  expect(listMails(delivery)[0].text).not.toContain('deposit');
 });
 
 test("mail carries the contractor's name, and a reply goes to the owner", async () => {

@@ -48,7 +48,7 @@ async function transmitDelivery(
     subjectPrefix: needsReminder ? 'Reminder: ' : '',
     message: needsReminder
       ? buildReminderMessage(company.name, document)
-      : buildDocumentMessage(company.name, document),
+      : buildDocumentMessage(company.name, records, today),
   });
 }
 

@@ -1,8 +1,9 @@
 import type { BillingDocument, Invoice, Quote } from '@domain/billing/records';
-import { getBalanceCents, getDisplayStatus, isQuote } from '@domain/billing/status';
+import { getDisplayStatus, isQuote, isQuoteOpen } from '@domain/billing/status';
 import type { CalendarDate } from '@domain/calendar';
 import { formatCents, formatFullDate } from '@domain/format';
 import type { Tone } from '../../pdf/theme';
+import type { DocumentRecords } from './documentRecords';
 
 interface Notice {
   tone: Tone;
@@ -42,15 +43,22 @@ export function getStatusNotice(document: BillingDocument, today: CalendarDate):
   return isQuote(document) ? getQuoteNotice(document, today) : getInvoiceNotice(document, today);
 }
 
+function listDepositNotes(quote: Quote, collectableCents: number, today: CalendarDate): string[] {
+  if (isQuoteOpen(quote, today) && quote.depositCents > 0) {
+    return [`Deposit due on acceptance: ${formatCents(quote.depositCents)}.`];
+  }
+  return [
+    ...(quote.paidCents > 0 ? [`Deposit paid: ${formatCents(quote.paidCents)}.`] : []),
+    ...(collectableCents > 0 ? [`Deposit due: ${formatCents(collectableCents)}.`] : []),
+  ];
+}
+
 /** What the totals leave unsaid: a quote's deposit, and transfers that are processing. */
-export function listAmountNotes(document: BillingDocument): string[] {
-  const notes: string[] = [];
-  if (isQuote(document) && document.paidCents > 0) {
-    notes.push(`Deposit paid: ${formatCents(document.paidCents)}.`);
-  }
-  if (isQuote(document) && getBalanceCents(document) > 0) {
-    notes.push(`Deposit due on acceptance: ${formatCents(getBalanceCents(document))}.`);
-  }
+export function listAmountNotes(
+  { document, collectableCents }: DocumentRecords,
+  today: CalendarDate,
+): string[] {
+  const notes = isQuote(document) ? listDepositNotes(document, collectableCents, today) : [];
   if (document.pendingCents > 0) {
     notes.push(`A bank transfer of ${formatCents(document.pendingCents)} is still processing.`);
   }

@@ -2,6 +2,7 @@ import { calculateLedger } from '@domain/billing/ledger';
 import type { BillingDocument, DocumentReference, Payment } from '@domain/billing/records';
 import { getNetCents } from '@domain/billing/status';
 import type { Customer, Site } from '@domain/customers/records';
+import { findCollectableCents } from '@domain/payments/checkout';
 import { findRecords, requireRecord, type RuleSteps } from '@domain/rule';
 
 export interface CountedPayment {
@@ -16,6 +17,8 @@ export interface DocumentRecords {
   site: Site | null;
   /** The payments that count toward the document, oldest first. */
   payments: CountedPayment[];
+  /** What the customer can be asked to pay now. */
+  collectableCents: number;
 }
 
 export function* findDocumentRecords({
@@ -44,6 +47,7 @@ export function* findDocumentRecords({
         countedCents: appliedCreditCents.get(payment.id) ?? getNetCents(payment),
       }))
       .filter(({ countedCents }) => countedCents > 0),
+    collectableCents: yield* findCollectableCents(document),
   };
 }
 

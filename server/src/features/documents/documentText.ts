@@ -22,6 +22,11 @@ export function formatDocumentName(document: BillingDocument): string {
   return `${isQuote(document) ? 'Quote' : 'Invoice'} ${document.number}`;
 }
 
+/** The name of the document's PDF, without its extension. An opening balance has no number. */
+export function formatFileBaseName({ number }: BillingDocument): string {
+  return number ?? 'Opening-balance';
+}
+
 export function formatContact({ name, phone, email }: Customer): string {
   return [name, phone, email].filter(Boolean).join('\n');
 }

@@ -128,6 +128,46 @@ test('an invoice shows the deposit that was paid on its quote', async () => {
   expect(text).toContain('Deposit paid\n-$40.00\nBalance due\n$60.00');
 });
 
+test('the first page of a long invoice has its balance', async () => {
+  const owner = await createOwner(server);
+  const invoice = await createInvoice(owner, { lines: Array(60).fill(buildLine('Part')) });
+
+  const [firstPage] = await downloadPages(owner, `/invoices/${invoice.id}/pdf`);
+
+  expect(firstPage).toContain('Balance $600.00');
+});
+
+test('an open quote has a line to sign on', async () => {
+  const owner = await createOwner(server);
+  const quote = await createQuote(owner);
+
+  const text = await downloadText(owner, `/quotes/${quote.id}/pdf`);
+
+  expect(text).toContain('Accepted by\nDate');
+});
+
+test('a declined quote asks for no deposit', async () => {
+  const owner = await createOwner(server);
+  const quote = await createQuote(owner, { depositCents: 4_000 });
+  await owner.api.post(`/quotes/${quote.id}/decline`).expect(200);
+
+  const text = await downloadText(owner, `/quotes/${quote.id}/pdf`);
+
+  expect(text).not.toContain('Deposit due');
+});
+
+test('an accepted quote asks for the rest of its deposit', async () => {
+  const owner = await createOwner(server);
+  const quote = await createQuote(owner, { depositCents: 4_000 });
+  await owner.api.post(`/quotes/${quote.id}/accept`).expect(200);
+  const deposit = { ...buildCashPayment(quote, 1_000), type: 'quote' };
+  await owner.api.post('/payments').send(deposit).expect(204);
+
+  const text = await downloadText(owner, `/quotes/${quote.id}/pdf`);
+
+  expect(text).toContain('Deposit paid: $10.00. Deposit due: $30.00.');
+});
+
 test('a void invoice says so', async () => {
   const owner = await createOwner(server);
   const invoice = await createInvoice(owner);

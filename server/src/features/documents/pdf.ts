@@ -1,5 +1,5 @@
 import type { BillingDocument, DocumentReference } from '@domain/billing/records';
-import { getRefundedCents, isQuote } from '@domain/billing/status';
+import { getBalanceCents, getRefundedCents, isQuote, isQuoteOpen } from '@domain/billing/status';
 import { toCalendarDate } from '@domain/calendar';
 import type { Company } from '@domain/company/records';
 import { formatCents, formatFullDate, formatNumber, joinDetails } from '@domain/format';
@@ -9,6 +9,7 @@ import {
   drawKeyValues,
   drawNotice,
   drawParagraph,
+  drawSignatureLines,
   drawTextSection,
 } from '../../pdf/blocks';
 import { loadLetterhead } from '../../pdf/letterhead';
@@ -22,11 +23,13 @@ import { findDocumentRecords, type DocumentRecords } from './documentRecords';
 import { formatContact, formatPaymentMethod, formatDocumentName } from './documentText';
 import { drawDocumentTotals, sumCountedCents } from './documentTotals';
 
-function listDateLines(document: BillingDocument, company: Company): string[] {
+/** Has the amount, because the totals of a long document are not on its first page. */
+function listSummaryLines(document: BillingDocument, company: Company): string[] {
   if (!isQuote(document)) {
     return [
       `Issued ${formatFullDate(document.issueDate)}`,
       `Due ${formatFullDate(document.dueDate)}`,
+      `Balance ${formatCents(getBalanceCents(document))}`,
     ];
   }
   const { sentAt, createdAt, validUntil } = document;
@@ -35,6 +38,7 @@ function listDateLines(document: BillingDocument, company: Company): string[] {
     validUntil
       ? `Valid through ${formatFullDate(validUntil)}`
       : `Valid for ${company.quoteValidDays} days`,
+    `Total ${formatCents(document.total)}`,
   ];
 }
 
@@ -46,7 +50,7 @@ function drawParticulars(
   const entries = [
     { label: isQuote(document) ? 'Prepared for' : 'Bill to', value: formatContact(customer) },
     { label: 'Service address', value: site?.address ?? '' },
-    { label: 'Dates', value: listDateLines(document, company).join('\n') },
+    { label: 'Summary', value: listSummaryLines(document, company).join('\n') },
   ];
   drawKeyValues(pdf, entries, { columnCount: 3 });
 }
@@ -107,7 +111,7 @@ export async function renderDocumentPdf(
   const { document, payments } = records;
   const today = toCalendarDate(new Date().toISOString(), letterhead.company.timeZone);
   const statusNotice = getStatusNotice(document, today);
-  const amountNotes = listAmountNotes(document);
+  const amountNotes = listAmountNotes(records, today);
   const title = isQuote(document) ? 'Quote' : 'Invoice';
 
   return renderPdf(
@@ -130,6 +134,9 @@ export async function renderDocumentPdf(
       }
       drawTextSection(pdf, 'Notes', document.notes);
       drawTextSection(pdf, 'Terms', document.terms);
+      if (isQuote(document) && isQuoteOpen(document, today)) {
+        drawSignatureLines(pdf, 'Accepted by');
+      }
     },
   );
 }

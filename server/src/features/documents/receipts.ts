@@ -6,7 +6,7 @@ import { enqueueJob, type BackgroundJob } from '../../jobs/job';
 import { loadLetterhead } from '../../pdf/letterhead';
 import { readSnapshot } from '../../records/readSnapshot';
 import { sendContractorMail } from './contractorMail';
-import { formatDocumentName, formatPaymentMethod } from './documentText';
+import { formatDocumentName, formatFileBaseName, formatPaymentMethod } from './documentText';
 import { findReceiptRecords, renderReceiptPdf, type ReceiptRecords } from './receiptPdf';
 
 interface ReceiptRequest {
@@ -40,12 +40,14 @@ export const sendReceiptJob: BackgroundJob<ReceiptRequest> = {
       return;
     }
     const letterhead = await loadLetterhead(services, companyId);
-    await sendContractorMail(services, letterhead.company, {
+    await sendContractorMail(services, letterhead, {
       to,
       subject: `Your receipt from ${letterhead.company.name}`,
+      heading: 'Your receipt',
       paragraphs: listReceiptParagraphs(records),
+      figure: { label: 'Amount paid', value: formatCents(records.payment.cents) },
       pdf: {
-        baseName: `Receipt-${records.document.number ?? 'opening-balance'}`,
+        baseName: `Receipt-${formatFileBaseName(records.document)}`,
         content: await renderReceiptPdf(letterhead, records),
       },
     });

@@ -1,12 +1,13 @@
 import type { Delivery } from '@domain/billing/records';
 import type { Company } from '@domain/company/records';
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
+import { loadLetterhead } from '../../pdf/letterhead';
 import type { Services } from '../../services';
 import { getDocumentUrl, type DocumentLink } from '../payments/documentLinks';
 import { sendContractorMail } from './contractorMail';
 import type { DocumentMessage } from './documentMessages';
 import type { DocumentRecords } from './documentRecords';
-import { formatDocumentName } from './documentText';
+import { formatDocumentName, formatFileBaseName } from './documentText';
 import { renderDocumentPdf } from './pdf';
 
 /** A failure that no retry can fix. Its message is the `DeliveryFailureCode` that the delivery gets. */
@@ -31,13 +32,17 @@ async function sendByEmail(services: Services, outgoing: OutgoingDocument): Prom
   const { hasPaymentDetails } = link;
   const url = await getDocumentUrl(services, link);
   const content = await renderDocumentPdf(services, company.id, link, { hasPaymentDetails });
+  const letterhead = await loadLetterhead(services, company.id);
+  const heading = outgoing.subjectPrefix + formatDocumentName(document);
   try {
-    await sendContractorMail(services, company, {
+    await sendContractorMail(services, letterhead, {
       to: outgoing.recipient,
-      subject: `${outgoing.subjectPrefix}${formatDocumentName(document)} from ${company.name}`,
-      paragraphs: [`Hello ${customer.name},`, message.summary, 'A copy is attached.'],
+      subject: `${heading} from ${company.name}`,
+      heading,
+      paragraphs: [`Hello ${customer.name},`, `${message.summary} A copy is attached.`],
+      figure: message.figure,
       link: { label: message.linkLabel, url },
-      pdf: { baseName: document.number ?? link.type, content },
+      pdf: { baseName: formatFileBaseName(document), content },
     });
   } catch (error) {
     throw isRecipientRefusal(error) ? new UndeliverableError('address_refused') : error;

@@ -5,7 +5,7 @@ import { isQuote } from '@domain/billing/status';
 import type { CalendarDate } from '@domain/calendar';
 import type { Company } from '@domain/company/records';
 import type { Customer } from '@domain/customers/records';
-import { findCollectableCents, findIssuedInvoice } from '@domain/payments/checkout';
+import { findIssuedInvoice } from '@domain/payments/checkout';
 import { findRecords, requireRecord, type RuleSteps } from '@domain/rule';
 import { findDocumentRecords } from '../documents/documentRecords';
 import type { DocumentLink } from './documentLinks';
@@ -27,7 +27,13 @@ export interface HostedDocument {
 
 export function* findHostedDocument(link: DocumentLink): RuleSteps<HostedDocument> {
   const { companyId, type, documentId } = link;
-  const { document, customer, site, payments: counted } = yield* findDocumentRecords(link);
+  const {
+    document,
+    customer,
+    site,
+    payments: counted,
+    collectableCents,
+  } = yield* findDocumentRecords(link);
   const payments = yield* findRecords('payment', `${type}Id`, documentId);
   const getAppliedCents = (id: string): number =>
     counted.find(({ payment }) => payment.id === id)?.countedCents ?? 0;
@@ -42,7 +48,7 @@ export function* findHostedDocument(link: DocumentLink): RuleSteps<HostedDocumen
       .map(payment =>
         payment.method === 'credit' ? { ...payment, cents: getAppliedCents(payment.id) } : payment,
       ),
-    collectableCents: yield* findCollectableCents(document),
+    collectableCents,
     isAccountReady: (yield* findBillingSettings(companyId)).paymentStatus === 'ready',
     today: yield* findToday({ companyId, occurredAt: new Date().toISOString() }),
   };

@@ -17,6 +17,7 @@ import { runRuleSteps } from '../../records/companyWrite';
 import { readSnapshot } from '../../records/readSnapshot';
 import type { Services } from '../../services';
 import { consumeAttempt } from '../auth/attemptLimits';
+import { formatFileBaseName } from '../documents/documentText';
 import { renderDocumentPdf } from '../documents/pdf';
 import { sendLogo } from '../files/sendLogo';
 import { checkoutFormSchema, confirmCheckout, startCheckout } from './checkout';
@@ -154,12 +155,12 @@ export function createHostedPageRouter(services: Services, type: DocumentType): 
     .get('/:token/pdf', async (request, response) => {
       const link = await requireLink(services, type, request.params.token);
       const { companyId, documentId, hasPaymentDetails } = link;
-      const { number } = await runRuleSteps(
-        { database, companyId },
-        requireRecord(type, documentId),
-      );
+      const document = await runRuleSteps({ database, companyId }, requireRecord(type, documentId));
       const content = await renderDocumentPdf(services, companyId, link, { hasPaymentDetails });
-      response.attachment(`${number}.pdf`).set('Cache-Control', 'no-store').send(content);
+      response
+        .attachment(`${formatFileBaseName(document)}.pdf`)
+        .set('Cache-Control', 'no-store')
+        .send(content);
     })
     .get('/:token/logo', async (request, response) => {
       const { companyId } = await requireLink(services, type, request.params.token);
