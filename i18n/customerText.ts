@@ -6,6 +6,7 @@ import { en } from './en';
  */
 export const customerText = {
   defaultWellName: 'House well',
+  openingBalance: 'opening balance',
   jobTitles: {
     noWater: 'No water',
     serviceCall: 'Service call',
@@ -24,9 +25,9 @@ export const customerText = {
     tank: (volume: string) => `Pressure tank, ${volume} gal or larger`,
   },
   fileNames: {
-    quote: (number: string | null) => `Quote ${number}`,
-    invoice: (number: string | null) => `Invoice ${number}`,
-    receipt: (number: string | null, date: string) => `Receipt ${number} ${date}`,
+    quote: (label: string) => `Quote ${label}`,
+    invoice: (label: string) => `Invoice ${label}`,
+    receipt: (label: string, date: string) => `Receipt ${label} ${date}`,
     sizingReport: (model: string) => `Pump sizing ${model}`,
     flowTestReport: (date: string) => `Flow test ${date}.pdf`,
   },

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { MenuSheet, type MenuItem } from '../../components/MenuSheet';
 import { hasReceipt } from '../../domain/billing/receipts';
 import type { BillingDocument, Payment } from '../../domain/billing/records';
-import { getDocumentReference } from '../../domain/billing/status';
+import { getDocumentReference, isOpeningBalance } from '../../domain/billing/status';
 import { formatCents } from '../../domain/format';
 import { useShareDownload } from '../../hooks/useShareDownload';
 import { useToggle } from '../../hooks/useToggle';
@@ -26,10 +26,14 @@ export function ShareDocumentButton({ document }: { document: BillingDocument })
   const receiptPayments = useDocumentPayments(document).filter(hasReceipt);
   const isUnsynced = useAppSelector(state => selectRecordSyncState(state, type, id) === 'pending');
   const syncBlocker = isUnsynced ? 'unsynced' : null;
-  const name = t(`documents.names.${type}`, { number });
+  const isNumberPending = number === null && !isOpeningBalance(document);
+  const name = isOpeningBalance(document)
+    ? t('billing.openingBalance')
+    : t(`documents.names.${type}`, { number });
+  const fileLabel = number ?? customerText.openingBalance;
 
   function shareDocument(): void {
-    const file = describePdfFile(customerText.fileNames[type](number));
+    const file = describePdfFile(customerText.fileNames[type](fileLabel));
     share(file, () => api.download(`/${type}s/{id}/pdf`, { path: { id } }));
   }
 
@@ -41,7 +45,7 @@ export function ShareDocumentButton({ document }: { document: BillingDocument })
       }),
       icon: 'receipt-outline',
       onPress: () =>
-        share(describePdfFile(customerText.fileNames.receipt(number, date)), () =>
+        share(describePdfFile(customerText.fileNames.receipt(fileLabel, date)), () =>
           api.download('/payments/{id}/receipt', { path: { id: paymentId } }),
         ),
     };
@@ -51,7 +55,7 @@ export function ShareDocumentButton({ document }: { document: BillingDocument })
     <>
       <ShareIcon
         label={t('documents.share')}
-        blocker={number === null ? 'noNumber' : syncBlocker}
+        blocker={isNumberPending ? 'noNumber' : syncBlocker}
         isPending={isPending}
         onPress={receiptPayments.length > 0 ? sheet.open : shareDocument}
       />
