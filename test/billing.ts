@@ -57,6 +57,7 @@ export function createBillingCompany() {
     runSteps,
     saveChanges,
     get,
+    getTables: () => tables,
     list: type => listRecords(tables, type),
     getCreditCents: () => runSteps(findCustomerAccount(customerId)).creditCents,
     /** The error that the mutation throws, or `null` when it applies. */

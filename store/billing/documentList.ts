@@ -48,19 +48,29 @@ export interface DocumentFilter {
   query: string;
 }
 
+/** A normalized query that is a document number or its start, such as `inv 0042`, `inv42` or `42`. */
+const numberQueryPattern = /^(q|inv)? ?(\d*)$/;
+
 function searchDocuments(
   documents: BillingDocument[],
   { active, archived }: Directory,
   query: string,
 ): BillingDocument[] {
-  const terms = normalizeText(query).split(' ');
+  const text = normalizeText(query);
+  const terms = text.split(' ');
   const customerIds = new Set(
     filterByTerms(active.items.concat(archived.items), terms).map(entry => entry.customer.id),
   );
-  const numberTerms = terms.map(term => term.toUpperCase());
+  const numberMatch = numberQueryPattern.exec(text);
+  // Most queries are names, which then cost one lookup per document.
+  if (!numberMatch) {
+    return documents.filter(document => customerIds.has(document.customerId));
+  }
+  const [, series = '', digits = ''] = numberMatch;
+  const prefix = series.toUpperCase();
   return documents.filter(
     ({ customerId, number }) =>
-      customerIds.has(customerId) || numberTerms.every(term => number?.includes(term)),
+      customerIds.has(customerId) || (number?.startsWith(prefix) && number.includes(digits)),
   );
 }
 
