@@ -2,13 +2,13 @@ import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, ButtonRow } from '../../components/ActionButton';
-import { AppText } from '../../components/AppText';
 import { Hairline } from '../../components/Card';
 import { IconAction } from '../../components/IconAction';
 import { ListPlaceholder } from '../../components/ListPlaceholder';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { SearchField } from '../../components/SearchField';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
+import { useSyncRefreshControl } from '../../components/useSyncRefreshControl';
 import type { PriceItem } from '../../domain/company/records';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { useRecords } from '../../store/records/hooks';
@@ -27,6 +27,7 @@ export function PriceBook({ route }: ScreenProps<'PriceBook'>): ReactElement {
   const itemCount = useRecords('priceItem').length;
   const [query, setQuery] = useState('');
   const items = usePriceItems(query);
+  const refreshControl = useSyncRefreshControl();
   const handleItemPress = useCallback(
     (item: PriceItem) => navigation.navigate('PriceItemEditor', { priceItemId: item.id }),
     [navigation],
@@ -40,12 +41,13 @@ export function PriceBook({ route }: ScreenProps<'PriceBook'>): ReactElement {
       <ActionButton
         title={t('setup.priceBook.addItem')}
         icon="add"
-        variant={isGuided ? 'secondary' : 'primary'}
+        variant={isGuided && itemCount > 0 ? 'secondary' : 'primary'}
         onPress={() => navigation.navigate('PriceItemEditor', {})}
       />
       {isGuided && (
         <ActionButton
           title={t(itemCount > 0 ? 'common.continue' : 'setup.skip')}
+          variant={itemCount > 0 ? 'primary' : 'secondary'}
           onPress={() => navigation.replace('QuoteDefaultsEditor', { isGuided })}
         />
       )}
@@ -64,19 +66,20 @@ export function PriceBook({ route }: ScreenProps<'PriceBook'>): ReactElement {
         itemCount > 0 && (
           <IconAction
             icon="document-text-outline"
+            variant="plain"
             label={t('imports.title')}
             onPress={() => navigation.navigate('Import', { kind: 'items' })}
           />
         )
       }
-      body={itemCount > 0 ? 'fixed' : 'scroll'}
+      body={itemCount > 0 ? 'fixed' : 'refresh'}
       footer={canEdit && footer}
     >
       {itemCount === 0 ? (
         <ListPlaceholder
           icon="pricetags-outline"
-          title={t('setup.priceBook.emptyTitle')}
-          message={t('setup.priceBook.emptyMessage')}
+          title={t(canEdit ? 'setup.priceBook.emptyTitle' : 'billing.money.noMatchTitle')}
+          message={t(canEdit ? 'setup.priceBook.emptyMessage' : 'setup.priceBook.noItems')}
         >
           <ImportButton kind="items" />
         </ListPlaceholder>
@@ -94,9 +97,17 @@ export function PriceBook({ route }: ScreenProps<'PriceBook'>): ReactElement {
               <PriceItemRow item={item} onPress={canEdit ? handleItemPress : undefined} />
             )}
             ItemSeparatorComponent={Hairline}
-            ListEmptyComponent={<AppText color="muted">{t('common.noMatches')}</AppText>}
+            ListEmptyComponent={
+              <ListPlaceholder
+                icon="search-outline"
+                title={t('billing.money.noMatchTitle')}
+                message={t('common.noMatches')}
+              />
+            }
+            refreshControl={refreshControl}
             maintainVisibleContentPosition={{ disabled: true }}
             keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
           />
         </>
       )}

@@ -77,7 +77,13 @@ export function PriceItemEditor({ route }: ScreenProps<'PriceItemEditor'>): Reac
     >
       <TextField name="name" label={t('setup.priceItem.name')} />
       <FieldRow>
-        <TextField name="priceCents" label={t('setup.priceItem.price')} kind="decimal" unit="$" />
+        <TextField
+          name="priceCents"
+          label={t('setup.priceItem.price')}
+          hint={t('jobs.lines.discountHint')}
+          kind="signedOrFraction"
+          unit="$"
+        />
         <TextField
           name="unit"
           label={t('setup.priceItem.unit')}

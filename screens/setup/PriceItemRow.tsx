@@ -5,6 +5,7 @@ import { ListRow } from '../../components/ListRow';
 import { RecordSyncBadge } from '../../components/RecordSyncBadge';
 import type { PriceItem } from '../../domain/company/records';
 import { formatCents, joinDetails } from '../../domain/format';
+import { AmountColumn } from '../billing/AmountColumn';
 
 interface PriceItemRowProps {
   item: PriceItem;
@@ -25,10 +26,10 @@ export const PriceItemRow = memo(function PriceItemRow({
         !item.taxable && t('setup.priceBook.noTax'),
       )}
       trailing={
-        <>
-          <RecordSyncBadge type="priceItem" id={item.id} />
+        <AmountColumn>
           <AppText variant="amount">{formatCents(item.priceCents)}</AppText>
-        </>
+          <RecordSyncBadge type="priceItem" id={item.id} />
+        </AmountColumn>
       }
       onPress={onPress && (() => onPress(item))}
     />
