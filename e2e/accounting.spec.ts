@@ -24,7 +24,7 @@ test('after the ledger fails midway, a retry from Settings leaves each record th
 
   await phone.tap('Retry');
 
-  await expect(phone.getText('Your books are in step')).toBeVisible();
+  await expect(phone.getText('Your books are up to date')).toBeVisible();
   await expect(phone.getText(/^Last sync: Today at/)).toBeVisible();
   const entries = await (await request.get(`/dev/ledger/entries/${owner.companyId}`)).json();
   expect(entries.map(({ body }) => body.name ?? body.number ?? body.cents).sort()).toEqual([

@@ -23,10 +23,13 @@ export function formatDateAs(date: string, pattern: DatePattern): string {
     .format(i18n.t(`dates.${pattern}`));
 }
 
+export function capitalize(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 /** For a date that stands alone, because Spanish weekdays and months are otherwise in lower case. */
 export function formatDateHeading(date: CalendarDate, pattern: DatePattern): string {
-  const text = formatDateAs(date, pattern);
-  return text.charAt(0).toUpperCase() + text.slice(1);
+  return capitalize(formatDateAs(date, pattern));
 }
 
 /** Such as "May 3 – 9" or "Dec 28 – Jan 3". */

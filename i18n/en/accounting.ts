@@ -21,7 +21,7 @@ export const accounting = {
     disconnected: 'Stop typing it twice',
     syncing: 'Sending to your books',
     failed: 'Some records were not sent',
-    synced: 'Your books are in step',
+    synced: 'Your books are up to date',
   },
   messages: {
     unavailable: 'You can still export invoices, payments and sales tax for your bookkeeper.',

@@ -29,7 +29,7 @@ export const payments = {
     },
     checkAgain: 'Check again',
     ownerOnly: 'Only an owner can connect or change the payment account.',
-    offline: 'Changing the payment account needs a connection.',
+    offline: 'You need a signal to change the payment account.',
     bank: 'Payouts go to',
     howItWorks: 'How it works',
     steps: {
@@ -68,9 +68,9 @@ export const payments = {
   },
   refund: {
     title: 'Refund',
-    message: '{{name}} gets this money back, and the balance reopens. This cannot be undone.',
+    message: 'The money goes back to: {{name}}. The amount is owed again. This cannot be undone.',
     submit: 'Refund {{amount}}',
-    offline: 'A refund needs a connection.',
+    offline: 'You need a signal to send a refund.',
     done: 'Refund sent',
   },
 };

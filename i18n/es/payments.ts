@@ -31,7 +31,7 @@ export const payments: Translation['payments'] = {
     },
     checkAgain: 'Volver a revisar',
     ownerOnly: 'Solo un dueño puede conectar o cambiar la cuenta de pagos.',
-    offline: 'Necesita conexión para cambiar la cuenta de pagos.',
+    offline: 'Necesita señal para cambiar la cuenta de pagos.',
     bank: 'Los depósitos van a',
     howItWorks: 'Cómo funciona',
     steps: {
@@ -72,9 +72,9 @@ export const payments: Translation['payments'] = {
   refund: {
     title: 'Reembolsar',
     message:
-      '{{name}} recibe este dinero de vuelta, y el saldo se reabre. Esto no se puede deshacer.',
+      'El dinero se devuelve a: {{name}}. El monto se vuelve a deber. Esto no se puede deshacer.',
     submit: 'Reembolsar {{amount}}',
-    offline: 'Necesita conexión para reembolsar.',
+    offline: 'Necesita señal para reembolsar.',
     done: 'Reembolso enviado',
   },
 };

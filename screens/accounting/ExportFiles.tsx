@@ -13,10 +13,10 @@ import type { ExportRange } from '../../domain/accounting/books';
 import { formatCents } from '../../domain/format';
 import { useRequest } from '../../hooks/useRequest';
 import { useShareDownload } from '../../hooks/useShareDownload';
-import type { components } from '../../services/apiTypes';
+import type { ApiSchemas } from '../../services/apiClient';
 import { useApi } from '../../store/hooks';
 
-type Summary = components['schemas']['AccountingExportSummary'];
+type Summary = ApiSchemas['AccountingExportSummary'];
 
 const reports = [
   { name: 'invoices', icon: 'receipt-outline' },

@@ -1,27 +1,23 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Card, RowGroup } from '../../components/Card';
-import type { IconName } from '../../components/Icon';
+import { RowGroup } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
-import { StatusBadge } from '../../components/StatusBadge';
 import { ledgerRecordTypes } from '../../domain/accounting/records';
 import { toWallTime } from '../../domain/calendar';
 import { formatNumber } from '../../domain/format';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useRecordsBy } from '../../store/records/hooks';
 import { useCompany } from '../../store/session/hooks';
-import { layout } from '../../styles/layout';
-import type { Tone } from '../../styles/tokens';
 import { formatTimeOfDay } from '../../utils/format';
+import { ConnectionCard, type ConnectionAppearance } from '../payments/ConnectionCard';
 import { recordIcons } from './recordIcons';
 
 export type SyncState = 'unavailable' | 'disconnected' | 'syncing' | 'failed' | 'synced';
 
-const appearances: Record<SyncState, { icon: IconName; tone: Tone }> = {
+const appearances: Record<SyncState, ConnectionAppearance> = {
   unavailable: { icon: 'ban-outline', tone: 'neutral' },
   disconnected: { icon: 'swap-horizontal-outline', tone: 'primary' },
   syncing: { icon: 'sync-outline', tone: 'primary' },
@@ -39,17 +35,13 @@ export function SyncStateCard({
   const { t } = useTranslation();
   const { timeZone } = useCompany();
   const { formatDayOfInstant } = useDateFormat();
-  const { icon, tone } = appearances[state];
   return (
-    <Card>
-      <View style={layout.spreadRow}>
-        <IconTile icon={icon} tone={tone} />
-        <StatusBadge tone={tone} label={t(`accounting.badges.${state}`)} />
-      </View>
-      <AppText role="heading" variant="metric">
-        {t(`accounting.headings.${state}`)}
-      </AppText>
-      <AppText color="muted">{t(`accounting.messages.${state}`)}</AppText>
+    <ConnectionCard
+      {...appearances[state]}
+      badgeLabel={t(`accounting.badges.${state}`)}
+      heading={t(`accounting.headings.${state}`)}
+      message={t(`accounting.messages.${state}`)}
+    >
       {lastSyncedAt ? (
         <AppText variant="label">
           {t('accounting.lastSync', {
@@ -58,7 +50,7 @@ export function SyncStateCard({
           })}
         </AppText>
       ) : null}
-    </Card>
+    </ConnectionCard>
   );
 }
 

@@ -4,7 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import type { BillingDocument } from '../../domain/billing/records';
-import { getBalanceCents, getDisplayStatus, isQuote } from '../../domain/billing/status';
+import {
+  getBalanceCents,
+  getDisplayStatus,
+  isQuote,
+  isQuoteOpen,
+} from '../../domain/billing/status';
 import { toCalendarDate } from '../../domain/calendar';
 import { formatCents, joinDetails } from '../../domain/format';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
@@ -35,12 +40,17 @@ function useSendingText(document: BillingDocument): string | null {
 export function BalanceCard({ document }: { document: BillingDocument }): ReactElement {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
-  const status = getDisplayStatus(document, useToday());
+  const today = useToday();
+  const status = getDisplayStatus(document, today);
   const sendingText = useSendingText(document);
   const { paidCents } = document;
   const requestedCents = isQuote(document) ? document.depositCents : document.total;
-  const hasProgress = requestedCents > 0 && status !== 'void';
+  const isPayable = isQuote(document) ? status === 'accepted' : status !== 'void';
+  const hasProgress = requestedCents > 0 && isPayable;
+  const isDepositUpcoming = isQuote(document) && requestedCents > 0 && isQuoteOpen(document, today);
   const caption = joinDetails(
+    isDepositUpcoming &&
+      t('billing.detail.depositOnAcceptance', { amount: formatCents(requestedCents) }),
     hasProgress &&
       t(isQuote(document) ? 'billing.detail.depositPaidOf' : 'billing.detail.paidOf', {
         paid: formatCents(paidCents),

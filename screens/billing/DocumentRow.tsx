@@ -10,6 +10,7 @@ import { useToday } from '../../hooks/useToday';
 import { useAppNavigation } from '../../navigation/routes';
 import { useRecord } from '../../store/records/hooks';
 import { useCompany } from '../../store/session/hooks';
+import { capitalize } from '../../utils/format';
 import { AmountColumn } from './AmountColumn';
 import { describeTiming, formatDocumentNumber, formatDocumentTitle } from './billingText';
 import { DocumentStatusBadge } from './DocumentStatusBadge';
@@ -43,7 +44,7 @@ export const DocumentRow = memo(function DocumentRow({
   return (
     <ListRow
       title={title || formatDocumentTitle(document)}
-      subtitle={joinDetails(title && formatDocumentNumber(document), timing)}
+      subtitle={title ? joinDetails(formatDocumentNumber(document), timing) : capitalize(timing)}
       trailing={
         <AmountColumn>
           <AppText variant="amount">{formatCents(document.total)}</AppText>

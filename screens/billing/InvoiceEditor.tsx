@@ -3,12 +3,9 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DateTimeField } from '../../components/forms/DateTimeField';
 import { FieldRow } from '../../components/forms/FieldFrame';
-import { FormScreen } from '../../components/forms/FormScreen';
-import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { listJobLines } from '../../domain/billing/invoiceRules';
 import type { InvoiceFields, Quote } from '../../domain/billing/records';
 import { addDays } from '../../domain/calendar';
-import { formatCents } from '../../domain/format';
 import { calculateTotals } from '../../domain/money';
 import { useRecordEditor } from '../../hooks/useRecordEditor';
 import { useToday } from '../../hooks/useToday';
@@ -17,11 +14,10 @@ import { useBillingSettings, useNextInvoiceId, useTaxRate } from '../../store/bi
 import { useAppDispatch } from '../../store/hooks';
 import { useRecord, useRecordsBy } from '../../store/records/hooks';
 import { runRuleSteps } from '../../store/records/queries';
-import { usePermission } from '../../store/session/hooks';
 import { trimValues } from '../../utils/formValues';
 import { CustomerField } from './CustomerField';
+import { DocumentFormScreen } from './DocumentFormScreen';
 import { LinesField, reuseUnchangedLines } from './LinesField';
-import { NotesFields } from './NotesFields';
 import { SiteField } from './SiteFields';
 
 type EditorFields = InvoiceFields & { customerId: string };
@@ -58,7 +54,6 @@ export function InvoiceEditor({ route }: ScreenProps<'InvoiceEditor'>): ReactEle
   const { invoiceId, jobId = '', rejectedId } = route.params;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const canEdit = usePermission('documents.edit');
   const invoice = useRecord('invoice', invoiceId);
   const [quote] = useRecordsBy('quote', 'jobId', jobId);
   const [jobInvoiceId] = useState(useNextInvoiceId(jobId));
@@ -83,7 +78,6 @@ export function InvoiceEditor({ route }: ScreenProps<'InvoiceEditor'>): ReactEle
   const [customerId, lines] = useWatch({ control: form.control, name: ['customerId', 'lines'] });
   const taxRate = useTaxRate(invoice ?? { customerId, quoteId: quote?.id });
   const { total } = calculateTotals(lines, taxRate);
-  const title = t(invoice ? 'billing.editTitles.invoice' : 'billing.newTitles.invoice');
 
   function handleSave(values: EditorFields): void {
     save({
@@ -97,17 +91,14 @@ export function InvoiceEditor({ route }: ScreenProps<'InvoiceEditor'>): ReactEle
     navigation.replace('InvoiceDetail', { invoiceId: jobId ? jobInvoiceId : recordId });
   }
 
-  if (!canEdit) {
-    return <UnavailableScreen title={title} reason="forbidden" />;
-  }
   return (
-    <FormScreen
-      title={title}
-      subtitle={t('billing.editor.liveTotal', { amount: formatCents(total) })}
+    <DocumentFormScreen
+      type="invoice"
+      document={invoice}
+      totalCents={total}
       form={form}
-      submitTitle={invoice?.sentAt ? undefined : t('billing.editor.saveDraft')}
       onSave={handleSave}
-      onSaved={invoice ? undefined : openNewInvoice}
+      onCreated={openNewInvoice}
     >
       <CustomerField isFixed={Boolean(invoice ?? jobId)} />
       {!(invoice?.jobId ?? jobId) && <SiteField />}
@@ -116,7 +107,6 @@ export function InvoiceEditor({ route }: ScreenProps<'InvoiceEditor'>): ReactEle
         <DateTimeField name="dueDate" label={t('billing.editor.dueDate')} mode="date" />
       </FieldRow>
       <LinesField taxRate={taxRate} />
-      <NotesFields />
-    </FormScreen>
+    </DocumentFormScreen>
   );
 }

@@ -26,8 +26,8 @@ import { useRecord } from '../../store/records/hooks';
 import { getErrorBody } from '../../utils/errorText';
 import { formatCentsInput } from '../../utils/format';
 import { showSuccessToast } from '../../utils/toasts';
+import { AmountField } from './AmountField';
 import { formatDocumentTitle } from './billingText';
-import { AmountField } from './PaymentAdjustmentSheets';
 import { PaymentReviewSheet } from './PaymentReviewSheet';
 
 type PaymentInput = Required<ManualPaymentInput>;

@@ -48,7 +48,7 @@ export function MoneyList<Item extends { id: string }, Status>(
       {filter.query === '' && props.summary}
       {props.listSwitch}
       {!emptyPlaceholder && (
-        <View>
+        <>
           <SearchField
             value={filter.query}
             onChange={query => onFilterChange({ ...filter, query })}
@@ -59,7 +59,7 @@ export function MoneyList<Item extends { id: string }, Status>(
             value={filter.status}
             onChange={status => onFilterChange({ ...filter, status })}
           />
-        </View>
+        </>
       )}
     </View>
   );

@@ -13,21 +13,9 @@ import { useCustomerAccount } from '../../store/billing/hooks';
 import { useAppDispatch, usePlatform } from '../../store/hooks';
 import { submitMutations } from '../../store/outbox/actions';
 import { formatCentsInput } from '../../utils/format';
+import { AmountField } from './AmountField';
 
 type PaymentSheetProps = SheetProps & { payment: Payment };
-
-export function AmountField(): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <TextField
-      name="cents"
-      label={t('billing.payments.amount')}
-      kind="decimal"
-      unit="$"
-      selectTextOnFocus
-    />
-  );
-}
 
 export function ReversalSheet({ payment, ...sheet }: PaymentSheetProps): ReactElement {
   const { t } = useTranslation();

@@ -16,7 +16,7 @@ import { useRecord } from '../../store/records/hooks';
 import { selectIsOffline } from '../../store/sync/slice';
 import { layout } from '../../styles/layout';
 import { formatDocumentTitle, formatPaymentName } from './billingText';
-import { ValueRow } from './TotalsPanel';
+import { ValueRow } from './ValueRow';
 
 interface PaymentReviewSheetProps extends SheetProps {
   document: BillingDocument;

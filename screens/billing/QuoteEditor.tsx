@@ -2,23 +2,20 @@ import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
-import { FormScreen } from '../../components/forms/FormScreen';
 import { TextField } from '../../components/forms/TextField';
-import { UnavailableScreen } from '../../components/UnavailableScreen';
 import type { QuoteFields } from '../../domain/billing/records';
-import { formatCents } from '../../domain/format';
 import { calculateTotals } from '../../domain/money';
 import { parseCentsInput } from '../../domain/numberInput';
 import { useRecordEditor } from '../../hooks/useRecordEditor';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { useTaxRate } from '../../store/billing/hooks';
 import { useRecord } from '../../store/records/hooks';
-import { useCompany, usePermission } from '../../store/session/hooks';
+import { useCompany } from '../../store/session/hooks';
 import { formatCentsInput } from '../../utils/format';
 import { trimValues } from '../../utils/formValues';
 import { CustomerField } from './CustomerField';
+import { DocumentFormScreen } from './DocumentFormScreen';
 import { LinesField, reuseUnchangedLines } from './LinesField';
-import { NotesFields } from './NotesFields';
 import { SiteField, WellField } from './SiteFields';
 
 type EditorFields = QuoteFields & { customerId: string };
@@ -34,7 +31,6 @@ export function QuoteEditor({ route }: ScreenProps<'QuoteEditor'>): ReactElement
   const { quoteId, duplicateOfId, draftLines = [], rejectedId } = route.params;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const canEdit = usePermission('documents.edit');
   const { quoteTerms } = useCompany();
   const quote = useRecord('quote', quoteId);
   const duplicatedQuote = useRecord('quote', duplicateOfId);
@@ -64,7 +60,6 @@ export function QuoteEditor({ route }: ScreenProps<'QuoteEditor'>): ReactElement
   const [customerId, lines] = useWatch({ control: form.control, name: ['customerId', 'lines'] });
   const taxRate = useTaxRate(quote ?? { customerId });
   const { total } = calculateTotals(lines, taxRate);
-  const title = t(quote ? 'billing.editTitles.quote' : 'billing.newTitles.quote');
 
   function handleSave(values: QuoteValues): void {
     save({
@@ -80,17 +75,14 @@ export function QuoteEditor({ route }: ScreenProps<'QuoteEditor'>): ReactElement
     form.clearErrors('depositCents');
   }
 
-  if (!canEdit) {
-    return <UnavailableScreen title={title} reason="forbidden" />;
-  }
   return (
-    <FormScreen
-      title={title}
-      subtitle={t('billing.editor.liveTotal', { amount: formatCents(total) })}
+    <DocumentFormScreen
+      type="quote"
+      document={quote}
+      totalCents={total}
       form={form}
-      submitTitle={quote?.sentAt ? undefined : t('billing.editor.saveDraft')}
       onSave={handleSave}
-      onSaved={quote ? undefined : () => navigation.replace('QuoteDetail', { quoteId: recordId })}
+      onCreated={() => navigation.replace('QuoteDetail', { quoteId: recordId })}
     >
       <CustomerField isFixed={quote !== undefined} />
       <SiteField />
@@ -116,7 +108,6 @@ export function QuoteEditor({ route }: ScreenProps<'QuoteEditor'>): ReactElement
           />
         }
       />
-      <NotesFields />
-    </FormScreen>
+    </DocumentFormScreen>
   );
 }

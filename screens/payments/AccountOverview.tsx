@@ -1,19 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Card, RowGroup } from '../../components/Card';
-import type { IconName } from '../../components/Icon';
+import { RowGroup } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
-import { StatusBadge } from '../../components/StatusBadge';
-import { layout } from '../../styles/layout';
-import type { Tone } from '../../styles/tokens';
+import { ConnectionCard, type ConnectionAppearance } from './ConnectionCard';
 import type { PaymentAccount } from './usePaymentAccount';
 
-const appearances: Record<PaymentAccount['status'], { icon: IconName; tone: Tone }> = {
+const appearances: Record<PaymentAccount['status'], ConnectionAppearance> = {
   not_available: { icon: 'ban-outline', tone: 'neutral' },
   not_connected: { icon: 'card-outline', tone: 'primary' },
   pending: { icon: 'time-outline', tone: 'warning' },
@@ -29,22 +24,16 @@ const steps = [
 export function AccountOverview({ account }: { account: PaymentAccount }): ReactElement {
   const { t } = useTranslation();
   const { status, bankLabel, pendingReason } = account;
-  const { icon, tone } = appearances[status];
   return (
     <>
-      <Card>
-        <View style={layout.spreadRow}>
-          <IconTile icon={icon} tone={tone} />
-          <View>
-            <StatusBadge tone={tone} label={t(`payments.setup.badges.${status}`)} />
-          </View>
-        </View>
-        <AppText role="heading" variant="metric">
-          {t(`payments.setup.headings.${status}`)}
-        </AppText>
-        <AppText color="muted">{t(`payments.setup.messages.${status}`)}</AppText>
+      <ConnectionCard
+        {...appearances[status]}
+        badgeLabel={t(`payments.setup.badges.${status}`)}
+        heading={t(`payments.setup.headings.${status}`)}
+        message={t(`payments.setup.messages.${status}`)}
+      >
         {pendingReason !== '' && <Notice tone="warning" text={pendingReason} />}
-      </Card>
+      </ConnectionCard>
       {bankLabel !== '' && (
         <Section title={t('payments.setup.bank')}>
           <RowGroup>

@@ -17,8 +17,8 @@ import { useApi, useAppDispatch, useAppSelector, usePlatform } from '../../store
 import { selectIsOffline, syncRequested } from '../../store/sync/slice';
 import { formatCentsInput } from '../../utils/format';
 import { showSuccessToast } from '../../utils/toasts';
+import { AmountField } from '../billing/AmountField';
 import { formatPaymentName } from '../billing/billingText';
-import { AmountField } from '../billing/PaymentAdjustmentSheets';
 
 /** A gateway refund is never queued, because staff must know that the money has gone back. */
 export function GatewayRefundSheet({

@@ -18,7 +18,7 @@ import { useRuleLookup } from '../../store/billing/hooks';
 import { useRecord } from '../../store/records/hooks';
 import { layout } from '../../styles/layout';
 import { formatPaymentName } from '../billing/billingText';
-import { ValueRow } from '../billing/TotalsPanel';
+import { ValueRow } from '../billing/ValueRow';
 import { PayoutStatusBadge, useArrivalText } from './PayoutRow';
 
 function PayoutPaymentRow({ payment }: { payment: Payment }): ReactElement {
