@@ -68,7 +68,7 @@ export function ModalSheet(props: ModalSheetProps): ReactElement {
         aria-hidden={isContentHidden}
         style={[
           styles.frame,
-          isContentHidden && styles.hidden,
+          isContentHidden && layout.hidden,
           { marginTop: insets.top + spacing.large },
         ]}
       >
@@ -109,7 +109,6 @@ const createStyles = (palette: Palette) =>
       maxWidth: sizes.portraitContentWidth,
       alignSelf: 'center',
     },
-    hidden: { opacity: 0, pointerEvents: 'none' },
     sheet: {
       flexShrink: 1,
       gap: spacing.small,

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsContentHidden } from '../hooks/useIsContentHidden';
 import { useSheetChoice } from '../hooks/useSheetChoice';
 import { useThemedStyles } from '../hooks/useThemedStyles';
 import { getHiddenCallbackProps } from '../platform/modalCallbacks';
@@ -30,6 +31,7 @@ export function PhotoViewer(props: PhotoViewerProps): ReactElement {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const isContentHidden = useIsContentHidden();
   const { choose, onHidden } = useSheetChoice(onClose);
   const [chosenIndex, setChosenIndex] = useState<number | null>(null);
   const index = Math.min(chosenIndex ?? initialIndex, fileIds.length - 1);
@@ -64,7 +66,11 @@ export function PhotoViewer(props: PhotoViewerProps): ReactElement {
       style={styles.modal}
     >
       {/* On Android a modal is outside the app's gesture root. */}
-      <GestureHandlerRootView onAccessibilityEscape={onClose} style={[styles.viewer, insetStyle]}>
+      <GestureHandlerRootView
+        aria-hidden={isContentHidden}
+        onAccessibilityEscape={onClose}
+        style={[styles.viewer, insetStyle, isContentHidden && layout.hidden]}
+      >
         <View style={styles.bar}>
           <AppText role="heading" variant="pushedTitle" color="primary" style={layout.fill}>
             {title}

@@ -16,5 +16,6 @@ export const layout = StyleSheet.create({
   stack: { gap: spacing.medium },
   tightStack: { gap: spacing.small },
   centeredText: { textAlign: 'center' },
+  hidden: { opacity: 0, pointerEvents: 'none' },
   pressed: { opacity: 0.6 },
 });
