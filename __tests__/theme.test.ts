@@ -9,6 +9,7 @@ const textPairs = [
   ...Object.values(tones).flatMap(({ foreground, background }) =>
     [foreground, 'text', 'muted'].map(color => [color, background]),
   ),
+  ['text', 'raisedFill'],
   ['onPrimary', 'primary'],
   ['onPrimary', 'error'],
 ];

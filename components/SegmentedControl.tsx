@@ -62,5 +62,5 @@ const createStyles = (palette: Palette) =>
       borderWidth: 3,
       borderColor: palette.inputFill,
     },
-    selected: { backgroundColor: palette.surface },
+    selected: { backgroundColor: palette.raisedFill },
   });

@@ -3,14 +3,16 @@ import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastAnimationConfig, type ToastConfig } from 'react-native-toast-message';
-import { sizes, spacing, type Tone } from '../styles/tokens';
+import { radii, sizes, spacing, type Tone } from '../styles/tokens';
 import type { IconName } from './Icon';
 import { Notice } from './Notice';
 
 function renderToast(tone: Tone, text = '', icon?: IconName): ReactElement {
   return (
     <View style={styles.toast}>
-      <Notice tone={tone} text={text} icon={icon} />
+      <View style={styles.shadow}>
+        <Notice tone={tone} text={text} icon={icon} />
+      </View>
     </View>
   );
 }
@@ -45,4 +47,5 @@ const styles = StyleSheet.create({
     // A toast slides across the pinned button and rests on the content, which must stay tappable.
     pointerEvents: 'none',
   },
+  shadow: { borderRadius: radii.control, boxShadow: '0 4px 16px rgba(0, 0, 0, 0.35)' },
 });

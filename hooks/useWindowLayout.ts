@@ -6,9 +6,12 @@ export interface WindowLayout {
   isTwoPane: boolean;
   /** Text that shares a row at the normal size needs a line of its own. */
   isLargeText: boolean;
+  /** A line holds few characters, because the phone is small or its text is enlarged. */
+  isNarrow: boolean;
 }
 
 const minLargeFontScale = 1.5;
+const minRegularWidth = 360;
 
 export function useWindowLayout(): WindowLayout {
   const { width, height, fontScale } = useWindowDimensions();
@@ -16,5 +19,6 @@ export function useWindowLayout(): WindowLayout {
     maxContentWidth: width > height ? sizes.landscapeContentWidth : sizes.portraitContentWidth,
     isTwoPane: width >= sizes.twoPaneWindowWidth,
     isLargeText: fontScale >= minLargeFontScale,
+    isNarrow: width / fontScale < minRegularWidth,
   };
 }

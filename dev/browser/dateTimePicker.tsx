@@ -18,6 +18,7 @@ function Picker({ mode, value, theme, onChange }: PickerProps): ReactElement {
   return (
     <input
       type={mode}
+      aria-label={mode}
       data-testid="date-time-picker"
       defaultValue={dayjs(value).format(mode === 'date' ? 'YYYY-MM-DD' : 'HH:mm')}
       onChange={event => handleChange(event.target.value)}

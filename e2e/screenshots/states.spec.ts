@@ -67,3 +67,50 @@ test('a denied permission', async ({ phone, backend, capture }) => {
   await phone.getText(/needs your location/).waitFor();
   await capture('states-permission-denied');
 });
+
+test('a record that a teammate deleted', async ({ phone, backend, capture }) => {
+  const owner = await backend.createOwner();
+  const { well } = await createCustomerWithWell(owner);
+  const item = await owner.create('/equipment', { wellId: well.id, type: 'tank', serial: 'T1' });
+  await phone.launch(owner);
+  await openWell(phone);
+  await phone.tap(/SN T1/);
+  await owner.call('DELETE', `/equipment/${item.id}`);
+  await phone.getButton('Go back').waitFor();
+  await capture('states-missing');
+});
+
+test('a screen that the new role may not open', async ({ phone, backend, capture }) => {
+  const owner = await backend.createOwner();
+  const office = await backend.createMember(owner, 'office');
+  await phone.launch(office);
+  await phone.openTab('More');
+  await phone.tapText('Timesheets');
+  await owner.call('PUT', `/members/${office.memberId}/role`, { role: 'tech' });
+  await phone.getButton('Go back').waitFor();
+  await capture('states-forbidden');
+});
+
+test('the date picker', async ({ phone, backend, capture }) => {
+  await phone.launch(await backend.openDemoSession('ray'));
+  await phone.openTab('More');
+  await phone.tap('Settings');
+  await phone.tapText(onlineScreens.export);
+  await phone.tap(/^From: /);
+  await capture('states-date-picker');
+});
+
+test('storage that cannot be read', async ({ phone, capture }) => {
+  await phone.page.addInitScript(() => {
+    const openDatabase = window.indexedDB.open.bind(window.indexedDB);
+    window.indexedDB.open = name => {
+      if (name === 'wellhead.device') {
+        throw new Error('The device storage is unavailable');
+      }
+      return openDatabase(name);
+    };
+  });
+  await phone.page.goto('/');
+  await phone.getText('Your saved work is still on this phone.').waitFor();
+  await capture('states-crash');
+});

@@ -19,6 +19,9 @@ const hiddenSwitchSelector = '[aria-hidden="true"] > :has(> input[role="switch"]
 /** react-native-web takes the role from a sheet that another covers, and leaves its `aria-modal`. */
 const coveredSheetSelector = '[aria-modal="true"]:not([role])';
 
+/** A toast can fade while axe measures it. `theme.test.ts` checks the contrast of its colors. */
+const toastSelector = '[data-testid="toastAnimatedContainer"]';
+
 const maxSubjectCount = 5;
 const reportName = 'audit.txt';
 
@@ -26,6 +29,7 @@ const reportName = 'audit.txt';
 export async function findAxeProblems(page, { isContrastOnly = false } = {}) {
   // The legacy mode skips cross-origin frames, of which there are none, and opens no second page.
   const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
+  axe.exclude(toastSelector);
   const isApp = new URL(page.url()).pathname === '/';
   if (isContrastOnly) {
     axe.withRules('color-contrast');
