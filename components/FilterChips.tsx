@@ -47,7 +47,12 @@ export function FilterChips<Value>({
 
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
-    target: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: 'center' },
+    target: {
+      minHeight: sizes.touchTarget,
+      minWidth: sizes.touchTarget,
+      justifyContent: 'center',
+      paddingVertical: spacing.tiny,
+    },
     chip: {
       paddingHorizontal: 14,
       paddingVertical: spacing.small,

@@ -37,6 +37,6 @@ export function MetricRow({ children }: { children: ReactNode }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
+  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.small, columnGap: spacing.medium },
   tile: { flexGrow: 1, minWidth: '28%', maxWidth: '100%' },
 });

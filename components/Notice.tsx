@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { usePalette } from '../hooks/useThemedStyles';
+import { useWindowLayout } from '../hooks/useWindowLayout';
 import { layout } from '../styles/layout';
 import { radii, sizes, spacing, tones, type Tone } from '../styles/tokens';
 import { AppText } from './AppText';
@@ -27,11 +28,16 @@ interface NoticeProps {
 export function Notice({ text, tone, icon, trailingText, onPress }: NoticeProps): ReactElement {
   const { foreground, background } = tones[tone];
   const noticeStyle = [styles.notice, { backgroundColor: usePalette()[background] }];
+  const { isLargeText } = useWindowLayout();
   const content = (
     <>
       <Icon name={icon ?? defaultIcons[tone]} color={foreground} />
       <View style={styles.texts}>
-        <AppText variant="label" color={foreground} style={styles.text}>
+        <AppText
+          variant="label"
+          color={foreground}
+          style={[styles.text, isLargeText && styles.wideText]}
+        >
           {text}
         </AppText>
         {trailingText ? (
@@ -84,4 +90,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.small,
   },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: '60%' },
+  // A count still fits beside the text. The name of an action moves under it.
+  wideText: { flexBasis: '80%' },
 });

@@ -21,7 +21,8 @@ export function ScreenHeading({
   subtitle,
   icon,
   actions,
-}: ScreenHeadingProps): ReactElement {
+  isClamped,
+}: ScreenHeadingProps & { isClamped: boolean }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -43,7 +44,7 @@ export function ScreenHeading({
             role="heading"
             variant={icon ? 'screenTitle' : 'pushedTitle'}
             color="primary"
-            numberOfLines={3}
+            numberOfLines={isClamped ? 3 : undefined}
             style={layout.shrink}
           >
             {title}
@@ -52,7 +53,7 @@ export function ScreenHeading({
         {subtitle ? (
           <AppText
             variant="secondary"
-            numberOfLines={4}
+            numberOfLines={isClamped ? 4 : undefined}
             maxFontSizeMultiplier={maxFontScales.title}
           >
             {subtitle}

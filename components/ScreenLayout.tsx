@@ -4,7 +4,7 @@ import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useThemedStyles } from '../hooks/useThemedStyles';
 import { useWindowLayout } from '../hooks/useWindowLayout';
 import { layout } from '../styles/layout';
-import { spacing } from '../styles/tokens';
+import { sizes, spacing } from '../styles/tokens';
 import type { Palette } from '../theme';
 import { FieldScrollView } from './forms/FieldScrollView';
 import { ScreenHeading, type ScreenHeadingProps } from './ScreenHeading';
@@ -16,26 +16,36 @@ export interface ScreenLayoutProps extends ScreenHeadingProps {
   body?: 'scroll' | 'refresh' | 'fixed';
   /** The main action, pinned to the bottom. List the screen under `fullScreens` in its stack. */
   footer?: ReactNode;
+  /** Keeps the portrait width in landscape, for one column of fields. */
+  isSingleColumn?: boolean;
   children: ReactNode;
 }
 
 export function ScreenLayout({
   body = 'scroll',
   footer,
+  isSingleColumn,
   children,
   ...heading
 }: ScreenLayoutProps): ReactElement {
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
   const refreshControl = useSyncRefreshControl();
-  const column = [styles.column, { maxWidth: useWindowLayout().maxContentWidth }];
+  const { maxContentWidth, isLargeText } = useWindowLayout();
+  const maxWidth = isSingleColumn ? sizes.portraitContentWidth : maxContentWidth;
+  const column = [styles.column, { maxWidth }];
+  // With large text a pinned heading would fill much of the screen, so it scrolls with the content.
+  const isHeadingPinned = body === 'fixed' || !isLargeText;
+  const top = (
+    <View style={isHeadingPinned ? [column, styles.top, styles.pinnedTop] : styles.top}>
+      <ScreenHeading {...heading} isClamped={isHeadingPinned} />
+      <SyncBanner />
+    </View>
+  );
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <SafeAreaView edges={['top', 'left', 'right']} style={layout.fill}>
-        <View style={[column, styles.top]}>
-          <ScreenHeading {...heading} />
-          <SyncBanner />
-        </View>
+        {isHeadingPinned && top}
         {body === 'fixed' ? (
           <View style={[column, layout.fill, layout.stack]}>{children}</View>
         ) : (
@@ -48,6 +58,7 @@ export function ScreenLayout({
               { paddingBottom: spacing.large + (footer ? 0 : insets.bottom) },
             ]}
           >
+            {!isHeadingPinned && top}
             {children}
           </FieldScrollView>
         )}
@@ -65,7 +76,8 @@ const createStyles = (palette: Palette) =>
   StyleSheet.create({
     screen: { flex: 1, backgroundColor: palette.background },
     column: { width: '100%', alignSelf: 'center', paddingHorizontal: spacing.page },
-    top: { paddingTop: spacing.medium, paddingBottom: 10, gap: spacing.small },
+    top: { paddingTop: spacing.medium, gap: spacing.small },
+    pinnedTop: { paddingBottom: 10 },
     content: { flexGrow: 1, gap: spacing.medium },
     footer: { borderTopWidth: 1, borderTopColor: palette.border, backgroundColor: palette.surface },
     footerContent: { paddingVertical: spacing.medium, gap: spacing.small },

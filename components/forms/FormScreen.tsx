@@ -52,6 +52,7 @@ export function FormScreen<Values extends FieldValues>(
     <Form form={form}>
       <ScreenLayout
         {...heading}
+        isSingleColumn
         footer={<SubmitButton title={submitTitle ?? t('common.save')} onPress={handleSubmit} />}
       >
         {children}
