@@ -13,3 +13,7 @@ export function useCrews(): Crew[] {
   const crews = useRecords('crew');
   return useMemo(() => sortByText(crews, getSortKey), [crews]);
 }
+
+export function useActiveCrews(): Crew[] {
+  return useCrews().filter(crew => !crew.archived);
+}

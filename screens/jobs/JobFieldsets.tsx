@@ -5,9 +5,8 @@ import { DateTimeField } from '../../components/forms/DateTimeField';
 import { SelectField } from '../../components/forms/SelectField';
 import { SwitchField } from '../../components/forms/SwitchField';
 import { TextField } from '../../components/forms/TextField';
-import { useRecords } from '../../store/records/hooks';
 import { usePermission } from '../../store/session/hooks';
-import { sortByText } from '../../utils/sorting';
+import { useActiveCrews } from '../crews/useCrews';
 import { useSiteWells } from '../customers/useCustomerRecords';
 
 export function ProblemFieldset(): ReactElement {
@@ -57,7 +56,7 @@ export function ArrivalFieldset(): ReactElement {
 export function ScheduleFieldset(): ReactElement {
   const { t } = useTranslation();
   const canAssign = usePermission('board.edit');
-  const crews = sortByText(useRecords('crew'), crew => crew.name).filter(crew => !crew.archived);
+  const crews = useActiveCrews();
   return (
     <>
       {canAssign && crews.length > 0 && (
@@ -84,7 +83,8 @@ export function ScheduleFieldset(): ReactElement {
 /** Renders nothing for a site that has no wells. */
 export function WellField({ siteId }: { siteId: string }): ReactElement | null {
   const { t } = useTranslation();
-  const wells = useSiteWells(siteId).filter(well => !well.archived);
+  const wellId = useWatch({ name: 'wellId' });
+  const wells = useSiteWells(siteId).filter(well => !well.archived || well.id === wellId);
   if (wells.length === 0) {
     return null;
   }

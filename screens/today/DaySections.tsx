@@ -8,10 +8,9 @@ import { Section } from '../../components/Section';
 import type { DayPlan } from '../../domain/jobs/dayPlan';
 import { isJobFinished } from '../../domain/jobs/status';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
-import { useRecords } from '../../store/records/hooks';
 import { radii } from '../../styles/tokens';
 import type { Palette } from '../../theme';
-import { sortByText } from '../../utils/sorting';
+import { useCrews } from '../crews/useCrews';
 import { JobRow } from '../jobs/JobRow';
 import { JobStatusBadge } from '../jobs/JobStatusBadge';
 import { formatArrivalWindow } from '../jobs/jobText';
@@ -64,7 +63,7 @@ export function CrewDay({ plan }: { plan: DayPlan }): ReactElement {
 /** The day of someone who dispatches: every crew's jobs, with their status. */
 export function DispatchDay({ plan }: { plan: DayPlan }): ReactElement {
   const { t } = useTranslation();
-  const crews = sortByText(useRecords('crew'), crew => crew.name);
+  const crews = useCrews();
   const groups = [{ id: null, name: t('jobs.unassigned') }, ...crews]
     .map(crew => ({ ...crew, jobs: plan.jobs.filter(job => job.crewId === crew.id) }))
     .filter(({ jobs }) => jobs.length > 0);

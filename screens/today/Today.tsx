@@ -7,9 +7,10 @@ import type { CalendarDate } from '../../domain/calendar';
 import { joinDetails } from '../../domain/format';
 import { useToday } from '../../hooks/useToday';
 import { useAppNavigation } from '../../navigation/routes';
-import { useRecord, useRecords } from '../../store/records/hooks';
+import { useRecord } from '../../store/records/hooks';
 import { useActor, useCompany, usePermission } from '../../store/session/hooks';
 import { formatLongDate } from '../../utils/format';
+import { useActiveCrews } from '../crews/useCrews';
 import { AddOnNotice } from '../mechanics/AddOnNotice';
 import { ShopOverview } from '../mechanics/ShopOverview';
 import { SetupChecklist } from '../setup/SetupChecklist';
@@ -51,7 +52,7 @@ function JobOverview({ today }: { today: CalendarDate }): ReactElement {
   const isOffice = usePermission('board.edit');
   const canReadRequests = usePermission('requests.edit');
   const { crewId, plan, unfinishedJobs, unscheduledJobs } = useTodayJobs(today);
-  const hasCrews = useRecords('crew').some(candidate => !candidate.archived);
+  const hasCrews = useActiveCrews().length > 0;
   const isMissingCrew = hasCrews && crewId === null;
   const Day = isOffice && isMissingCrew ? DispatchDay : CrewDay;
   return (
