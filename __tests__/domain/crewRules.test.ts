@@ -38,6 +38,24 @@ test('a finished job keeps its archived crew', () => {
   expect(rules.get('job', 'done').crewId).toBe('first');
 });
 
+test('a reopened job leaves its archived crew', () => {
+  rules.apply('archiveCrew', { id: 'first' });
+
+  rules.apply('reopenJob', { id: 'done' });
+
+  expect(rules.get('job', 'done').crewId).toBeNull();
+});
+
+test('a job that is booked for an archived crew is saved unassigned', () => {
+  rules.apply('createCustomer', { id: 'customer', name: 'Dana' });
+  rules.apply('createSite', { id: 'site', customerId: 'customer', address: '1 Rd' });
+  rules.apply('archiveCrew', { id: 'first' });
+
+  rules.apply('createJob', { id: 'new', siteId: 'site', title: 'No water', crewId: 'first' });
+
+  expect(rules.get('job', 'new').crewId).toBeNull();
+});
+
 test.each([
   ['setMemberCrew', { id: 'tech', crewId: 'second' }],
   ['moveJob', move],

@@ -1,3 +1,4 @@
+import { sortByBoardOrder } from '../../domain/crews/boardOrder';
 import { transitionJob } from '../../domain/jobs/status';
 import { putRecord } from '../../domain/records';
 import { createJobRunner } from '../../test/jobs';
@@ -28,8 +29,16 @@ describe('details', () => {
     rules.apply('createJob', { ...emergency, id: 'first' });
     rules.apply('createJob', { ...emergency, id: 'second' }, later);
 
-    const sortedJobs = [...rules.list('job')].sort((first, second) => first.order - second.order);
-    expect(sortedJobs.map(job => job.id)).toEqual(['first', 'second', id]);
+    expect(sortByBoardOrder(rules.list('job')).map(job => job.id)).toEqual(['first', 'second', id]);
+  });
+
+  test('a job that becomes an emergency moves ahead of the older jobs', () => {
+    const rules = createJobRunner();
+    rules.apply('createJob', { id: 'newer', siteId: 'site', title: 'Low pressure' }, later);
+
+    rules.apply('updateJob', { id: 'newer', isEmergency: true });
+
+    expect(sortByBoardOrder(rules.list('job')).map(job => job.id)).toEqual(['newer', id]);
   });
 
   test.each([

@@ -1,5 +1,9 @@
 import { addDays } from '../../domain/calendar';
-import { computeOrderAtIndex } from '../../domain/crews/boardOrder';
+import {
+  computeInitialOrder,
+  computeOrderAtIndex,
+  findDefaultIndex,
+} from '../../domain/crews/boardOrder';
 import { putRecord } from '../../domain/records';
 import { buildColumns, formatColumnName } from '../../screens/board/boardColumns';
 import { selectJobsOnDate } from '../../screens/board/boardJobs';
@@ -55,6 +59,25 @@ test.each([0, 1, 2])('the order computed for index %i sorts the job at that inde
   const order = computeOrderAtIndex(job, siblings, index);
 
   expect(siblings.filter(sibling => sibling.order < order)).toHaveLength(index);
+});
+
+test.each([
+  [true, 1],
+  [false, 2],
+])('a job with isEmergency %s joins another day at index %i', (isEmergency, expectedIndex) => {
+  const siblings = [{ isEmergency: true }, { isEmergency: false }];
+
+  expect(findDefaultIndex({ ...job, isEmergency }, siblings)).toBe(expectedIndex);
+});
+
+test('a job moved behind an emergency stays behind the next emergency', () => {
+  const [firstOrder, nextOrder] = ['2027-05-10T13:00:00Z', '2027-05-10T14:00:00Z'].map(createdAt =>
+    computeInitialOrder({ createdAt, isEmergency: true }),
+  );
+
+  const order = computeOrderAtIndex(job, [{ order: firstOrder }], 1);
+
+  expect(order).toBeGreaterThan(nextOrder);
 });
 
 test("reading a day of 20,000 indexed jobs touches only that day's jobs", () => {

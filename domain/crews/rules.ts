@@ -29,6 +29,12 @@ function* requireActiveCrew(crewId: string): RuleSteps<void> {
   }
 }
 
+/** An archived crew has no members, so its open job would be on no technician's Today. */
+export function* unassignArchivedCrew(job: Job): RuleSteps<Job> {
+  const crew = job.crewId === null ? null : yield* requireRecord('crew', job.crewId);
+  return crew?.archived ? { ...job, crewId: null } : job;
+}
+
 /** The crew and date of a finished or cancelled job are history, so only an open job moves. */
 export function canMoveJob(job: Job): boolean {
   return isJobOpen(job);

@@ -1,3 +1,5 @@
+import { computeInitialOrder } from '../crews/boardOrder';
+import { unassignArchivedCrew } from '../crews/rules';
 import { putRecord } from '../records';
 import {
   findRecords,
@@ -9,12 +11,9 @@ import {
 } from '../rule';
 import { assertValid, checkText, maxLengths, type Violation } from '../validation';
 import type { Job, JobFields, JobSchedule } from './records';
-import { alignStatusWithDate } from './status';
+import { alignStatusWithDate, isJobOpen } from './status';
 
 export type NewJobInput = Pick<Job, 'id' | 'siteId' | 'title'> & Partial<JobFields & JobSchedule>;
-
-/** Makes `order` negative, so that emergencies lead the day in the order they were called in. */
-const emergencyOrderOffset = -Date.UTC(2200, 0);
 
 export const blankJob: JobFields = {
   title: '',
@@ -50,8 +49,7 @@ export function* buildNewJob(input: NewJobInput, occurredAt: string): RuleSteps<
     ...blankJob,
     crewId: null,
     date: null,
-    // A new job sorts after the older jobs of its day.
-    order: Date.parse(occurredAt) + (input.isEmergency ? emergencyOrderOffset : 0),
+    order: computeInitialOrder({ createdAt: occurredAt, isEmergency: input.isEmergency ?? false }),
     ...input,
     customerId: site.customerId,
     status: 'requested',
@@ -60,11 +58,8 @@ export function* buildNewJob(input: NewJobInput, occurredAt: string): RuleSteps<
     completedAt: null,
   });
   yield* validateJob(job);
-  if (job.crewId !== null) {
-    yield* requireRecord('crew', job.crewId);
-  }
   yield* requireUnusedId('job', job.id);
-  return job;
+  return yield* unassignArchivedCrew(job);
 }
 
 const createJob: Rule<NewJobInput> = {
@@ -86,10 +81,12 @@ function* checkWellMatchesEquipment(job: Job): RuleSteps<Violation | null> {
 const updateJob: Rule<Patch<JobFields>> = {
   permission: 'jobs.edit',
   *apply(patch) {
-    const job = { ...(yield* requireRecord('job', patch.id)), ...patch };
+    const storedJob = yield* requireRecord('job', patch.id);
+    const job = { ...storedJob, ...patch };
     yield* validateJob(job);
     assertValid({ wellId: yield* checkWellMatchesEquipment(job) });
-    return [putRecord('job', job)];
+    const isReordered = isJobOpen(job) && job.isEmergency !== storedJob.isEmergency;
+    return [putRecord('job', isReordered ? { ...job, order: computeInitialOrder(job) } : job)];
   },
 };
 

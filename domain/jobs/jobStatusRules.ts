@@ -1,5 +1,6 @@
 import { findJobInvoice } from '../billing/documents';
 import { toCalendarDate, type CalendarDate } from '../calendar';
+import { unassignArchivedCrew } from '../crews/rules';
 import { DomainError } from '../errors';
 import { putRecord } from '../records';
 import { requireRecord, type Rule, type RuleContext, type RuleSteps } from '../rule';
@@ -72,7 +73,9 @@ const reopenJob: Rule<{ id: string }> = {
     if (isJobOpen(job)) {
       return [putRecord('job', job)];
     }
-    const reopenedJob = alignStatusWithDate(transitionJob(job, 'reopen'));
+    const reopenedJob = yield* unassignArchivedCrew(
+      alignStatusWithDate(transitionJob(job, 'reopen')),
+    );
     return [putRecord('job', { ...reopenedJob, startedAt: null, completedAt: null })];
   },
 };

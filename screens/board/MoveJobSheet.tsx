@@ -11,6 +11,7 @@ import { ModalSheet, type SheetProps } from '../../components/ModalSheet';
 import { ErrorNotice } from '../../components/Notice';
 import { OptionSheet, type Option } from '../../components/OptionSheet';
 import { addDays } from '../../domain/calendar';
+import { findDefaultIndex } from '../../domain/crews/boardOrder';
 import type { Job } from '../../domain/jobs/records';
 import { useToday } from '../../hooks/useToday';
 import { useToggle } from '../../hooks/useToggle';
@@ -21,10 +22,10 @@ import { useCrews } from '../crews/useCrews';
 import { moveJobTo, selectJobsAt } from './boardJobs';
 import type { Destination } from './dropTarget';
 
-/** The job before `job` where `job` is among `jobs`, and otherwise the last of them. */
+/** The job before `job` where `job` is among `jobs`, and otherwise before its default index. */
 function findDefaultPreviousJobId(job: Job, jobs: Job[]): string | null {
   const index = jobs.findIndex(({ id }) => id === job.id);
-  return jobs[(index === -1 ? jobs.length : index) - 1]?.id ?? null;
+  return jobs[(index === -1 ? findDefaultIndex(job, jobs) : index) - 1]?.id ?? null;
 }
 
 /** Changes the crew, date and order of a job without dragging. */

@@ -1,6 +1,10 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import type { CalendarDate } from '../../domain/calendar';
-import { computeOrderAtIndex, sortByBoardOrder } from '../../domain/crews/boardOrder';
+import {
+  computeOrderAtIndex,
+  findDefaultIndex,
+  sortByBoardOrder,
+} from '../../domain/crews/boardOrder';
 import { canMoveJob } from '../../domain/crews/rules';
 import type { Job } from '../../domain/jobs/records';
 import { submitMutations } from '../../store/outbox/actions';
@@ -42,7 +46,7 @@ export function moveJobTo(job: Job, destination: Destination): AppThunk {
     const siblings = selectJobsAt(getState(), destination).filter(({ id }) => id !== job.id);
     const index =
       previousJobId === undefined
-        ? siblings.length
+        ? findDefaultIndex(job, siblings)
         : siblings.findIndex(({ id }) => id === previousJobId) + 1;
     const order = computeOrderAtIndex(job, siblings, index);
     dispatch(submitMutations([{ type: 'moveJob', input: { id: job.id, crewId, date, order } }]));

@@ -11,7 +11,7 @@ export interface DropTarget {
 }
 
 export interface Destination extends Pick<JobSchedule, 'crewId' | 'date'> {
-  /** The job after which it is inserted. `null` makes it first, and without one it is last. */
+  /** The job after which it is inserted. `null` makes it first, and `undefined` is the default. */
   previousJobId?: string | null;
 }
 
