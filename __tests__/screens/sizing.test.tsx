@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { fillFields, openWell, pressButton, renderApp } from '../../test/renderApp';
-import { seedWell, startApiServer } from '../../test/testPhone';
+import { applyOnServer, seedWell, startApiServer } from '../../test/testPhone';
 
 async function openSizing(wellFields = {}) {
   const server = await startApiServer();
@@ -51,4 +51,17 @@ test("the optional inputs are collapsed, and hold the well's figures", async () 
   await pressButton(/More details/);
 
   expect(await screen.findByLabelText('Yield')).toHaveDisplayValue('14');
+});
+
+test('the pump depth is prefilled from the installed pump', async () => {
+  const server = await startApiServer();
+  const { wellId } = seedWell(server);
+  applyOnServer(server, 'installEquipment', { wellId, type: 'pump', settingDepthFt: 200 });
+  await renderApp(server);
+  await openWell();
+  await pressButton('Size pump');
+
+  await pressButton(/More details/);
+
+  expect(await screen.findByLabelText('Pump set at')).toHaveDisplayValue('200');
 });

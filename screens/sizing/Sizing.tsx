@@ -5,10 +5,11 @@ import { Form } from '../../components/forms/Form';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { TwoPane } from '../../components/TwoPane';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
+import { summarizePump } from '../../domain/equipment/wellContents';
 import { joinDetails } from '../../domain/format';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
-import { useRecord } from '../../store/records/hooks';
+import { useRecord, useRecordsBy } from '../../store/records/hooks';
 import { usePermission } from '../../store/session/hooks';
 import { PlanBrandNotice } from '../brands/PlanBrandNotice';
 import { useWellWithParents } from '../customers/useCustomerRecords';
@@ -28,12 +29,13 @@ export function Sizing({ route }: ScreenProps<'Sizing'>): ReactElement {
   const { t } = useTranslation();
   const canSize = usePermission('sizing.edit');
   const { well, customer } = useWellWithParents(wellId);
+  const { settingDepthFt } = summarizePump(useRecordsBy('equipment', 'wellId', wellId));
   const sourceRun = useRecord('sizingRun', sourceRunId);
   const preferredPipeId = useAppSelector(state => state.preferences.pipeOptionId);
   const form = useForm({
     defaultValues: sourceRun
       ? buildValuesFromDesign(sourceRun, well)
-      : buildBlankValues(well, preferredPipeId),
+      : buildBlankValues(well, preferredPipeId, settingDepthFt),
   });
   const values = useWatch({ control: form.control }) as SizingValues;
   const { design, errorTexts } = parseSizingValues(values);

@@ -60,7 +60,11 @@ function buildOptionValues(
   return { ...Object.fromEntries(texts), powerSupply: options.powerSupply };
 }
 
-export function buildBlankValues(well: Well | undefined, pipeOptionId: string): SizingValues {
+export function buildBlankValues(
+  well: Well | undefined,
+  pipeOptionId: string,
+  pumpSetFt: number | null,
+): SizingValues {
   const pipe = findPipeOption(pipeOptionId);
   return {
     flowGpm: '',
@@ -72,7 +76,7 @@ export function buildBlankValues(well: Well | undefined, pipeOptionId: string): 
     pipeOptionId,
     pipeIdIn: formatNumberInput(pipe?.insideDiameterIn ?? null),
     c: formatNumberInput(pipe?.c ?? null),
-    ...buildOptionValues(defaultDesignOptions, well),
+    ...buildOptionValues({ ...defaultDesignOptions, pumpSetFt }, well),
   };
 }
 
