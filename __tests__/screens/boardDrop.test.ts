@@ -23,7 +23,6 @@ function buildTwoDayColumns(columnCrews = crews) {
     datedJobs: [job],
     undatedJobs: [],
     crews: columnCrews,
-    rowHeights: { card: 100, dayHeader: 44 },
   });
 }
 

@@ -10,7 +10,6 @@ export const board = {
   newCall: 'New call',
   unassigned: 'Unassigned',
   noDate: 'No date',
-  emergency: 'Emergency',
   columnChip: '{{name}} · {{count}}',
   dayLabel_zero: '{{date}}, no jobs',
   dayLabel_one: '{{date}}, {{count}} job',

@@ -12,7 +12,6 @@ export const board: Translation['board'] = {
   newCall: 'Nueva llamada',
   unassigned: 'Sin asignar',
   noDate: 'Sin fecha',
-  emergency: 'Urgente',
   columnChip: '{{name}} · {{count}}',
   dayLabel_zero: '{{date}}, sin trabajos',
   dayLabel_one: '{{date}}, {{count}} trabajo',

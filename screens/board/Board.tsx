@@ -34,6 +34,7 @@ import { MoveJobSheet } from './MoveJobSheet';
 import { PeriodBar } from './PeriodBar';
 import { useBoardColumns } from './useBoardColumns';
 import { useBoardDrag } from './useBoardDrag';
+import { useCardContext } from './useCardContext';
 import { useColumnPager } from './useColumnPager';
 
 /** In a lower window the month grid, or even the week strip, would leave the columns no room. */
@@ -78,6 +79,7 @@ export function Board(): ReactElement {
   const columns = useBoardColumns(view, date);
   const drag = useBoardDrag();
   const pager = useColumnPager(columns.length, findInitialIndex(columns, member?.crewId), drag);
+  const cardContext = useCardContext(pager.columnWidth);
   const dateSheet = useToggle();
   const [moveSheet, setMoveSheet] = useState<{ jobId: string; isOpen: boolean } | null>(null);
   const jobToMove = useRecord('job', moveSheet?.jobId);
@@ -169,12 +171,13 @@ export function Board(): ReactElement {
         <ColumnScroller
           columns={columns}
           pager={pager}
+          cardContext={cardContext}
           selectedDate={date}
           drag={drag}
           onDrop={handleDrop}
           onMove={openMoveSheet}
         />
-        <DraggedCard drag={drag} width={pager.columnWidth} onMove={openMoveSheet} />
+        <DraggedCard drag={drag} context={cardContext} onMove={openMoveSheet} />
       </View>
       <DateTimeSheet
         title={t('board.goToDate')}

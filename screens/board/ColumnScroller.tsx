@@ -4,6 +4,7 @@ import Animated from 'react-native-reanimated';
 import type { CalendarDate } from '../../domain/calendar';
 import { spacing } from '../../styles/tokens';
 import type { BoardColumn } from './boardColumns';
+import type { CardContext } from './cardLayout';
 import { ColumnView, type ColumnActions } from './ColumnView';
 import type { BoardDrag } from './useBoardDrag';
 import { columnGap, type ColumnPager } from './useColumnPager';
@@ -11,6 +12,7 @@ import { columnGap, type ColumnPager } from './useColumnPager';
 interface ColumnScrollerProps extends ColumnActions {
   columns: BoardColumn[];
   pager: ColumnPager;
+  cardContext: CardContext;
   selectedDate: CalendarDate;
   drag: BoardDrag;
 }
@@ -44,7 +46,6 @@ export function ColumnScroller({
           <ColumnView
             key={column.key}
             column={column}
-            width={columnWidth}
             hasHeading={isSideBySide}
             isInView={isSideBySide || index === visibleIndex}
             {...columnProps}

@@ -8,16 +8,17 @@ import { Hairline } from '../../components/Card';
 import type { CalendarDate } from '../../domain/calendar';
 import type { Job } from '../../domain/jobs/records';
 import { usePalette, useThemedStyles } from '../../hooks/useThemedStyles';
-import { usePermission } from '../../store/session/hooks';
 import { layout } from '../../styles/layout';
 import { radii, spacing } from '../../styles/tokens';
 import type { Palette } from '../../theme';
 import { formatDateHeading } from '../../utils/format';
-import { formatColumnName, type BoardColumn, type BoardRow } from './boardColumns';
+import { formatColumnName, type BoardColumn } from './boardColumns';
+import type { CardContext } from './cardLayout';
 import type { DropTarget } from './dropTarget';
 import { JobCard } from './JobCard';
 import type { BoardDrag } from './useBoardDrag';
 import { useColumnDrag } from './useColumnDrag';
+import { usePositionedRows, type PositionedRow } from './usePositionedRows';
 
 /** FlatList keeps its initial rows mounted, also when it has scrolled to a later date. */
 const initialRowCount = 4;
@@ -29,7 +30,7 @@ export interface ColumnActions {
 
 interface ColumnViewProps extends ColumnActions {
   column: BoardColumn;
-  width: number;
+  cardContext: CardContext;
   selectedDate: CalendarDate;
   hasHeading: boolean;
   /** A column that is out of view renders only the rows that would show when it scrolls in. */
@@ -38,15 +39,16 @@ interface ColumnViewProps extends ColumnActions {
 }
 
 export function ColumnView(props: ColumnViewProps): ReactElement {
-  const { column, width, selectedDate, hasHeading, isInView, drag, onDrop, onMove } = props;
-  const { rows } = column;
+  const { column, cardContext, selectedDate, hasHeading, isInView, drag, onDrop, onMove } = props;
+  const { columnWidth: width, canEdit } = cardContext;
+  const rows = usePositionedRows(column.rows, cardContext);
   const { t } = useTranslation();
   const palette = usePalette();
   const styles = useThemedStyles(createStyles);
-  const canEdit = usePermission('board.edit');
   const [hasLayout, setHasLayout] = useState(false);
   const { gesture, viewportRef, listRef, onScroll, insertionLineStyle } = useColumnDrag(
-    column,
+    column.key,
+    rows,
     drag,
     onDrop,
   );
@@ -58,18 +60,20 @@ export function ColumnView(props: ColumnViewProps): ReactElement {
   const firstDate = rows[0]?.job === null ? rows[0].date : null;
   useEffect(() => scrollToSelectedDate(), [selectedDate, firstDate, hasLayout]);
 
-  function renderRow({ item: { job, date, height } }: { item: BoardRow }): ReactElement {
+  function renderRow({ item: { job, date, height } }: { item: PositionedRow }): ReactElement {
     if (job) {
-      return <JobCard job={job} isLifted={job.id === drag.draggedJob?.id} onMove={onMove} />;
+      return (
+        <JobCard
+          job={job}
+          context={cardContext}
+          isLifted={job.id === drag.draggedJob?.id}
+          onMove={onMove}
+        />
+      );
     }
     return (
       <View style={[styles.dayHeader, { height }]}>
-        <AppText
-          role="heading"
-          variant="label"
-          color={date === selectedDate ? 'primary' : 'muted'}
-          maxFontSizeMultiplier={2}
-        >
+        <AppText role="heading" variant="label" color={date === selectedDate ? 'primary' : 'muted'}>
           {date && formatDateHeading(date, 'shortWeekdayDate')}
         </AppText>
         <View style={layout.fill}>

@@ -10,18 +10,19 @@ import Animated, {
 import type { Job } from '../../domain/jobs/records';
 import { usePalette } from '../../hooks/useThemedStyles';
 import { radii, spacing } from '../../styles/tokens';
+import type { CardContext } from './cardLayout';
 import type { Point } from './dragGeometry';
 import { JobCard } from './JobCard';
 import type { BoardDrag } from './useBoardDrag';
 
 interface DraggedCardProps {
   drag: BoardDrag;
-  width: number;
+  context: CardContext;
   onMove(job: Job): void;
 }
 
 /** An overlay on which the dragged job's card follows the pointer. */
-export function DraggedCard({ drag, width, onMove }: DraggedCardProps): ReactElement {
+export function DraggedCard({ drag, context, onMove }: DraggedCardProps): ReactElement {
   const { pointer, grabOffset, target, draggedJob } = drag;
   const palette = usePalette();
   const overlayRef = useAnimatedRef();
@@ -60,10 +61,10 @@ export function DraggedCard({ drag, width, onMove }: DraggedCardProps): ReactEle
       pointerEvents="none"
       style={StyleSheet.absoluteFill}
     >
-      <Animated.View style={[{ width }, cardStyle]}>
+      <Animated.View style={[{ width: context.columnWidth }, cardStyle]}>
         {draggedJob && (
           <>
-            <JobCard job={draggedJob} onMove={onMove} />
+            <JobCard job={draggedJob} context={context} onMove={onMove} />
             <View style={[styles.frame, { borderColor: palette.link }]} />
           </>
         )}

@@ -5,23 +5,19 @@ import { AppText } from '../../components/AppText';
 import { IconAction } from '../../components/IconAction';
 import { RecordSyncBadge } from '../../components/RecordSyncBadge';
 import { StatusBadge } from '../../components/StatusBadge';
-import { canMoveJob } from '../../domain/crews/rules';
-import { joinDetails } from '../../domain/format';
 import type { Job } from '../../domain/jobs/records';
-import { canTransitionJob } from '../../domain/jobs/status';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { useAppNavigation } from '../../navigation/routes';
-import { useRecord } from '../../store/records/hooks';
-import { usePermission } from '../../store/session/hooks';
+import { useAppSelector } from '../../store/hooks';
 import { layout } from '../../styles/layout';
-import { radii, spacing } from '../../styles/tokens';
+import { radii } from '../../styles/tokens';
 import type { Palette } from '../../theme';
-import { formatTimeOfDay } from '../../utils/format';
 import { JobStatusBadge } from '../jobs/JobStatusBadge';
-import { useCardLayout } from './useCardLayout';
+import { cardSpacing, selectCardLayout, type CardContext } from './cardLayout';
 
 interface JobCardProps {
   job: Job;
+  context: CardContext;
   /** Leaves a dashed outline where the job was lifted from. */
   isLifted?: boolean;
   onMove(job: Job): void;
@@ -29,20 +25,15 @@ interface JobCardProps {
 
 export const JobCard = memo(function JobCard({
   job,
+  context,
   isLifted,
   onMove,
 }: JobCardProps): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
   const styles = useThemedStyles(createStyles);
-  const { height, lineCount, wrapsBadges } = useCardLayout();
-  const canMove = usePermission('board.edit') && canMoveJob(job);
-  const customer = useRecord('customer', job.customerId);
-  const site = useRecord('site', job.siteId);
-  // Only the column of undated jobs mixes crews.
-  const crew = useRecord('crew', job.date === null ? job.crewId : null);
-  // The card's position already says that a job is scheduled, and Emergency needs the width.
-  const hasStatusBadge = !(job.isEmergency && canTransitionJob(job, 'start'));
+  const card = useAppSelector(state => selectCardLayout(state, job, context));
+  const { height } = card;
 
   if (isLifted) {
     return (
@@ -61,25 +52,24 @@ export const JobCard = memo(function JobCard({
         <View>
           <AppText
             variant="rowTitle"
-            numberOfLines={lineCount}
-            style={canMove && styles.titleBesideHandle}
+            numberOfLines={card.titleLineCount}
+            style={card.hasHandle && styles.titleBesideHandle}
           >
             {job.title}
           </AppText>
-          <AppText variant="secondary" numberOfLines={lineCount}>
-            {joinDetails(customer?.name, site?.address)}
+          <AppText variant="secondary" numberOfLines={card.locationLineCount}>
+            {card.location}
           </AppText>
         </View>
-        <View style={[styles.badges, wrapsBadges && styles.wrappingBadges]}>
-          {hasStatusBadge && <JobStatusBadge status={job.status} />}
-          {job.isEmergency && <StatusBadge tone="error" label={t('board.emergency')} />}
+        <View style={[styles.badges, { height: card.badgesHeight }]}>
+          {/* The layout leaves no room for this badge, so it can displace the last item. */}
           <RecordSyncBadge type="job" id={job.id} />
-          <AppText variant="secondary" numberOfLines={1} style={layout.shrink}>
-            {joinDetails(crew?.name, job.arrivalStart && formatTimeOfDay(job.arrivalStart))}
-          </AppText>
+          {card.hasStatusBadge && <JobStatusBadge status={job.status} />}
+          {job.isEmergency && <StatusBadge tone="error" label={t('jobs.emergency')} />}
+          {card.arrivalTime && <AppText variant="secondary">{card.arrivalTime}</AppText>}
         </View>
       </Pressable>
-      {canMove && (
+      {card.hasHandle && (
         <View style={styles.handle}>
           <IconAction
             icon="reorder-two-outline"
@@ -96,14 +86,14 @@ export const JobCard = memo(function JobCard({
 
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
-    row: { paddingTop: spacing.small, paddingHorizontal: spacing.small },
+    row: { paddingTop: cardSpacing.margin, paddingHorizontal: cardSpacing.margin },
     card: {
       flex: 1,
-      justifyContent: 'space-between',
-      paddingVertical: 10,
-      paddingHorizontal: spacing.medium,
+      gap: cardSpacing.gap,
+      paddingVertical: cardSpacing.paddingVertical,
+      paddingHorizontal: cardSpacing.paddingHorizontal,
       overflow: 'hidden',
-      borderWidth: 1,
+      borderWidth: cardSpacing.borderWidth,
       borderColor: palette.border,
       borderRadius: radii.card,
       backgroundColor: palette.surface,
@@ -116,8 +106,7 @@ const createStyles = (palette: Palette) =>
       borderRadius: radii.card,
       opacity: 0.5,
     },
-    titleBesideHandle: { marginRight: spacing.large + spacing.tiny },
-    badges: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-    wrappingBadges: { flexWrap: 'wrap' },
-    handle: { position: 'absolute', top: spacing.small, right: spacing.small },
+    titleBesideHandle: { marginRight: cardSpacing.handleWidth },
+    badges: { ...layout.wrappingRow, gap: cardSpacing.gap, overflow: 'hidden' },
+    handle: { position: 'absolute', top: cardSpacing.margin, right: cardSpacing.margin },
   });

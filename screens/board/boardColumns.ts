@@ -7,9 +7,6 @@ import { i18n } from '../../i18n';
 export interface BoardRow {
   date: CalendarDate | null;
   job: Job | null;
-  /** Rows have fixed heights, so that a drag finds them by arithmetic, rendered or not. */
-  offset: number;
-  height: number;
 }
 
 export interface BoardColumn {
@@ -26,12 +23,9 @@ export interface BoardContent {
   datedJobs: Job[];
   undatedJobs: Job[];
   crews: Crew[];
-  rowHeights: { card: number; dayHeader: number };
 }
 
-type RowContent = Pick<BoardRow, 'date' | 'job'>;
-
-function listDatedRows({ dates, datedJobs }: BoardContent, crewId: string | null): RowContent[] {
+function listDatedRows({ dates, datedJobs }: BoardContent, crewId: string | null): BoardRow[] {
   const crewJobs = datedJobs.filter(job => job.crewId === crewId);
   return dates.flatMap(date => [
     ...(dates.length > 1 ? [{ date, job: null }] : []),
@@ -39,25 +33,14 @@ function listDatedRows({ dates, datedJobs }: BoardContent, crewId: string | null
   ]);
 }
 
+function buildColumn(heading: Pick<BoardColumn, 'kind' | 'crew'>, rows: BoardRow[]): BoardColumn {
+  const jobCount = rows.filter(row => row.job).length;
+  return { ...heading, key: heading.crew?.id ?? heading.kind, rows, jobCount };
+}
+
 /** Unassigned, each crew, and the jobs that have no date. */
 export function buildColumns(content: BoardContent): BoardColumn[] {
-  const { datedJobs, undatedJobs, crews, rowHeights } = content;
-
-  function buildColumn(
-    heading: Pick<BoardColumn, 'kind' | 'crew'>,
-    rowContents: RowContent[],
-  ): BoardColumn {
-    const rows: BoardRow[] = [];
-    let offset = 0;
-    for (const row of rowContents) {
-      const height = row.job ? rowHeights.card : rowHeights.dayHeader;
-      rows.push({ ...row, offset, height });
-      offset += height;
-    }
-    const jobCount = rows.filter(row => row.job).length;
-    return { ...heading, key: heading.crew?.id ?? heading.kind, rows, jobCount };
-  }
-
+  const { datedJobs, undatedJobs, crews } = content;
   // An archived crew keeps its column in the periods in which it has jobs.
   const shownCrews = crews.filter(
     crew => !crew.archived || datedJobs.some(job => job.crewId === crew.id),

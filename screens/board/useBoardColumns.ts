@@ -3,14 +3,11 @@ import { shallowEqual } from 'react-redux';
 import type { CalendarDate } from '../../domain/calendar';
 import { listPeriodDates, type BoardView } from '../../domain/crews/boardPeriod';
 import { useAppSelector } from '../../store/hooks';
-import { sizes } from '../../styles/tokens';
 import { useCrews } from '../crews/useCrews';
 import { buildColumns, type BoardColumn } from './boardColumns';
 import { selectJobsOnDate } from './boardJobs';
-import { useCardLayout } from './useCardLayout';
 
 export function useBoardColumns(view: BoardView, date: CalendarDate): BoardColumn[] {
-  const cardHeight = useCardLayout().height;
   const crews = useCrews();
   const dates = useMemo(() => listPeriodDates(view, date), [view, date]);
   const datedJobs = useAppSelector(
@@ -18,8 +15,8 @@ export function useBoardColumns(view: BoardView, date: CalendarDate): BoardColum
     shallowEqual,
   );
   const undatedJobs = useAppSelector(state => selectJobsOnDate(state, null));
-  return useMemo(() => {
-    const rowHeights = { card: cardHeight, dayHeader: sizes.touchTarget };
-    return buildColumns({ dates, datedJobs, undatedJobs, crews, rowHeights });
-  }, [dates, datedJobs, undatedJobs, crews, cardHeight]);
+  return useMemo(
+    () => buildColumns({ dates, datedJobs, undatedJobs, crews }),
+    [dates, datedJobs, undatedJobs, crews],
+  );
 }

@@ -17,17 +17,17 @@ import type { Job } from '../../domain/jobs/records';
 import { i18n } from '../../i18n';
 import { usePermission } from '../../store/session/hooks';
 import { showErrorToast } from '../../utils/toasts';
-import type { BoardColumn, BoardRow } from './boardColumns';
 import { computeEdgeScrollOffset, containsPoint, findInsertionIndex } from './dragGeometry';
 import type { DropTarget } from './dropTarget';
 import { useDragFrames, type BoardDrag } from './useBoardDrag';
+import type { PositionedRow } from './usePositionedRows';
 
 const longPressMs = 300;
 
 interface ColumnDrag {
   gesture: PanGesture;
   viewportRef: AnimatedRef<View>;
-  listRef: AnimatedRef<FlatList<BoardRow>>;
+  listRef: AnimatedRef<FlatList<PositionedRow>>;
   onScroll: ScrollHandlerProcessed;
   insertionLineStyle: ReturnType<typeof useAnimatedStyle<ViewStyle>>;
 }
@@ -37,14 +37,15 @@ interface ColumnDrag {
  * the list can unmount a card that scrolls away while it is dragged.
  */
 export function useColumnDrag(
-  { key, rows }: BoardColumn,
+  key: string,
+  rows: PositionedRow[],
   drag: BoardDrag,
   onDrop: (job: Job, target: DropTarget) => void,
 ): ColumnDrag {
   const { pointer, grabOffset, target, setDraggedJob } = drag;
   const canEdit = usePermission('board.edit');
   const viewportRef = useAnimatedRef<View>();
-  const listRef = useAnimatedRef<FlatList<BoardRow>>();
+  const listRef = useAnimatedRef<FlatList<PositionedRow>>();
   const scrollOffset = useSharedValue(0);
   const liftedJobId = useSharedValue<string | null>(null);
   // On Android, a gesture's window coordinates can differ from the page's by the status bar.

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import type { LayoutChangeEvent, View } from 'react-native';
+import { useWindowDimensions, type LayoutChangeEvent, type View } from 'react-native';
 import type Animated from 'react-native-reanimated';
 import {
   measure,
@@ -41,8 +41,11 @@ export function useColumnPager(
   initialIndex: number,
   drag: BoardDrag,
 ): ColumnPager {
-  const { isTwoPane } = useWindowLayout();
-  const [viewportSize, onLayout] = useMeasuredWidth();
+  const { isTwoPane, maxContentWidth } = useWindowLayout();
+  const { width: windowWidth } = useWindowDimensions();
+  const [measuredWidth, onLayout] = useMeasuredWidth();
+  // Card heights depend on the column width, so the first render already needs one.
+  const viewportSize = measuredWidth || Math.min(windowWidth, maxContentWidth);
   const [visibleIndex, setVisibleIndex] = useState(0);
   const viewportRef = useAnimatedRef<View>();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
@@ -51,13 +54,13 @@ export function useColumnPager(
   const paddingWidth = 2 * spacing.page - columnGap;
   const columnWidth = isTwoPane
     ? Math.max(minSideBySideWidth, (viewportSize - paddingWidth) / columnCount - columnGap)
-    : Math.max(0, viewportSize - spacing.page - columnGap - peekWidth);
+    : viewportSize - spacing.page - columnGap - peekWidth;
   const pageWidth = columnWidth + columnGap;
   const contentSize = columnCount * pageWidth + paddingWidth;
 
   // A scroll view ignores an offset beyond its content, so this waits for the columns' layout.
-  function showInitialColumn(measuredWidth: number): void {
-    if (!hasShownInitialColumn.current && viewportSize > 0 && measuredWidth >= contentSize - 1) {
+  function showInitialColumn(contentWidth: number): void {
+    if (!hasShownInitialColumn.current && contentWidth >= contentSize - 1) {
       hasShownInitialColumn.current = true;
       scrollRef.current?.scrollTo({ x: isTwoPane ? 0 : initialIndex * pageWidth, animated: false });
     }
