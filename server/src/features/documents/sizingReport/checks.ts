@@ -41,7 +41,7 @@ function describeFigures(
     yield: `Draws ${formatTenths(checkedGpm)} gpm, and the yield is ${options.yieldGpm} gpm`,
     runout: `Its limit is ${formatNumber(model.maxGpm)} gpm at static level`,
     bestFlow: `${flowFitPrefixes[flowFit]} near ${formatNumber(findBestFlowGpm(model), 0)} gpm`,
-    velocity: `${formatTenths(velocityFps)} ft/s, and the limit is ${maxVelocityFps}`,
+    velocity: `${formatTenths(velocityFps)} ft/s, and the limit is ${maxVelocityFps} ft/s`,
   };
 }
 

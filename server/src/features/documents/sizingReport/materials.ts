@@ -19,7 +19,7 @@ function describeTank({ tank }: DesignMaterials): string {
     return 'Not sized';
   }
   const setting = `${formatNumber(tank.cutInPsi)}/${formatNumber(tank.cutOutPsi)} psi`;
-  return `${formatNumber(tank.minVolumeGal)} gal or larger\n${formatNumber(tank.drawdownGal, 1)} gal of drawdown at ${setting}. Precharge to ${formatNumber(tank.prechargePsi)} psi.`;
+  return `${formatNumber(tank.minVolumeGal)} gal or larger\n${formatNumber(tank.drawdownGal, 1)} gal of drawdown at ${setting}.\nPrecharge to ${formatNumber(tank.prechargePsi)} psi.`;
 }
 
 export function drawMaterials(pdf: Pdf, design: SystemDesign, chosenModel: ChosenModel): void {

@@ -36,7 +36,7 @@ function drawPerformance(pdf: Pdf, run: ReportedSizing, chosenModel: ChosenModel
 function drawWarning(pdf: Pdf, pump: PumpEvaluation): void {
   const failedCount = listFailedChecks(pump).length;
   if (failedCount > 0) {
-    drawNotice(pdf, 'warning', `This pump fails ${failedCount} of the checks below.`);
+    drawNotice(pdf, 'warning', `This pump fails ${failedCount} of the checks in this report.`);
   }
 }
 
