@@ -126,3 +126,13 @@ test("on a tablet, a job is dragged to another crew's day in the Week view", asy
   await expect.poll(company.loadJobs).toMatchObject([{ crewId: company.secondCrew.id }]);
   expect(dayjs((await company.loadJobs())[0].date).format('ddd, MMM D')).toBe(dayText);
 });
+
+test('a phone in landscape, which has no calendar, steps from day to day', async ({ phone }) => {
+  await company.createJob('Flow test', { date: getCompanyDate(1) });
+  await phone.page.setViewportSize({ width: 844, height: 390 });
+  await openBoard(phone);
+
+  await phone.tap('Next day');
+
+  await expect(getColumn(phone, 'Crew 1')).toContainText('Flow test');
+});

@@ -31,7 +31,14 @@ export function listCalendarWeeks(view: BoardView, date: CalendarDate): Calendar
   return [...weekStarts].map(weekStart => listDates(weekStart, 7));
 }
 
-/** The date one month away in the Month view, and one week away in the others. */
-export function shiftPeriod(view: BoardView, date: CalendarDate, direction: 1 | -1): CalendarDate {
-  return view === 'month' ? getMonthStart(date, direction) : addDays(date, 7 * direction);
+/** The date one day or one week away, or the start of the adjacent month. */
+export function shiftPeriod(
+  period: BoardView,
+  date: CalendarDate,
+  direction: 1 | -1,
+): CalendarDate {
+  if (period === 'month') {
+    return getMonthStart(date, direction);
+  }
+  return addDays(date, (period === 'week' ? 7 : 1) * direction);
 }

@@ -1,10 +1,8 @@
 export const board = {
   title: 'Board',
   views: { day: 'Day', week: 'Week', month: 'Month' },
-  previousWeek: 'Previous week',
-  nextWeek: 'Next week',
-  previousMonth: 'Previous month',
-  nextMonth: 'Next month',
+  previous: { day: 'Previous day', week: 'Previous week', month: 'Previous month' },
+  next: { day: 'Next day', week: 'Next week', month: 'Next month' },
   goToDate: 'Go to date',
   goToToday: 'Go to today',
   newCall: 'New call',

@@ -3,10 +3,8 @@ import type { Translation } from '../en';
 export const board: Translation['board'] = {
   title: 'Agenda',
   views: { day: 'Día', week: 'Semana', month: 'Mes' },
-  previousWeek: 'Semana anterior',
-  nextWeek: 'Semana siguiente',
-  previousMonth: 'Mes anterior',
-  nextMonth: 'Mes siguiente',
+  previous: { day: 'Día anterior', week: 'Semana anterior', month: 'Mes anterior' },
+  next: { day: 'Día siguiente', week: 'Semana siguiente', month: 'Mes siguiente' },
   goToDate: 'Ir a una fecha',
   goToToday: 'Ir a hoy',
   newCall: 'Nueva llamada',

@@ -68,6 +68,7 @@ export function Board(): ReactElement {
   const dispatch = useAppDispatch();
   const { height: windowHeight } = useWindowDimensions();
   const { isLargeText } = useWindowLayout();
+  const hasCalendar = windowHeight >= minWindowHeights.weekStrip;
   const hasMonthGrid = windowHeight >= minWindowHeights.monthGrid && !isLargeText;
   const canEdit = usePermission('board.edit');
   const canAddJob = usePermission('jobs.edit');
@@ -76,6 +77,8 @@ export function Board(): ReactElement {
   const [view, setView] = useState<BoardView>('day');
   const [chosenDate, setChosenDate] = useState<CalendarDate | null>(null);
   const date = chosenDate ?? today;
+  // The calendar already offers each day of the week.
+  const shiftedPeriod = view === 'day' && hasCalendar ? 'week' : view;
   const columns = useBoardColumns(view, date);
   const drag = useBoardDrag();
   const pager = useColumnPager(columns.length, findInitialIndex(columns, member?.crewId), drag);
@@ -148,10 +151,11 @@ export function Board(): ReactElement {
       <View style={styles.board}>
         <PeriodBar
           view={view}
+          shiftedPeriod={shiftedPeriod}
           onViewChange={setView}
-          onShift={direction => selectDate(shiftPeriod(view, date, direction))}
+          onShift={direction => selectDate(shiftPeriod(shiftedPeriod, date, direction))}
         />
-        {windowHeight >= minWindowHeights.weekStrip && (
+        {hasCalendar && (
           <BoardCalendar
             weeks={listCalendarWeeks(hasMonthGrid ? view : 'week', date)}
             selectedDate={date}

@@ -9,19 +9,25 @@ import { spacing } from '../../styles/tokens';
 
 interface PeriodBarProps {
   view: BoardView;
+  /** The period that the arrows move by. */
+  shiftedPeriod: BoardView;
   onViewChange(view: BoardView): void;
   onShift(direction: 1 | -1): void;
 }
 
-export function PeriodBar({ view, onViewChange, onShift }: PeriodBarProps): ReactElement {
+export function PeriodBar({
+  view,
+  shiftedPeriod,
+  onViewChange,
+  onShift,
+}: PeriodBarProps): ReactElement {
   const { t } = useTranslation();
-  const isMonth = view === 'month';
   return (
     <View style={styles.bar}>
       <IconAction
         icon="chevron-back"
         variant="plain"
-        label={t(isMonth ? 'board.previousMonth' : 'board.previousWeek')}
+        label={t(`board.previous.${shiftedPeriod}`)}
         onPress={() => onShift(-1)}
       />
       <View style={layout.fill}>
@@ -34,7 +40,7 @@ export function PeriodBar({ view, onViewChange, onShift }: PeriodBarProps): Reac
       <IconAction
         icon="chevron-forward"
         variant="plain"
-        label={t(isMonth ? 'board.nextMonth' : 'board.nextWeek')}
+        label={t(`board.next.${shiftedPeriod}`)}
         onPress={() => onShift(1)}
       />
     </View>
