@@ -5,7 +5,7 @@ import { sizingCurves } from './sizingCurves';
 export const sizing: Translation['sizing'] = {
   title: 'Calcular bomba',
   sizePump: 'Calcular',
-  noWell: 'Guárdelo en un pozo al terminar',
+  noWell: 'Al terminar, guarde el cálculo en un pozo',
   fields: {
     flowGpm: 'Caudal',
     pumpLevelFt: 'Nivel dinámico',
@@ -114,7 +114,7 @@ export const sizing: Translation['sizing'] = {
     largerPipe: 'Suba a tubería de {{pipe}}',
     lowerFlow: 'Baje el caudal a {{flow}} gpm',
     lowerPsi: 'Baje la presión a {{psi}} psi',
-    addCurve: 'Agregue una bomba desde su catálogo',
+    addCurve: 'Agregue la curva de otra bomba',
     noBestFit: 'Ninguna bomba pasa todas las comprobaciones. {{remedies}}',
   },
   checks: sizingChecks,

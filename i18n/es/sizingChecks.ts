@@ -89,8 +89,8 @@ export const sizingChecks: Translation['sizing']['checks'] = {
     },
     failed: {
       title: 'El agua va muy rápido en la tubería',
-      detail: '{{velocity}} ft/s supera {{maxVelocity}}. Use el siguiente diámetro',
+      detail: '{{velocity}} ft/s supera {{maxVelocity}}. Use un diámetro mayor',
     },
-    remedy: 'Use el siguiente diámetro de tubería.',
+    remedy: 'Use tubería de un diámetro mayor.',
   },
 };
