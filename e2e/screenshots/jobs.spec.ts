@@ -1,3 +1,5 @@
+import { createCustomerWithWell } from '../support/backend';
+import { createCompanyWithCrews, getCompanyDate } from '../support/board';
 import { test } from '../support/fixtures';
 import { addJobPhoto, drawSignature } from '../support/jobs';
 
@@ -14,7 +16,10 @@ test('a technician’s day', async ({ phone, backend, capture }) => {
   await capture('jobs-03-detail-work');
   await phone.tap('Photo 1 of 2');
   await capture('jobs-04-photo');
-  await phone.tap('Close');
+  await phone.tap('Remove photo');
+  await phone.getText('Remove this photo?').waitFor();
+  await capture('jobs-24-remove-photo');
+  await phone.tap('Cancel');
   await phone.tapText('Pull and set labor');
   await phone.fill({ Quantity: '12,5' });
   await phone.tap('Save');
@@ -48,9 +53,13 @@ test('a new call', async ({ phone, backend, capture }) => {
   await phone.launch(await backend.openDemoSession('ray'));
   await phone.setOffline(true);
   await phone.tap('New call');
+  await phone.tap('Find a customer');
+  await capture('jobs-25-find-customer');
+  await phone.tap('Close');
   await phone.fill({ Phone: '512-555-0143' });
   await capture('jobs-13-call-match');
   await phone.tap(/has this number/);
+  await capture('jobs-26-call-customer');
   await phone.pickDateTime('Arrive from', '11:30');
   await phone.pickDateTime('Arrive by', '10:30');
   await phone.tap('Book job');
@@ -83,6 +92,7 @@ test('the sheets of a job', async ({ phone, backend, capture }) => {
   await capture('jobs-20-photo-source');
   await phone.tap('Close');
   await phone.tap('More actions');
+  await capture('jobs-27-menu');
   await phone.tap('Cancel job');
   await phone.getText('Cancel this job?').waitFor();
   await capture('jobs-21-cancel');
@@ -98,4 +108,42 @@ test('an empty day', async ({ phone, backend, capture }) => {
   await phone.openTab('More');
   await phone.tapText('Service requests');
   await capture('jobs-23-inbox-empty');
+});
+
+test('a job without a well', async ({ phone, backend, capture }) => {
+  const owner = await backend.createOwner();
+  const { site } = await createCustomerWithWell(owner);
+  await owner.create('/jobs', {
+    siteId: site.id,
+    title: 'No water at the stock tanks or the bunkhouse since the lightning storm',
+    isEmergency: true,
+    date: getCompanyDate(),
+    arrivalStart: '10:30',
+    arrivalEnd: '12:30',
+  });
+  await phone.launch(owner);
+  await capture('jobs-28-today-long');
+  await phone.tap('Open job');
+  await phone.tap(/Choose the well/);
+  await capture('jobs-29-choose-well');
+  await phone.tap('Add another well');
+  await phone.getField('Well name').waitFor();
+  await capture('jobs-30-new-well');
+});
+
+test('a finished day', async ({ phone, backend, capture }) => {
+  const company = await createCompanyWithCrews(backend);
+  const { id } = await company.createJob('Annual checkup', { crewId: company.secondCrew.id });
+  await company.tech.call('POST', `/jobs/${id}/complete`);
+  await phone.launch(company.tech);
+  await phone.getText('Today’s job is done.').waitFor();
+  await capture('jobs-31-all-done');
+});
+
+test('a mechanic reads a job', async ({ phone, backend, capture }) => {
+  await phone.launch(await backend.openDemoSession('walt'));
+  await phone.openTab('Board');
+  await phone.tap(/^No water, pull pump/);
+  await phone.getText('Parts and labor').scrollIntoViewIfNeeded();
+  await capture('jobs-32-read-only');
 });
