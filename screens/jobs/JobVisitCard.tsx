@@ -11,6 +11,7 @@ import { StatusBadge } from '../../components/StatusBadge';
 import type { Job } from '../../domain/jobs/records';
 import { useRecord } from '../../store/records/hooks';
 import { layout } from '../../styles/layout';
+import { maxFontScales } from '../../styles/tokens';
 import { startTextMessage } from '../../utils/externalLinks';
 import { WellSummary } from '../equipment/WellSummary';
 import { JobStatusBadge } from './JobStatusBadge';
@@ -31,7 +32,7 @@ export function JobVisitCard({ job }: { job: Job }): ReactElement {
         {job.isEmergency && <StatusBadge tone="error" label={t('jobs.emergency')} />}
         <RecordSyncBadge type="job" id={job.id} />
       </View>
-      <AppText variant="pushedTitle" selectable>
+      <AppText variant="pushedTitle" maxFontSizeMultiplier={maxFontScales.body} selectable>
         {site?.address}
       </AppText>
       <VisitButtons customer={customer} site={site}>

@@ -11,7 +11,7 @@ import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { useAppNavigation } from '../../navigation/routes';
 import { useRecord } from '../../store/records/hooks';
 import { layout } from '../../styles/layout';
-import { spacing } from '../../styles/tokens';
+import { maxFontScales, spacing } from '../../styles/tokens';
 import { WellSummary } from '../equipment/WellSummary';
 import { JobStatusBadge } from '../jobs/JobStatusBadge';
 import { formatArrivalWindow } from '../jobs/jobText';
@@ -28,7 +28,9 @@ export function CurrentJobCard({ job }: { job: Job }): ReactElement {
       <View>
         <View style={isLargeText ? styles.stackedHeading : styles.heading}>
           <View style={!isLargeText && layout.fill}>
-            <AppText variant="pushedTitle">{job.title}</AppText>
+            <AppText variant="pushedTitle" maxFontSizeMultiplier={maxFontScales.body}>
+              {job.title}
+            </AppText>
             <AppText>{joinDetails(customer?.name, formatArrivalWindow(job))}</AppText>
           </View>
           <View style={isLargeText ? layout.wrappingRow : styles.badges}>
