@@ -71,10 +71,11 @@ export const sizing = {
     pressure: 'Pressure',
     friction: 'Friction',
     incomplete:
-      'Fill in the fields above to see the head and the pumps that match. Pumping level is the water level while the pump runs.',
+      'Fill in the fields above to see the head. Pumping level is the water level while the pump runs.',
   },
   matches: {
     title: 'Matching pumps',
+    incomplete: 'Pumps appear here once the head is known.',
     order: 'Smallest surplus first',
     headAtFlow: '{{head}} ft at {{flow}} gpm',
     surplus: '+{{surplus}} ft',

@@ -72,10 +72,11 @@ export const sizing: Translation['sizing'] = {
     pressure: 'Presión',
     friction: 'Fricción',
     incomplete:
-      'Llene los campos de arriba para ver la carga y las bombas que sirven. El nivel dinámico es el nivel del agua con la bomba en marcha.',
+      'Llene los campos de arriba para ver la carga. El nivel dinámico es el nivel del agua con la bomba en marcha.',
   },
   matches: {
     title: 'Bombas que sirven',
+    incomplete: 'Las bombas aparecen aquí en cuanto se calcule la carga.',
     order: 'Menor excedente primero',
     headAtFlow: '{{head}} ft a {{flow}} gpm',
     surplus: '+{{surplus}} ft',

@@ -43,7 +43,7 @@ export function ColorField({ name, label }: { name: string; label: string }): Re
 
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
-    grid: { flexDirection: 'row', flexWrap: 'wrap' },
+    grid: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: 360 },
     cell: { width: '25%', minHeight: 60, alignItems: 'center', justifyContent: 'center' },
     ring: { padding: 3, borderWidth: 3, borderRadius: radii.pill, borderColor: 'transparent' },
     selectedRing: { borderColor: palette.text },

@@ -7,6 +7,7 @@ import { ActionButton } from '../../components/ActionButton';
 import { FieldFrame } from '../../components/forms/FieldFrame';
 import { extendStroke, startStroke } from '../../domain/jobs/signature';
 import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
+import { layout } from '../../styles/layout';
 import { SignatureDrawing } from './SignatureDrawing';
 
 /** A pad that is signed with a finger. `name` is the path of SVG path data in the form's values. */
@@ -24,14 +25,14 @@ export function SignatureField({ name }: { name: string }): ReactElement {
     .onUpdate(point => field.onChange(extendStroke(getValues(name), point, padWidth)));
 
   return (
-    <>
+    <View style={[layout.stack, styles.field]}>
       <FieldFrame
         label={t('jobs.signature.title')}
         hint={t('jobs.signature.hint')}
         errorText={fieldState.error && t('jobs.signature.tooLong')}
       >
         <GestureDetector gesture={pan}>
-          <View onLayout={handleLayout} collapsable={false} style={styles.pad}>
+          <View onLayout={handleLayout} collapsable={false}>
             <SignatureDrawing svgPath={field.value} label={t('jobs.signature.pad')} />
           </View>
         </GestureDetector>
@@ -43,11 +44,11 @@ export function SignatureField({ name }: { name: string }): ReactElement {
         isDisabled={field.value === ''}
         onPress={() => field.onChange('')}
       />
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   // The pad takes every touch, so in landscape it must leave room to scroll the form.
-  pad: { maxWidth: 440 },
+  field: { maxWidth: 456 },
 });

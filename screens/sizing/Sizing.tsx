@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { EmptySectionText } from '../../components/EmptySectionText';
 import { Form } from '../../components/forms/Form';
 import { ScreenLayout } from '../../components/ScreenLayout';
+import { Section } from '../../components/Section';
 import { TwoPane } from '../../components/TwoPane';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { summarizePump } from '../../domain/equipment/wellContents';
@@ -57,7 +59,15 @@ export function Sizing({ route }: ScreenProps<'Sizing'>): ReactElement {
             <OptionalFields design={design} errorTexts={errorTexts} />
           </Form>
         }
-        second={design && <MatchList draft={{ ...design, wellId }} />}
+        second={
+          design ? (
+            <MatchList draft={{ ...design, wellId }} />
+          ) : (
+            <Section title={t('sizing.matches.title')}>
+              <EmptySectionText text={t('sizing.matches.incomplete')} />
+            </Section>
+          )
+        }
       />
     </ScreenLayout>
   );
