@@ -5,6 +5,7 @@ import {
   launchKiosk,
   openKioskSetup,
   ownerPin,
+  setKioskPin,
   techPin,
 } from '../support/kiosk';
 
@@ -35,6 +36,39 @@ test('kiosk', async ({ phone, openPhone, backend, capture }) => {
   await ownerPhone.launch(owner);
   await openKioskSetup(ownerPhone);
   await capture('kiosk-setup', ownerPhone.page);
+  await ownerPhone.tap('Turn off Shop door');
+  await capture('kiosk-revoke', ownerPhone.page);
+});
+
+test('a large team with two owners', async ({ phone, backend, capture }) => {
+  const { owner } = await createKioskCompany(backend);
+  await setKioskPin(await backend.createMember(owner, 'owner', 'Ray Dalton'), ownerPin);
+  for (const name of ['Ana Ruiz', 'Ben Cole', 'Luis Ortega', 'Sam Tate', 'Walt Hughes']) {
+    await backend.createMember(owner, 'tech', name);
+  }
+  await launchKiosk(phone, backend, owner);
+  await capture('kiosk-search');
+  await phone.tap('Leave kiosk mode');
+  await capture('kiosk-owners');
+  await phone.tap(/Ray Dalton/);
+  for (const remainingCount of [4, 3, 2, 1]) {
+    await enterPin(phone, '0000');
+    await phone.getText(new RegExp(`${remainingCount} (try|tries) left`)).waitFor();
+  }
+  await enterPin(phone, '0000');
+  await phone.getText(/Too many wrong PINs/).waitFor();
+  await capture('kiosk-locked-out');
+});
+
+test('a kiosk whose first sync fails', async ({ phone, backend, capture }) => {
+  const { owner } = await createKioskCompany(backend);
+  await phone.launch(owner);
+  await phone.page.route('**/kiosk/sync', route => route.abort());
+  await openKioskSetup(phone);
+  await phone.fill({ 'Kiosk name': 'Shop door' });
+  await phone.tap('Start kiosk');
+  await phone.getText(/needs a connection once/).waitFor();
+  await capture('kiosk-no-roster');
 });
 
 test('kiosk setup with no owner PIN', async ({ phone, backend, capture }) => {

@@ -38,7 +38,10 @@ export const kiosk = {
   offline: 'No connection. Clock times are kept here and sent later.',
   waitingCount_one: '{{count}} clock time is saved here, waiting to be sent.',
   waitingCount_other: '{{count}} clock times are saved here, waiting to be sent.',
-  rosterFailed: 'The kiosk needs a connection once, to get your team’s names.',
+  rosterFailed: {
+    title: 'No names yet',
+    message: 'The kiosk needs a connection once, to get your team’s names.',
+  },
   enterPin: 'Enter your PIN',
   checkingPin: 'Checking…',
   lockedOut_one: 'Too many wrong PINs. Try again in {{count}} minute.',

@@ -41,7 +41,10 @@ export const kiosk: Translation['kiosk'] = {
   offline: 'Sin conexión. Las marcas se guardan aquí y se envían después.',
   waitingCount_one: 'Hay {{count}} marca guardada aquí, por enviar.',
   waitingCount_other: 'Hay {{count}} marcas guardadas aquí, por enviar.',
-  rosterFailed: 'El checador necesita conectarse una vez para obtener los nombres del personal.',
+  rosterFailed: {
+    title: 'Aún no hay nombres',
+    message: 'El checador necesita conectarse una vez para obtener los nombres del personal.',
+  },
   enterPin: 'Ingrese su PIN',
   checkingPin: 'Verificando…',
   lockedOut_one: 'Demasiados intentos. Pruebe de nuevo en {{count}} minuto.',
@@ -58,7 +61,7 @@ export const kiosk: Translation['kiosk'] = {
     in: 'Marcar entrada',
     out: 'Marcar salida',
   },
-  recorded: { in: 'Entrada marcada: {{time}}', out: 'Salida marcada: {{time}}' },
+  recorded: { in: 'Entrada: {{time}}', out: 'Salida: {{time}}' },
   exit: {
     title: 'Salir del checador',
     pickOwner: '¿Cuál dueño es usted?',

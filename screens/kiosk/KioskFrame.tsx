@@ -8,34 +8,13 @@ import {
 } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
-import { toCalendarDate } from '../../domain/calendar';
-import { useNow } from '../../hooks/useNow';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { useAppSelector } from '../../store/hooks';
 import { layout } from '../../styles/layout';
 import { sizes, spacing } from '../../styles/tokens';
 import type { Palette } from '../../theme';
-import { formatLongDate } from '../../utils/format';
-import { formatClock } from './formatClock';
-
-const tickIntervalMs = 1000;
-const minRegularWindowHeight = 760;
-
-function WallClock({ timeZone }: { timeZone: string }): ReactElement {
-  const styles = useThemedStyles(createStyles);
-  const isCompact = useWindowDimensions().height < minRegularWindowHeight;
-  const now = useNow(tickIntervalMs);
-  const [digits, dayPeriod] = formatClock(now, timeZone).time.split(' ');
-  return (
-    <View accessible style={styles.clock}>
-      <AppText variant="headline" maxFontSizeMultiplier={1.3} style={!isCompact && styles.time}>
-        {digits}
-        <AppText variant="metric" color="muted">{` ${dayPeriod}`}</AppText>
-      </AppText>
-      <AppText color="muted">{formatLongDate(toCalendarDate(now, timeZone))}</AppText>
-    </View>
-  );
-}
+import { WallClock } from './WallClock';
 
 interface KioskFrameProps {
   /** The button opposite the company's name. */
@@ -43,9 +22,12 @@ interface KioskFrameProps {
   children: ReactNode;
 }
 
+/** The clock is beside the content on a tablet in landscape, and above it otherwise. */
 export function KioskFrame({ action, children }: KioskFrameProps): ReactElement {
   const styles = useThemedStyles(createStyles);
   const roster = useAppSelector(state => state.kiosk.roster);
+  const { width, height } = useWindowDimensions();
+  const isSideBySide = useWindowLayout().isTwoPane && width > height;
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <SafeAreaView style={layout.fill}>
@@ -55,10 +37,21 @@ export function KioskFrame({ action, children }: KioskFrameProps): ReactElement 
           </AppText>
           {action}
         </View>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {roster && <WallClock timeZone={roster.timeZone} />}
-          {children}
-        </ScrollView>
+        <View style={styles.panes}>
+          {roster && isSideBySide && (
+            <View style={styles.clockPane}>
+              <WallClock timeZone={roster.timeZone} isLarge />
+            </View>
+          )}
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={layout.fill}
+            contentContainerStyle={[styles.content, isSideBySide && styles.centeredContent]}
+          >
+            {roster && !isSideBySide && <WallClock timeZone={roster.timeZone} />}
+            {children}
+          </ScrollView>
+        </View>
       </SafeAreaView>
     </KeyboardAvoidingView>
   );
@@ -68,6 +61,8 @@ const createStyles = (palette: Palette) =>
   StyleSheet.create({
     screen: { flex: 1, backgroundColor: palette.background },
     top: { minHeight: sizes.mainButton, paddingLeft: spacing.page, paddingRight: spacing.small },
+    panes: { flex: 1, flexDirection: 'row' },
+    clockPane: { flex: 1, justifyContent: 'center', paddingBottom: sizes.mainButton },
     content: {
       flexGrow: 1,
       width: '100%',
@@ -77,6 +72,5 @@ const createStyles = (palette: Palette) =>
       paddingHorizontal: spacing.page,
       paddingBottom: spacing.page,
     },
-    clock: { alignItems: 'center', paddingBottom: spacing.small },
-    time: { fontSize: 60, lineHeight: 76, marginTop: spacing.page },
+    centeredContent: { justifyContent: 'center', paddingBottom: sizes.mainButton },
   });

@@ -1,18 +1,21 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
 import { RowGroup } from '../../components/Card';
 import { EmptySectionText } from '../../components/EmptySectionText';
 import { IconAction } from '../../components/IconAction';
 import { InitialsTile } from '../../components/IconTile';
+import { ListPlaceholder } from '../../components/ListPlaceholder';
 import { ListRow } from '../../components/ListRow';
 import { LoadingRows } from '../../components/LoadingRows';
 import { Notice } from '../../components/Notice';
-import { RetryNotice } from '../../components/RetryNotice';
 import { SearchField } from '../../components/SearchField';
 import { StatusBadge } from '../../components/StatusBadge';
 import { normalizeText } from '../../domain/customers/searchText';
 import { resolveOpenShift, type KioskMember } from '../../domain/kiosk/roster';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectSyncProblem, syncRequested } from '../../store/sync/slice';
@@ -26,7 +29,9 @@ function NameList({ members }: { members: KioskMember[] }): ReactElement {
   const dispatch = useAppDispatch();
   const { navigate } = useAppNavigation();
   const events = useAppSelector(state => state.kiosk.events);
+  const { isLargeText } = useWindowLayout();
   const [query, setQuery] = useState('');
+  const hasSearch = members.length >= minSearchableMemberCount;
   const matches = members.filter(({ name }) => normalizeText(name).includes(normalizeText(query)));
 
   function handlePick(memberId: string): void {
@@ -36,11 +41,11 @@ function NameList({ members }: { members: KioskMember[] }): ReactElement {
   }
 
   return (
-    <>
+    <View style={[layout.stack, hasSearch && styles.searchableList]}>
       <AppText role="heading" variant="pushedTitle" style={layout.centeredText}>
         {t('kiosk.pickName')}
       </AppText>
-      {members.length >= minSearchableMemberCount && (
+      {hasSearch && (
         <SearchField value={query} onChange={setQuery} placeholder={t('kiosk.searchNames')} />
       )}
       {matches.length === 0 ? (
@@ -52,18 +57,19 @@ function NameList({ members }: { members: KioskMember[] }): ReactElement {
               key={member.id}
               title={member.name}
               subtitle={member.pin ? undefined : t('kiosk.noPin')}
-              leading={<InitialsTile name={member.name} />}
+              leading={!isLargeText && <InitialsTile name={member.name} />}
               trailing={
                 resolveOpenShift(member, events) && (
                   <StatusBadge tone="success" label={t('kiosk.onTheClock')} />
                 )
               }
+              hasChevron={false}
               onPress={() => handlePick(member.id)}
             />
           ))}
         </RowGroup>
       )}
-    </>
+    </View>
   );
 }
 
@@ -84,7 +90,13 @@ function FirstSync(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   return useAppSelector(selectSyncProblem) ? (
-    <RetryNotice text={t('kiosk.rosterFailed')} onRetry={() => dispatch(syncRequested())} />
+    <ListPlaceholder
+      icon="cloud-offline-outline"
+      title={t('kiosk.rosterFailed.title')}
+      message={t('kiosk.rosterFailed.message')}
+    >
+      <ActionButton title={t('common.retry')} onPress={() => dispatch(syncRequested())} />
+    </ListPlaceholder>
   ) : (
     <LoadingRows />
   );
@@ -113,3 +125,8 @@ export function KioskHome(): ReactElement {
     </KioskFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  // Fills a centered pane, so that the search field does not move as the matches change.
+  searchableList: { flexGrow: 1 },
+});
