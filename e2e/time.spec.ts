@@ -102,6 +102,21 @@ test.describe('in the first minute of the week after the clocks go forward', () 
   });
 });
 
+test('the office changes the first day of the week, after a warning', async ({
+  phone,
+  backend,
+}) => {
+  await phone.page.clock.setSystemTime('2026-03-04T19:00:00Z');
+  await phone.launch(await backend.createOwner());
+  await openMoreItem(phone, 'Timesheets');
+
+  await chooseMenuItem(phone, 'First day of the week');
+  await phone.tap('Choose a day');
+  await phone.tapText('Sunday');
+
+  await expect(phone.getText('Mar 1 – 7')).toBeVisible();
+});
+
 test('the office adds a missing night shift', async ({ phone, backend }) => {
   const owner = await backend.createOwner();
   await phone.launch(owner);

@@ -1,8 +1,21 @@
 import { randomUUID } from 'node:crypto';
+import { es } from '../../i18n/es';
 import { createWellWithJob, getChoice } from '../support/equipment';
 import { test } from '../support/fixtures';
 import { openWell } from '../support/phone';
 import { chooseMenuItem, openMoreItem } from '../support/time';
+
+/** The owner has one unapproved night shift, from March 2, 2026. */
+async function createOwnerWithShift(backend) {
+  const owner = await backend.createOwner();
+  await owner.create('/shifts', {
+    memberId: owner.memberId,
+    inAt: '2026-03-03T04:00:00Z',
+    outAt: '2026-03-03T16:30:00Z',
+    note: 'Night call at the dairy',
+  });
+  return owner;
+}
 
 test('the time of a technician', async ({ phone, backend, capture }) => {
   await phone.launch(await backend.openDemoSession('cody'));
@@ -32,7 +45,13 @@ test('the review by the office', async ({ phone, backend, capture }) => {
   await phone.tap('Export for payroll');
   await capture('time-09-export');
   await phone.tap('Back');
-  await chooseMenuItem(phone, 'First day of the week');
+  await phone.tap('More actions');
+  await capture('time-09-menu');
+  await phone.tapText('First day of the week');
+  await phone.getButton('Choose a day').waitFor();
+  await capture('time-09-week-start-warning');
+  await phone.tap('Choose a day');
+  await phone.getText('Saturday').waitFor();
   await capture('time-09-week-start');
   await phone.tap('Close');
   await chooseMenuItem(phone, 'Piece rates');
@@ -87,4 +106,42 @@ test('a company with no time', async ({ phone, backend, capture }) => {
   await phone.tap(/Drop pipe set/);
   await phone.tap('Change quantity');
   await capture('time-22-piece-editor');
+  await phone.fill({ Quantity: '98,765.5', Reason: 'Counted the whole subdivision' });
+  await phone.tap('Save');
+  await capture('time-23-piece-history');
+});
+
+test('unapproved time of last week', async ({ phone, backend, capture }) => {
+  await phone.page.clock.setSystemTime('2026-03-10T15:00:00Z');
+  await phone.launch(await createOwnerWithShift(backend));
+  await openMoreItem(phone, 'Timesheets');
+  await capture('time-24-last-week-unapproved');
+  await phone.tap('This week');
+  await capture('time-25-week-picker');
+  await phone.tap('Close');
+  await phone.tap('Previous week');
+  await phone.tap('Export for payroll');
+  await phone.setOffline(true);
+  await phone.tap('Share CSV');
+  await phone.page.getByRole('alert').waitFor();
+  await capture('time-26-export-offline');
+});
+
+test.describe('in Spanish', () => {
+  test.use({ locale: 'es-MX' });
+
+  test('a shift and the export', async ({ phone, backend, capture }) => {
+    await phone.page.clock.setSystemTime('2026-03-04T19:00:00Z');
+    await phone.launch(await createOwnerWithShift(backend));
+    await phone.openTab(es.common.tabs.more);
+    await phone.tapText(es.more.timesheets);
+    await phone.tap(es.time.export.title);
+    await capture('spanish-time-export');
+    await phone.tap(es.common.back);
+    await phone.tapText('Olive Owner');
+    await phone.tap(/agregado por la oficina/);
+    await capture('spanish-time-shift');
+    await phone.tap(es.time.shift.edit);
+    await capture('spanish-time-shift-editor');
+  });
 });

@@ -83,7 +83,13 @@ export const time = {
     flaggedRemain_other:
       '{{count}} flagged shifts are not included. Open each to fix or approve it.',
     approvedToast: 'Approved {{time}}',
-    weekStartDay: 'First day of the week',
+  },
+  weekStartDay: {
+    title: 'First day of the week',
+    changeTitle: 'Change the first day of the week?',
+    changeMessage:
+      'Past weeks are regrouped too, which can change their overtime. Finish their payroll first.',
+    choose: 'Choose a day',
   },
   shift: {
     title: 'Shift',
@@ -111,6 +117,7 @@ export const time = {
     quantity: 'Quantity',
     amount: '{{qty}} {{unit}}',
     rate: '{{rate}} per {{unit}}',
+    perUnit: 'per {{unit}}',
     rateLabel: 'Rate on that day',
     job: 'Job',
     empty: 'No piece work logged on this job.',

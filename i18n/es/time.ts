@@ -38,7 +38,7 @@ export const time: Translation['time'] = {
   },
   status: {
     open: 'En turno',
-    flagged: 'Con aviso',
+    flagged: 'Con alerta',
     edited: 'Editado',
     waiting: 'Pendiente',
     approved: 'Aprobado',
@@ -78,16 +78,22 @@ export const time: Translation['time'] = {
     bonus: 'bono de {{amount}}',
     overtimeWithBonus: 'Horas extra con destajo',
     approveAll: 'Aprobar todo',
-    approveUnflagged: 'Aprobar horas sin aviso',
+    approveUnflagged: 'Aprobar horas sin alerta',
     approveTitle: '¿Aprobar {{time}}?',
     approveMessage:
       'Las horas aprobadas van en la exportación de nómina. Si se editan, pierden la aprobación.',
     flaggedRemain_one:
-      'No se incluye {{count}} turno con aviso. Ábralo para corregirlo o aprobarlo.',
+      'No se incluye {{count}} turno con alerta. Ábralo para corregirlo o aprobarlo.',
     flaggedRemain_other:
-      'No se incluyen {{count}} turnos con aviso. Abra cada uno para corregirlo o aprobarlo.',
+      'No se incluyen {{count}} turnos con alerta. Abra cada uno para corregirlo o aprobarlo.',
     approvedToast: 'Aprobado: {{time}}',
-    weekStartDay: 'Primer día de la semana',
+  },
+  weekStartDay: {
+    title: 'Primer día de la semana',
+    changeTitle: '¿Cambiar el primer día de la semana?',
+    changeMessage:
+      'Las semanas pasadas también se reagrupan, y sus horas extra pueden cambiar. Termine primero su nómina.',
+    choose: 'Elegir un día',
   },
   shift: {
     title: 'Turno',
@@ -115,6 +121,7 @@ export const time: Translation['time'] = {
     quantity: 'Cantidad',
     amount: '{{qty}} {{unit}}',
     rate: '{{rate}} por {{unit}}',
+    perUnit: 'por {{unit}}',
     rateLabel: 'Tarifa de ese día',
     job: 'Trabajo',
     empty: 'No hay destajo registrado en este trabajo.',
@@ -147,7 +154,7 @@ export const time: Translation['time'] = {
     layouts: { summary: 'Resumen', shifts: 'Turnos', gusto: 'Gusto' },
     layoutHints: {
       summary: 'Una fila por persona y semana: horas normales, horas extra y destajo.',
-      shifts: 'Una fila por turno, con sus horas, sus avisos y el motivo de una edición.',
+      shifts: 'Una fila por turno, con sus horas, sus alertas y el motivo de una edición.',
       gusto: 'Una fila por persona, con las columnas que Gusto usa para importar horas.',
     },
     includeUnapproved: 'Incluir horas sin aprobar',

@@ -53,7 +53,7 @@ export function PieceKindEditor({ route }: ScreenProps<'PieceKindEditor'>): Reac
         placeholder={t('time.rates.namePlaceholder')}
       />
       <FieldRow>
-        <TextField name="rateCents" label={t('time.rates.rate')} kind="decimal" unit="$" />
+        <TextField name="rateCents" label={t('time.rates.rate')} kind="currency" />
         <TextField
           name="unit"
           label={t('time.rates.unit')}

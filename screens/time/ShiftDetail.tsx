@@ -110,6 +110,7 @@ export function ShiftDetail({ route }: ScreenProps<'ShiftDetail'>): ReactElement
       <FigureCard
         label={t('time.shift.length')}
         figure={formatDuration(countShiftMinutes(shift, now))}
+        unit={t('time.hourUnit')}
         status={getShiftStatus(shift, now)}
       >
         <ClockEventRow

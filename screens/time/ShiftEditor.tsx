@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { Fragment, useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DateTimeField } from '../../components/forms/DateTimeField';
@@ -104,6 +104,9 @@ export function ShiftEditor({ route }: ScreenProps<'ShiftEditor'>): ReactElement
   });
   const [date, start, end] = useWatch({ control: form.control, name: ['date', 'inAt', 'outAt'] });
   const times = resolveShiftTimes({ date, start, end }, timeZone, original);
+  const isOpenShift = original?.outAt === null;
+  // The end of an open shift has a clear button, which does not fit in half of a row.
+  const TimeFieldGroup = isOpenShift ? Fragment : FieldRow;
 
   function handleSave(values: ShiftValues): void {
     const mutation = original
@@ -121,15 +124,15 @@ export function ShiftEditor({ route }: ScreenProps<'ShiftEditor'>): ReactElement
     >
       {!original && <MemberField />}
       <DateTimeField name="date" label={t('time.date')} mode="date" />
-      <FieldRow>
+      <TimeFieldGroup>
         <DateTimeField name="inAt" label={t('time.shift.start')} mode="time" />
         <DateTimeField
           name="outAt"
           label={t('time.shift.end')}
           mode="time"
-          emptyText={original?.outAt === null ? t('time.shift.stillOpen') : undefined}
+          emptyText={isOpenShift ? t('time.shift.stillOpen') : undefined}
         />
-      </FieldRow>
+      </TimeFieldGroup>
       <LengthNotice {...times} />
       <TextField
         name="note"

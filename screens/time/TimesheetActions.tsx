@@ -41,14 +41,19 @@ export function TimesheetActions({ weekStart }: { weekStart: CalendarDate }): Re
             onPress: () => navigation.navigate('PieceRates'),
           },
           {
-            title: t('time.timesheets.weekStartDay'),
+            title: t('time.weekStartDay.title'),
             icon: 'calendar-outline',
+            confirmation: {
+              title: t('time.weekStartDay.changeTitle'),
+              message: t('time.weekStartDay.changeMessage'),
+              confirmTitle: t('time.weekStartDay.choose'),
+            },
             onPress: weekdaySheet.open,
           },
         ]}
       />
       <OptionSheet
-        title={t('time.timesheets.weekStartDay')}
+        title={t('time.weekStartDay.title')}
         options={weekdayOptions}
         selectedValue={workWeek.weekStartDay}
         isOpen={weekdaySheet.isOpen}
