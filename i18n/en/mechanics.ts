@@ -10,9 +10,9 @@ export const mechanics = {
   item: 'Item',
   items: 'Items',
   addItem: 'Add item',
-  moreItems: '{{count}} more',
+  moreItems: '+{{count}}\u00a0more',
   quantity: 'Quantity',
-  units: { miles: 'mi', hours: 'hr', dollars: '$' },
+  units: { miles: 'mi', hours: 'hr' },
   amounts: {
     miles: '{{value}} mi',
     hours: '{{value}} hr',

@@ -12,9 +12,9 @@ export const mechanics: Translation['mechanics'] = {
   item: 'Artículo',
   items: 'Artículos',
   addItem: 'Agregar artículo',
-  moreItems: '{{count}} más',
+  moreItems: '+{{count}}\u00a0más',
   quantity: 'Cantidad',
-  units: { miles: 'mi', hours: 'h', dollars: '$' },
+  units: { miles: 'mi', hours: 'h' },
   amounts: {
     miles: '{{value}} mi',
     hours: '{{value}} h',

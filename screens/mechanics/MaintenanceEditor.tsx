@@ -107,12 +107,7 @@ export function MaintenanceEditor({ route }: ScreenProps<'MaintenanceEditor'>): 
       <MeterFields />
       <FieldRow>
         <DateTimeField name="date" label={t('mechanics.date')} mode="date" />
-        <TextField
-          name="costCents"
-          label={t('mechanics.log.cost')}
-          kind="decimal"
-          unit={t('mechanics.units.dollars')}
-        />
+        <TextField name="costCents" label={t('mechanics.log.cost')} kind="currency" />
       </FieldRow>
     </ShopForm>
   );

@@ -8,6 +8,7 @@ import { ListRow } from '../../components/ListRow';
 import { MetricRow, MetricTile } from '../../components/MetricTile';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { Section } from '../../components/Section';
+import { TwoPane } from '../../components/TwoPane';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { formatNumber } from '../../domain/format';
 import type { ShopOrder } from '../../domain/mechanics/records';
@@ -75,26 +76,32 @@ export function ShopOrderDetail({ route }: ScreenProps<'ShopOrderDetail'>): Reac
       }
     >
       <AddOnNotice />
-      <OrderSummary order={order} />
-      <Section title={t('mechanics.items')}>
-        <RowGroup>
-          {order.items.map(({ desc, qty }, index) => (
-            <ListRow
-              key={index}
-              title={desc}
-              trailing={<AppText variant="amount">{formatNumber(qty)}</AppText>}
-            />
-          ))}
-        </RowGroup>
-      </Section>
-      {(truck || job) && (
-        <Section title={t('mechanics.orders.purpose')}>
-          <RowGroup>
-            {truck && <TruckRow truck={truck} />}
-            {job && <JobRow job={job} />}
-          </RowGroup>
-        </Section>
-      )}
+      <TwoPane
+        first={<OrderSummary order={order} />}
+        second={
+          <>
+            <Section title={t('mechanics.items')}>
+              <RowGroup>
+                {order.items.map(({ desc, qty }, index) => (
+                  <ListRow
+                    key={index}
+                    title={desc}
+                    trailing={<AppText variant="amount">{formatNumber(qty)}</AppText>}
+                  />
+                ))}
+              </RowGroup>
+            </Section>
+            {(truck || job) && (
+              <Section title={t('mechanics.orders.purpose')}>
+                <RowGroup>
+                  {truck && <TruckRow truck={truck} />}
+                  {job && <JobRow job={job} />}
+                </RowGroup>
+              </Section>
+            )}
+          </>
+        }
+      />
     </ScreenLayout>
   );
 }

@@ -45,7 +45,7 @@ export function formatRemaining({ unit, remaining }: ServiceStatus): string {
   });
 }
 
-/** Such as "Oil filter · Drop pipe · 3 more". */
+/** Such as "Oil filter · Drop pipe · +3 more". */
 export function formatItemSummary(items: readonly { desc: string }[]): string {
   const remainingCount = items.length - maxSummaryItemCount;
   return joinDetails(
