@@ -57,16 +57,22 @@ function getAverageFlow(pumping: FlowMeasurement[], pumpingMinutes: number): num
   return (gallons + lastFlowGpm * (pumpingMinutes - countedMinutes)) / pumpingMinutes;
 }
 
-function getRecovery(
+/** The share of `drawdownFt` that was regained at `measurement`. `null` without a drawdown. */
+export function calculateRecovery(
   test: FlowTest,
   drawdownFt: number | null,
-  last: FlowMeasurement | undefined,
+  measurement: FlowMeasurement | undefined,
 ): FlowTestResults['recovery'] {
-  if (!last || !drawdownFt) {
+  if (!measurement || !drawdownFt) {
     return null;
   }
-  const regainedFt = Math.max(0, drawdownFt - getDrawdownFt(test, last));
-  return { percent: (100 * regainedFt) / drawdownFt, elapsedMinutes: last.elapsedMinutes };
+  const regainedFt = Math.max(0, drawdownFt - getDrawdownFt(test, measurement));
+  return { percent: (100 * regainedFt) / drawdownFt, elapsedMinutes: measurement.elapsedMinutes };
+}
+
+/** Three significant digits, because the value ranges from 0.01 to several hundred gpm/ft. */
+export function roundSpecificCapacity(specificCapacity: number | null): number | null {
+  return specificCapacity === null ? null : Number(specificCapacity.toPrecision(3));
 }
 
 export function calculateFlowTestResults(
@@ -88,7 +94,11 @@ export function calculateFlowTestResults(
     averageFlowGpm,
     gallonsPumped: averageFlowGpm === null ? null : averageFlowGpm * pumpingMinutes,
     specificCapacity: averageFlowGpm !== null && drawdownFt ? averageFlowGpm / drawdownFt : null,
-    recovery: getRecovery(test, drawdownFt, listPhaseMeasurements(measurements, 'recovery').at(-1)),
+    recovery: calculateRecovery(
+      test,
+      drawdownFt,
+      listPhaseMeasurements(measurements, 'recovery').at(-1),
+    ),
   };
 }
 

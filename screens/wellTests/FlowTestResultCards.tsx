@@ -6,7 +6,10 @@ import { FieldRow } from '../../components/forms/FieldFrame';
 import { MetricTile } from '../../components/MetricTile';
 import { formatNumber } from '../../domain/format';
 import { layOutDrawdownChart } from '../../domain/wellTests/charts';
-import { calculateFlowTestResults } from '../../domain/wellTests/flowTestResults';
+import {
+  calculateFlowTestResults,
+  roundSpecificCapacity,
+} from '../../domain/wellTests/flowTestResults';
 import type { FlowMeasurement, FlowTest } from '../../domain/wellTests/records';
 import { LineChart } from './LineChart';
 
@@ -41,7 +44,7 @@ export function ResultsCard({ test, measurements }: FlowTestResultProps): ReactE
       <FieldRow>
         <MetricTile
           label={t('wellTests.results.specificCapacity')}
-          value={formatResult(results.specificCapacity, 3)}
+          value={formatResult(roundSpecificCapacity(results.specificCapacity), 3)}
           unit={t('wellTests.units.specificCapacity')}
         />
         <MetricTile

@@ -1,20 +1,16 @@
 import { toCalendarDate } from '@domain/calendar';
 import type { Customer, Site, Well } from '@domain/customers/records';
-import { formatFullDate, formatNumber } from '@domain/format';
+import { formatFullDate, formatNumber, joinDetails } from '@domain/format';
 import { findRecords, requireRecord, type RuleSteps } from '@domain/rule';
 import { layOutDrawdownChart } from '@domain/wellTests/charts';
-import {
-  calculateFlowTestResults,
-  getDrawdownFt,
-  listPhaseMeasurements,
-} from '@domain/wellTests/flowTestResults';
-import type { FlowMeasurement, FlowTest, FlowTestPhase } from '@domain/wellTests/records';
-import { drawHeading, drawKeyValues, drawParagraph } from '../../pdf/blocks';
+import { calculateFlowTestResults, roundSpecificCapacity } from '@domain/wellTests/flowTestResults';
+import type { FlowMeasurement, FlowTest } from '@domain/wellTests/records';
+import { drawHeading, drawKeyValues, drawParagraph, drawTextSection } from '../../pdf/blocks';
 import type { Letterhead } from '../../pdf/letterhead';
 import { drawLineChart } from '../../pdf/lineChart';
 import { renderPdf } from '../../pdf/renderPdf';
-import { drawTable } from '../../pdf/table';
 import { page, type Pdf } from '../../pdf/theme';
+import { drawMeasurementTables } from './measurementTables';
 
 interface ReportRecords {
   test: FlowTest;
@@ -25,19 +21,9 @@ interface ReportRecords {
   testerName: string;
 }
 
-const phaseStyles = {
-  pumping: {
-    label: 'Pumping',
-    color: 'primary',
-    isDashed: false,
-    timeTitle: 'Since the pump started',
-  },
-  recovery: {
-    label: 'Recovery',
-    color: 'warning',
-    isDashed: true,
-    timeTitle: 'Since the pump stopped',
-  },
+const lineStyles = {
+  pumping: { label: 'Pumping', color: 'primary', isDashed: false },
+  recovery: { label: 'Recovery', color: 'warning', isDashed: true },
 } as const;
 
 const methodText =
@@ -66,15 +52,21 @@ function formatQuantity(value: number | null, unit: string, decimalPlaces = 3): 
 }
 
 function drawProperty(pdf: Pdf, { well, site, customer, testerName }: ReportRecords): void {
-  drawKeyValues(pdf, [
-    { label: 'Property', value: site.address },
-    { label: 'Prepared for', value: customer.name },
-    { label: 'Tested by', value: testerName },
-    { label: 'Well', value: well.name },
-    { label: 'Well depth', value: formatQuantity(well.depthFt, 'ft') },
-    { label: 'Casing', value: formatQuantity(well.casingIn, 'in') },
-    { label: 'Year drilled', value: String(well.drilledYear ?? '') },
-  ]);
+  const wellFacts = joinDetails(
+    well.depthFt !== null && `${formatQuantity(well.depthFt, 'ft')} deep`,
+    well.casingIn !== null && `${formatQuantity(well.casingIn, 'in')} casing`,
+    well.drilledYear !== null && `drilled ${well.drilledYear}`,
+  );
+  drawKeyValues(
+    pdf,
+    [
+      { label: 'Prepared for', value: customer.name },
+      { label: 'Property', value: site.address },
+      { label: 'Well', value: `${well.name}\n${wellFacts}`.trim() },
+      { label: 'Tested by', value: testerName },
+    ],
+    { columnCount: 2 },
+  );
 }
 
 function drawResults(pdf: Pdf, { test, measurements }: ReportRecords): void {
@@ -85,7 +77,10 @@ function drawResults(pdf: Pdf, { test, measurements }: ReportRecords): void {
     [
       { label: 'Average flow', value: formatQuantity(results.averageFlowGpm, 'gpm', 1) },
       { label: 'Drawdown', value: formatQuantity(results.drawdownFt, 'ft', 2) },
-      { label: 'Specific capacity', value: formatQuantity(results.specificCapacity, 'gpm/ft') },
+      {
+        label: 'Specific capacity',
+        value: formatQuantity(roundSpecificCapacity(results.specificCapacity), 'gpm/ft'),
+      },
       {
         label: `Recovery in ${formatQuantity(recovery && recovery.elapsedMinutes, 'min')}`,
         value: recovery ? `${formatNumber(recovery.percent, 0)}%` : '',
@@ -109,7 +104,7 @@ function drawDrawdownChart(pdf: Pdf, { test, measurements }: ReportRecords): voi
   const axisTitleHeight = 14;
   const { plot, xTicks, yTicks, lines } = layOutDrawdownChart(test, measurements, size);
   const styledLines = lines
-    .map((line, index) => ({ ...line, ...phaseStyles[index === 0 ? 'pumping' : 'recovery'] }))
+    .map((line, index) => ({ ...line, ...lineStyles[index === 0 ? 'pumping' : 'recovery'] }))
     .filter(({ markers }) => markers.length > 0);
   drawLineChart(pdf, {
     height: size.height + axisTitleHeight,
@@ -121,34 +116,6 @@ function drawDrawdownChart(pdf: Pdf, { test, measurements }: ReportRecords): voi
       markers.map(point => ({ ...point, color })),
     ),
   });
-}
-
-function drawMeasurements(
-  pdf: Pdf,
-  { test, measurements }: ReportRecords,
-  phase: FlowTestPhase,
-): void {
-  const rows = listPhaseMeasurements(measurements, phase).map(measurement => [
-    formatQuantity(measurement.elapsedMinutes, 'min'),
-    formatQuantity(measurement.levelFt, 'ft'),
-    formatQuantity(getDrawdownFt(test, measurement), 'ft', 2),
-    formatQuantity(measurement.flowGpm, 'gpm'),
-  ]);
-  if (rows.length === 0) {
-    return;
-  }
-  const { label, timeTitle } = phaseStyles[phase];
-  drawHeading(pdf, label, 120);
-  drawTable(
-    pdf,
-    [
-      { title: timeTitle },
-      { title: 'Water level', align: 'right' },
-      { title: 'Drawdown', align: 'right' },
-      { title: phase === 'pumping' ? 'Flow' : '', align: 'right' },
-    ],
-    rows,
-  );
 }
 
 export function renderFlowTestReport(
@@ -163,12 +130,8 @@ export function renderFlowTestReport(
     if (measurements.length > 0) {
       drawDrawdownChart(pdf, records);
     }
-    if (test.notes) {
-      drawHeading(pdf, 'Notes', 16);
-      drawParagraph(pdf, test.notes);
-    }
+    drawTextSection(pdf, 'Notes', test.notes);
     drawParagraph(pdf, methodText, 'secondary');
-    drawMeasurements(pdf, records, 'pumping');
-    drawMeasurements(pdf, records, 'recovery');
+    drawMeasurementTables(pdf, test, measurements);
   });
 }
