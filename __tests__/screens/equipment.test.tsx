@@ -58,7 +58,19 @@ test('closing the sheet with a typed serial asks first', async () => {
   await fillFields({ 'Serial number': 'A100' });
   await pressButton('Close');
 
-  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
+});
+
+test('a third of a horsepower is edited as a fraction', async () => {
+  applyOnServer(server, 'installEquipment', { wellId, type: 'pump', serial: 'A100', hp: 1 / 3 });
+  await renderApp(server);
+  await openWell();
+  await pressButton(/SN A100/);
+  await pressButton('More actions');
+
+  await pressButton('Edit equipment');
+
+  expect(await screen.findByLabelText('Horsepower')).toHaveDisplayValue('1/3');
 });
 
 test('a mistyped serial can be corrected', async () => {

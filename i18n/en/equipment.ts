@@ -99,6 +99,7 @@ export const equipment = {
   },
   detail: {
     history: 'History',
+    dateUnknown: 'date unknown',
     unknownModel: 'Make and model unknown',
     edit: 'Edit equipment',
     alreadyInWell: 'Already in the well',

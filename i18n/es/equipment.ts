@@ -101,6 +101,7 @@ export const equipment: Translation['equipment'] = {
   },
   detail: {
     history: 'Historial',
+    dateUnknown: 'sin fecha',
     unknownModel: 'Sin marca ni modelo',
     edit: 'Editar equipo',
     alreadyInWell: 'Ya estaba en el pozo',

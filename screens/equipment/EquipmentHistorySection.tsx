@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText';
 import { RowGroup } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
@@ -25,9 +24,8 @@ function EventRow({ title, date, detail, jobId }: EventRowProps): ReactElement {
   const job = useRecord('job', jobId);
   return (
     <ListRow
-      title={title}
+      title={joinDetails(title, date ? formatDay(date) : t('equipment.detail.dateUnknown'))}
       subtitle={joinDetails(job?.title, detail)}
-      trailing={<AppText color="muted">{date ? formatDay(date) : t('common.unknown')}</AppText>}
       onPress={job && (() => navigation.navigate('JobDetail', { jobId: job.id }))}
     />
   );

@@ -1,16 +1,12 @@
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { Form } from '../../components/forms/Form';
-import { SubmitButton } from '../../components/forms/SubmitButton';
-import { ModalSheet, type SheetProps } from '../../components/ModalSheet';
+import { FormSheet } from '../../components/forms/FormSheet';
+import type { SheetProps } from '../../components/ModalSheet';
 import type { Job } from '../../domain/jobs/records';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useToggle } from '../../hooks/useToggle';
 import { showSuccessToast } from '../../utils/toasts';
 import { LogFields } from './LogFields';
-import { buildBlankLogValues } from './logValues';
+import { buildBlankLogValues, type LogValues } from './logValues';
 import { useSaveLog } from './useSaveLog';
 import { WellField } from './VisitFields';
 
@@ -26,12 +22,11 @@ interface EquipmentSheetProps extends SheetProps {
 export function EquipmentSheet(props: EquipmentSheetProps): ReactElement {
   const { siteId, defaultWellId, defaultJobId, job, isOpen, onClose } = props;
   const { t } = useTranslation();
-  const discardSheet = useToggle();
   const saveLog = useSaveLog(siteId);
   const defaultValues = buildBlankLogValues(defaultWellId, defaultJobId);
   const form = useForm({ defaultValues });
-  const { isDirty } = form.formState;
 
+  // The default well and job can change while the sheet is closed.
   const resetForm = useEffectEvent(() => form.reset(defaultValues));
   useEffect(() => {
     if (isOpen) {
@@ -39,40 +34,21 @@ export function EquipmentSheet(props: EquipmentSheetProps): ReactElement {
     }
   }, [isOpen]);
 
-  const handleSubmit = useFormSubmit(form, values => {
-    // A second tap can arrive while the sheet is still sliding away.
-    if (isOpen) {
-      saveLog(values);
-      onClose();
-      showSuccessToast(t('equipment.sheet.saved'));
-    }
-  });
+  function handleSave(values: LogValues): void {
+    saveLog(values);
+    showSuccessToast(t('equipment.sheet.saved'));
+  }
 
   return (
-    <Form form={form}>
-      <ModalSheet
-        title={t('equipment.sheet.title')}
-        isOpen={isOpen}
-        onClose={isDirty ? discardSheet.open : onClose}
-        footer={
-          <>
-            <SubmitButton title={t('common.save')} onPress={handleSubmit} />
-            <ConfirmSheet
-              title={t('common.unsavedChanges.title')}
-              message={t('common.unsavedChanges.message')}
-              confirmTitle={t('common.discard')}
-              cancelTitle={t('common.unsavedChanges.keepEditing')}
-              isDestructive
-              isOpen={discardSheet.isOpen}
-              onClose={discardSheet.close}
-              onConfirm={onClose}
-            />
-          </>
-        }
-      >
-        {job?.wellId === null && <WellField siteId={siteId} />}
-        <LogFields job={job} />
-      </ModalSheet>
-    </Form>
+    <FormSheet
+      title={t('equipment.sheet.title')}
+      form={form}
+      isOpen={isOpen}
+      onClose={onClose}
+      onSave={handleSave}
+    >
+      {job?.wellId === null && <WellField siteId={siteId} />}
+      <LogFields job={job} />
+    </FormSheet>
   );
 }

@@ -18,6 +18,11 @@ export const blankItem: EquipmentFields = {
   ...blankRatings,
 };
 
+/** 1/3 hp is a standard motor size, and has no finite decimal form. */
+function formatHorsepowerInput(hp: number | null): string {
+  return hp === 1 / 3 ? '1/3' : formatNumberInput(hp);
+}
+
 export function formatItemValues(item: EquipmentFields): ItemValues {
   const { type, make, model, serial, photoFileId, phase, wireGauge } = item;
   return {
@@ -29,7 +34,7 @@ export function formatItemValues(item: EquipmentFields): ItemValues {
     phase,
     wireGauge,
     flowGpm: formatNumberInput(item.flowGpm),
-    hp: formatNumberInput(item.hp),
+    hp: formatHorsepowerInput(item.hp),
     volts: formatNumberInput(item.volts),
     settingDepthFt: formatNumberInput(item.settingDepthFt),
     gallons: formatNumberInput(item.gallons),
