@@ -95,6 +95,20 @@ test('a well with no depth offers to add it', async () => {
   expect(await screen.findByLabelText('Total depth')).toHaveDisplayValue('');
 });
 
+test('a well that was found by a serial leads to its customer', async () => {
+  const { wellId } = seedWell(server);
+  applyOnServer(server, 'installEquipment', { wellId, type: 'pump', serial: 'K2719044' });
+  await renderApp(server);
+  await openTab('Customers');
+  await fillFields({ 'Name, phone, address or serial': 'K2719' });
+  await pressButton(/SN K2719044/);
+  await screen.findByText('Site and customer');
+
+  await pressButton(/Dana Whitfield/);
+
+  expect(await screen.findByText('Sites and wells')).toBeOnTheScreen();
+});
+
 test('an archived well can be restored', async () => {
   seedWell(server);
   await renderApp(server);

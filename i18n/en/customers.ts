@@ -33,6 +33,7 @@ export const customers = {
     email: 'Email',
     noContact: 'No phone or email yet.',
     sites: 'Sites and wells',
+    siteAndCustomer: 'Site and customer',
     addSite: 'Add site',
     noSites: 'No sites yet. Add the address where the well is.',
     wells: 'Wells',

@@ -8,7 +8,7 @@ import { usePermission } from '../../store/session/hooks';
 
 const typeNames = { customer: 'Customer', site: 'Site', well: 'Well' } as const;
 
-interface ArchivableProps {
+export interface ArchivableProps {
   type: keyof CustomerRecords;
   record: { id: string; archived: boolean };
 }

@@ -55,11 +55,7 @@ export function SiteDetail({ route }: ScreenProps<'SiteDetail'>): ReactElement {
       ) : (
         <RowGroup>
           {wells.map(well => (
-            <WellRow
-              key={well.id}
-              well={well}
-              onPress={() => navigation.navigate('WellDetail', { wellId: well.id })}
-            />
+            <WellRow key={well.id} well={well} />
           ))}
         </RowGroup>
       )}

@@ -5,6 +5,7 @@ import { TwoPane } from '../../components/TwoPane';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { summarizePump } from '../../domain/equipment/wellContents';
 import { joinDetails } from '../../domain/format';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { useRecordsBy } from '../../store/records/hooks';
 import { VisitTimeline } from '../equipment/VisitTimeline';
@@ -16,17 +17,27 @@ import { ArchivedNotice, RecordMenu } from './RecordActions';
 import { useWellWithParents } from './useCustomerRecords';
 import { WellActions } from './WellActions';
 import { WellCard } from './WellCard';
+import { WellLocationSection } from './WellLocationSection';
 
 export function WellDetail({ route }: ScreenProps<'WellDetail'>): ReactElement {
   const { wellId } = route.params;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { isTwoPane } = useWindowLayout();
   const { well, site, customer } = useWellWithParents(wellId);
   const { settingDepthFt } = summarizePump(useRecordsBy('equipment', 'wellId', wellId));
 
   if (!well || !site) {
     return <UnavailableScreen title={t('customers.well')} reason="missing" />;
   }
+  // These come last on a phone, and fill the shorter pane on a tablet.
+  const secondarySections = (
+    <>
+      <WellSizingSection wellId={wellId} />
+      <WellCareSection wellId={wellId} />
+      <WellLocationSection site={site} />
+    </>
+  );
   return (
     <ScreenLayout
       title={well.name}
@@ -47,6 +58,7 @@ export function WellDetail({ route }: ScreenProps<'WellDetail'>): ReactElement {
           <>
             <WellCard well={well} pumpSetFt={settingDepthFt} />
             <WellActions well={well} customerId={site.customerId} />
+            {isTwoPane && secondarySections}
           </>
         }
         second={
@@ -55,8 +67,7 @@ export function WellDetail({ route }: ScreenProps<'WellDetail'>): ReactElement {
             <PulledSection wellId={wellId} />
             <VisitTimeline wellId={wellId} />
             <WellReadingsSection wellId={wellId} />
-            <WellSizingSection wellId={wellId} />
-            <WellCareSection wellId={wellId} />
+            {!isTwoPane && secondarySections}
           </>
         }
       />

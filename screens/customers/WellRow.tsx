@@ -2,13 +2,20 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
-import { RecordSyncBadge } from '../../components/RecordSyncBadge';
-import { StatusBadge } from '../../components/StatusBadge';
 import type { Well } from '../../domain/customers/records';
 import { formatNumber, joinDetails } from '../../domain/format';
+import { useAppNavigation } from '../../navigation/routes';
+import { RecordStateBadge } from './RecordStateBadge';
 
-export function WellRow({ well, onPress }: { well: Well; onPress(): void }): ReactElement {
+interface WellRowProps {
+  well: Well;
+  /** The default opens the well. */
+  onPress?(): void;
+}
+
+export function WellRow({ well, onPress }: WellRowProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   return (
     <ListRow
       title={well.name}
@@ -19,14 +26,8 @@ export function WellRow({ well, onPress }: { well: Well; onPress(): void }): Rea
         well.yieldGpm !== null && t('common.gpm', { value: formatNumber(well.yieldGpm) }),
       )}
       leading={<IconTile icon="water-outline" tone={well.archived ? 'neutral' : 'primary'} />}
-      trailing={
-        well.archived ? (
-          <StatusBadge label={t('customers.archive.badge')} />
-        ) : (
-          <RecordSyncBadge type="well" id={well.id} />
-        )
-      }
-      onPress={onPress}
+      trailing={<RecordStateBadge type="well" record={well} />}
+      onPress={onPress ?? (() => navigation.navigate('WellDetail', { wellId: well.id }))}
     />
   );
 }
