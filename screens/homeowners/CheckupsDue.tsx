@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Hairline } from '../../components/Card';
+import { Hairline, RowGroup } from '../../components/Card';
 import { SwitchRow } from '../../components/forms/SwitchField';
 import { ListPlaceholder } from '../../components/ListPlaceholder';
 import { ScreenLayout } from '../../components/ScreenLayout';
@@ -23,14 +23,14 @@ function ReminderSetting({ companyId }: { companyId: string }): ReactElement {
   const submit = useSubmitMutations();
   const settings = useRecord('wellCareSettings', companyId);
   return (
-    <Card>
+    <RowGroup>
       <SwitchRow
         label={t('homeowners.checkups.reminders')}
         hint={t('homeowners.checkups.remindersHint')}
         value={settings?.hasReminders ?? false}
         onChange={hasReminders => submit({ type: 'setCheckupReminders', input: { hasReminders } })}
       />
-    </Card>
+    </RowGroup>
   );
 }
 

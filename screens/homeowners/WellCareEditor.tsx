@@ -9,11 +9,12 @@ import { addMonths } from '../../domain/calendar';
 import { joinDetails } from '../../domain/format';
 import type { WellCareFields } from '../../domain/homeowners/records';
 import { useRecordEditor } from '../../hooks/useRecordEditor';
-import { useSubmitMutations } from '../../hooks/useSubmitMutations';
 import { useToday } from '../../hooks/useToday';
-import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../navigation/routes';
 import { useWellWithParents } from '../customers/useCustomerRecords';
+import { useDeleteAndGoBack } from '../wellTests/useDeleteAndGoBack';
 import { ConnectOffNotice } from './ConnectOffNotice';
+import { useImpliedDueDate } from './useImpliedDueDate';
 import { useWellCare } from './useWellCare';
 
 const intervalChoices = [1, 3, 6, 12, 18, 24, 36, 60];
@@ -22,8 +23,7 @@ const defaultIntervalMonths = 12;
 export function WellCareEditor({ route }: ScreenProps<'WellCareEditor'>): ReactElement {
   const { wellId, rejectedId } = route.params;
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const submit = useSubmitMutations();
+  const deleteAndGoBack = useDeleteAndGoBack();
   const today = useToday();
   const { well, customer } = useWellWithParents(wellId);
   const care = useWellCare(wellId);
@@ -39,12 +39,11 @@ export function WellCareEditor({ route }: ScreenProps<'WellCareEditor'>): ReactE
   });
   const { intervalMonths, dueDate } = editor.initialFields;
   const form = useForm({ defaultValues: { intervalMonths, dueDate } });
+  useImpliedDueDate(form, care);
 
   function handleStop(): void {
-    if (submit({ type: 'stopWellCare', input: { id: wellId } })) {
-      form.reset();
-      navigation.goBack();
-    }
+    form.reset();
+    deleteAndGoBack({ type: 'stopWellCare', input: { id: wellId } });
   }
 
   return (

@@ -3,7 +3,7 @@ import type { Mutation } from '../../domain/mutations';
 import { useSubmitMutations } from '../../hooks/useSubmitMutations';
 import { useAppNavigation } from '../../navigation/routes';
 
-/** Goes back in an effect, after the render that has removed the record's form and its discard guard. */
+/** Goes back in an effect, after the render that has removed or reset a form with a discard guard. */
 export function useDeleteAndGoBack(): (deletion: Mutation) => void {
   const navigation = useAppNavigation();
   const submit = useSubmitMutations();
