@@ -31,6 +31,7 @@ export const homeowners = {
     send: 'Send invite',
     sent: 'Invite sent to {{recipient}}',
   },
+  openCustomer: 'Open customer',
   photos: 'Photos',
   care: {
     title: 'Well care',

@@ -34,6 +34,7 @@ export const homeowners: Translation['homeowners'] = {
     send: 'Enviar invitación',
     sent: 'Invitación enviada a {{recipient}}',
   },
+  openCustomer: 'Ver cliente',
   photos: 'Fotos',
   care: {
     title: 'Cuidado del pozo',
@@ -57,8 +58,8 @@ export const homeowners: Translation['homeowners'] = {
     title: 'Revisiones pendientes',
     badge: 'Toca revisión',
     count_zero: 'Nada pendiente en {{dayCount}} días',
-    count_one: '1 pozo, en {{dayCount}} días o antes',
-    count_other: '{{formattedCount}} pozos, en {{dayCount}} días o antes',
+    count_one: '1 pozo, atrasado o a {{dayCount}} días o menos',
+    count_other: '{{formattedCount}} pozos, atrasados o a {{dayCount}} días o menos',
     dueOn: 'Pendiente · {{day}}',
     overdueSince: 'Atrasada · {{day}}',
     reminders: 'Avisar a los clientes',

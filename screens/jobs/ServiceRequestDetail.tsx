@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
 import { Card, RowGroup } from '../../components/Card';
-import { DetailText } from '../../components/DetailText';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { Section } from '../../components/Section';
 import { StatusBadge } from '../../components/StatusBadge';
+import { TwoPane } from '../../components/TwoPane';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { joinDetails } from '../../domain/format';
 import type { ServiceRequest } from '../../domain/jobs/records';
@@ -16,13 +16,33 @@ import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { useRecord } from '../../store/records/hooks';
 import { layout } from '../../styles/layout';
 import { ContactCard } from '../customers/ContactCard';
+import { SiteRow } from '../customers/SiteRow';
 import { useWellWithParents } from '../customers/useCustomerRecords';
+import { WellRow } from '../customers/WellRow';
 import { RequestPhotos } from '../homeowners/RequestPhotos';
 import { JobRow } from './JobRow';
 import { JobStatusBadge } from './JobStatusBadge';
 import { formatAge } from './jobText';
 
 const tonesByStatus = { new: 'primary', converted: 'success', closed: 'neutral' } as const;
+
+function MessageCard({ request }: { request: ServiceRequest }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <View style={layout.wrappingRow}>
+        <StatusBadge
+          tone={tonesByStatus[request.status]}
+          label={t(`jobs.requests.statuses.${request.status}`)}
+        />
+        {request.isNoWater && <StatusBadge tone="error" label={t('jobs.requests.noWater')} />}
+      </View>
+      <AppText variant="input" selectable>
+        {request.message}
+      </AppText>
+    </Card>
+  );
+}
 
 function RequestActions({ request }: { request: ServiceRequest }): ReactElement {
   const { id, customerId, wellId, status } = request;
@@ -53,6 +73,7 @@ function RequestActions({ request }: { request: ServiceRequest }): ReactElement 
 
 export function ServiceRequestDetail({ route }: ScreenProps<'ServiceRequestDetail'>): ReactElement {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const request = useRecord('serviceRequest', route.params.requestId);
   const customer = useRecord('customer', request?.customerId);
   const { well, site } = useWellWithParents(request?.wellId);
@@ -67,30 +88,38 @@ export function ServiceRequestDetail({ route }: ScreenProps<'ServiceRequestDetai
       subtitle={joinDetails(customer.name, formatAge(request.createdAt))}
       footer={request.status !== 'converted' && <RequestActions request={request} />}
     >
-      <Card>
-        <View style={layout.wrappingRow}>
-          <StatusBadge
-            tone={tonesByStatus[request.status]}
-            label={t(`jobs.requests.statuses.${request.status}`)}
-          />
-          {request.isNoWater && <StatusBadge tone="error" label={t('jobs.requests.noWater')} />}
-        </View>
-        <AppText variant="input" selectable>
-          {request.message}
-        </AppText>
-        <DetailText label={t('customers.well')} value={joinDetails(well?.name, site?.address)} />
-      </Card>
-      <RequestPhotos requestId={request.id} />
-      {job && (
-        <Section title={t('jobs.job')}>
-          <RowGroup>
-            <JobRow job={job} trailing={<JobStatusBadge status={job.status} />} />
-          </RowGroup>
-        </Section>
-      )}
-      <Section title={customer.name}>
-        <ContactCard customer={customer} />
-      </Section>
+      <TwoPane
+        first={
+          <>
+            <MessageCard request={request} />
+            <RequestPhotos requestId={request.id} />
+            {job && (
+              <Section title={t('jobs.job')}>
+                <RowGroup>
+                  <JobRow job={job} trailing={<JobStatusBadge status={job.status} />} />
+                </RowGroup>
+              </Section>
+            )}
+          </>
+        }
+        second={
+          <>
+            <Section
+              title={customer.name}
+              note={t('homeowners.openCustomer')}
+              onNotePress={() => navigation.navigate('CustomerDetail', { customerId: customer.id })}
+            >
+              <ContactCard customer={customer} />
+            </Section>
+            {well && site && (
+              <RowGroup>
+                <SiteRow site={site} />
+                <WellRow well={well} />
+              </RowGroup>
+            )}
+          </>
+        }
+      />
     </ScreenLayout>
   );
 }

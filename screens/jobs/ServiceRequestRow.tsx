@@ -4,6 +4,7 @@ import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { StatusBadge } from '../../components/StatusBadge';
 import { joinDetails } from '../../domain/format';
+import { formatRequestExcerpt } from '../../domain/homeowners/requestExcerpt';
 import type { ServiceRequest } from '../../domain/jobs/records';
 import { useAppNavigation } from '../../navigation/routes';
 import { useRecord } from '../../store/records/hooks';
@@ -16,7 +17,7 @@ export function ServiceRequestRow({ request }: { request: ServiceRequest }): Rea
   const isNew = request.status === 'new';
   return (
     <ListRow
-      title={request.message}
+      title={formatRequestExcerpt(request.message)}
       subtitle={joinDetails(customer?.name, formatAge(request.createdAt))}
       leading={
         <Icon name="chatbubble-ellipses-outline" size={24} color={isNew ? 'error' : 'muted'} />

@@ -72,10 +72,6 @@ main:not(:has(.pinned)) {
   padding-right: 24px;
 }
 .linked-row a {
-  display: -webkit-box;
-  overflow: hidden;
-  -webkit-box-orient: vertical;
-  -webkit-line-clamp: 2;
   color: inherit;
   font-weight: 600;
   text-decoration: none;

@@ -97,6 +97,7 @@ export async function loadRequestPage(
   const jobs = records.jobs.filter(job => job.id === request.jobId);
   return {
     request: summarizeRequest(request, records),
+    message: request.message,
     isNoWater: request.isNoWater,
     steps: requestSteps.map(step => ({ step, label: progressBadges[step].label })),
     nextVisit: summarizeNextVisit(jobs, records),

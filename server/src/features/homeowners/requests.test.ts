@@ -34,6 +34,17 @@ test('a request and its photo reach the office', async () => {
   expect((await owner.api.get(`/files/${fileId}`)).type).toBe('image/jpeg');
 });
 
+test("a long message is whole on the request's page, and shortened in a list", async () => {
+  const { browser } = await createCompanyWithHomeowner();
+  const id = randomUUID();
+  const message = `${'The pressure drops. '.repeat(10)}Please call first.`;
+
+  await browser.sendServiceRequest({ id, message });
+
+  expect((await browser.openPage(`requests/${id}`)).text).toContain(message);
+  expect((await browser.openPage('history')).text).toContain('The pressure drops…');
+});
+
 test('a form that is sent twice makes one request', async () => {
   const { owner, browser } = await createCompanyWithHomeowner();
   const id = randomUUID();

@@ -5,6 +5,7 @@ import type { Equipment, EquipmentType } from '@domain/equipment/records';
 import { isUnderWarranty } from '@domain/equipment/warranty';
 import { formatFullDate, formatNumber, joinDetails } from '@domain/format';
 import { getNextCheckup, type Checkup } from '@domain/homeowners/checkups';
+import { formatRequestExcerpt } from '@domain/homeowners/requestExcerpt';
 import { getRequestProgress, type RequestProgress } from '@domain/homeowners/requestProgress';
 import type { Job, ServiceRequest } from '@domain/jobs/records';
 import { isJobFinished } from '@domain/jobs/status';
@@ -124,7 +125,7 @@ export function summarizeRequest(
   );
   const sentOn = formatDayOfInstant(request.createdAt, records);
   return {
-    title: request.message,
+    title: formatRequestExcerpt(request.message),
     details: [joinDetails(getWellName(request.wellId, records), sentOn)],
     progress,
     badge: progressBadges[progress],
