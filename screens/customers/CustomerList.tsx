@@ -17,6 +17,7 @@ import { spacing } from '../../styles/tokens';
 import { ScanButton } from '../equipment/ScanButton';
 import { SerialMatches } from '../equipment/SerialMatches';
 import { CustomerRow } from './CustomerRow';
+import { useIsNarrow } from './useIsNarrow';
 
 function getInitial(entry: DirectoryEntry | undefined): string | undefined {
   return entry && (/^[a-z]/.exec(entry.sortKey)?.[0].toUpperCase() ?? '#');
@@ -31,6 +32,7 @@ export function CustomerList({ directory, footer }: CustomerListProps): ReactEle
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const refreshControl = useSyncRefreshControl();
+  const isNarrow = useIsNarrow();
   const [query, setQuery] = useState('');
   const { entries, isApproximate } = useMemo(
     () => searchDirectory(directory, query),
@@ -63,7 +65,7 @@ export function CustomerList({ directory, footer }: CustomerListProps): ReactEle
       <SearchField
         value={query}
         onChange={setQuery}
-        placeholder={t('customers.list.searchWithSerial')}
+        placeholder={t(isNarrow ? 'customers.list.search' : 'customers.list.searchWithSerial')}
         action={<ScanButton variant="plain" onScan={setQuery} />}
       />
       {isApproximate && entries.length > 0 && !hasSerialMatches && (

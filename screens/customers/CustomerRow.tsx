@@ -10,7 +10,6 @@ import type { CalendarDate } from '../../domain/calendar';
 import { findNearestVisit, type NearestVisit } from '../../domain/customers/nearestVisit';
 import { joinDetails } from '../../domain/format';
 import { useToday } from '../../hooks/useToday';
-import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { i18n } from '../../i18n';
 import type { DirectoryEntry } from '../../store/customers/directory';
 import { useRecordsBy } from '../../store/records/hooks';
@@ -19,6 +18,7 @@ import { spacing } from '../../styles/tokens';
 import { formatDate, formatDateAs } from '../../utils/format';
 import { AmountDueBadge } from '../billing/AmountDueBadge';
 import { CheckupDueBadge } from '../homeowners/CheckupDueBadge';
+import { useIsNarrow } from './useIsNarrow';
 
 function formatVisit({ date, isUpcoming }: NearestVisit, today: CalendarDate): string {
   if (!isUpcoming) {
@@ -40,25 +40,26 @@ export const CustomerRow = memo(function CustomerRow({
 }: CustomerRowProps): ReactElement {
   const { t } = useTranslation();
   const { customer, address, wellCount } = entry;
-  const { isLargeText } = useWindowLayout();
+  const isNarrow = useIsNarrow();
   const today = useToday();
   const visit = findNearestVisit(useRecordsBy('job', 'customerId', customer.id), today);
   const wellText =
     wellCount > 0
       ? t('customers.wellCount', { count: wellCount, formattedCount: wellCount })
       : t('customers.list.noWells');
+  const badges = (
+    <View style={isNarrow ? styles.badgesUnderText : styles.badges}>
+      <AmountDueBadge customerId={customer.id} />
+      <CheckupDueBadge customerId={customer.id} />
+      <RecordSyncBadge type="customer" id={customer.id} />
+    </View>
+  );
   return (
     <ListRow
       title={customer.name}
       subtitle={address || customer.phone}
       leading={<InitialsTile name={customer.name} />}
-      trailing={
-        <View style={[styles.badges, isLargeText && styles.badgesUnderText]}>
-          <AmountDueBadge customerId={customer.id} />
-          <CheckupDueBadge customerId={customer.id} />
-          <RecordSyncBadge type="customer" id={customer.id} />
-        </View>
-      }
+      trailing={!isNarrow && badges}
       onPress={() => onPress(customer.id)}
     >
       <View style={styles.wells}>
@@ -67,12 +68,13 @@ export const CustomerRow = memo(function CustomerRow({
           {joinDetails(wellText, visit && formatVisit(visit, today))}
         </AppText>
       </View>
+      {isNarrow && badges}
     </ListRow>
   );
 });
 
 const styles = StyleSheet.create({
   badges: { alignItems: 'flex-end', gap: spacing.tiny },
-  badgesUnderText: { alignItems: 'flex-start' },
+  badgesUnderText: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.tiny, marginTop: 2 },
   wells: { flexDirection: 'row', alignItems: 'center', gap: spacing.tiny },
 });

@@ -13,10 +13,10 @@ import { formatNumber } from '../../domain/format';
 import { usePalette } from '../../hooks/useThemedStyles';
 import { layout } from '../../styles/layout';
 import { maxFontScales } from '../../styles/tokens';
+import { useIsNarrow } from './useIsNarrow';
 
 const drawingWidth = 132;
 const narrowDrawingWidth = 96;
-const narrowWindowWidth = 360;
 const groundWidth = 104;
 const casing = { left: 32, width: 40, top: 10 };
 const casingRight = casing.left + casing.width;
@@ -121,6 +121,7 @@ function CrossSection({ geometry, height, width }: CrossSectionProps): ReactElem
 export function WellDrawing({ levels }: { levels: WellLevels }): ReactElement {
   const { t } = useTranslation();
   const window = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const fontScale = Math.min(Math.max(1, window.fontScale), maxFontScales.compact);
   const height = 216 * fontScale;
   const labelHeight = 24 * fontScale;
@@ -131,7 +132,7 @@ export function WellDrawing({ levels }: { levels: WellLevels }): ReactElement {
         <CrossSection
           geometry={geometry}
           height={height}
-          width={window.width / fontScale < narrowWindowWidth ? narrowDrawingWidth : drawingWidth}
+          width={isNarrow ? narrowDrawingWidth : drawingWidth}
         />
       </View>
       <View style={styles.labels}>

@@ -55,7 +55,7 @@ export function formatType(type: EquipmentType): string {
 export function formatItemTitle(item: EquipmentFields): string {
   const ratings = titleRatingsByType[item.type]
     .filter(name => item[name] !== null)
-    .map(name => `${formatRating(item, name)} ${getRatingUnit(name)}`);
+    .map(name => `${formatRating(item, name)}\u00a0${getRatingUnit(name)}`);
   return joinDetails(formatType(item.type), ratings.join(', '));
 }
 
