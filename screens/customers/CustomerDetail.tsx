@@ -6,6 +6,7 @@ import { Section } from '../../components/Section';
 import { TwoPane } from '../../components/TwoPane';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { toCalendarDate } from '../../domain/calendar';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { useRecord } from '../../store/records/hooks';
 import { useCompany, usePermission } from '../../store/session/hooks';
@@ -24,6 +25,7 @@ export function CustomerDetail({ route }: ScreenProps<'CustomerDetail'>): ReactE
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { timeZone } = useCompany();
+  const { isTwoPane } = useWindowLayout();
   const canEdit = usePermission('customers.edit');
   const customer = useRecord('customer', customerId);
   const sites = useCustomerSites(customerId);
@@ -63,13 +65,14 @@ export function CustomerDetail({ route }: ScreenProps<'CustomerDetail'>): ReactE
               ))}
               {sites.length === 0 && <EmptySectionText text={t('customers.detail.noSites')} />}
             </Section>
+            {isTwoPane && <HomeownerLinkSection customerId={customerId} />}
           </>
         }
         second={
           <>
             <CustomerJobsSection customerId={customerId} />
             <CustomerBillingSection customerId={customerId} />
-            <HomeownerLinkSection customerId={customerId} />
+            {!isTwoPane && <HomeownerLinkSection customerId={customerId} />}
           </>
         }
       />

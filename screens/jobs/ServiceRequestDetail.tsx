@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ActionButton } from '../../components/ActionButton';
+import { ActionButton, ButtonRow } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
 import { Card, RowGroup } from '../../components/Card';
 import { ScreenLayout } from '../../components/ScreenLayout';
@@ -57,17 +57,17 @@ function RequestActions({ request }: { request: ServiceRequest }): ReactElement 
   }
 
   return (
-    <>
+    <ButtonRow>
+      {status === 'new' && (
+        <ActionButton title={t('jobs.requests.close')} variant="secondary" onPress={handleClose} />
+      )}
       <ActionButton
         title={t('jobs.requests.convert')}
         onPress={() =>
           navigation.navigate('NewJob', { customerId, wellId: wellId ?? undefined, requestId: id })
         }
       />
-      {status === 'new' && (
-        <ActionButton title={t('jobs.requests.close')} variant="secondary" onPress={handleClose} />
-      )}
-    </>
+    </ButtonRow>
   );
 }
 

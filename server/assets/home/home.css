@@ -272,6 +272,10 @@ input[type='file'] {
   margin-top: 4px;
   line-height: 1.4;
 }
+/* Moves to the next line whole, and wraps only when it is wider than a line. */
+.phone-number {
+  display: inline-block;
+}
 .message {
   white-space: pre-line;
 }
