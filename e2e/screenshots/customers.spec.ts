@@ -1,5 +1,4 @@
 import { test } from '../support/fixtures';
-import { openWell } from '../support/phone';
 
 test.beforeEach(async ({ phone, backend }) => phone.launch(await backend.openDemoSession('ray')));
 
@@ -16,6 +15,8 @@ test('customers', async ({ phone, capture }) => {
   await capture('customers-site');
   await phone.tapText('House well');
   await capture('customers-well');
+  await phone.getButton(/^Dana Whitfield/).scrollIntoViewIfNeeded();
+  await capture('customers-well-end');
   await phone.tap('More actions');
   await capture('customers-well-menu');
   await phone.tap('Edit well');
@@ -26,31 +27,20 @@ test('customers', async ({ phone, capture }) => {
   await capture('customers-discard');
 });
 
-test('sizing', async ({ phone, capture }) => {
-  await openWell(phone);
-  await phone.tap('Size pump');
-  await capture('sizing-blank');
-  await phone.fill({ Flow: '10', 'Rise to tank': '15', 'Pipe length': '300' });
-  await capture('sizing-matches');
-  await phone.getButton(/Pedrollo.*match/).scrollIntoViewIfNeeded();
-  await capture('sizing-locked');
-  await phone.tap(/Grundfos · 10S10-15/);
-  await capture('sizing-pump');
-  await phone.tap('Back');
-  await phone.tap('Pipe: 1″ PE');
-  await capture('sizing-pipe');
-  await phone.tap('Close');
-  await phone.tap('Back');
-  await phone.tap(/10S10-15.*267 ft/);
-  await capture('sizing-saved');
-});
-
-test('price book', async ({ phone, capture }) => {
+test('choosing a well', async ({ phone, capture }) => {
   await phone.openTab('More');
-  await phone.tapText('Price book');
-  await capture('setup-price-book');
-  await phone.tapText('Service call');
-  await capture('setup-price-item');
+  await phone.tap(/Size a pump/);
+  await phone.fill({
+    Flow: '10',
+    'Pumping level': '120',
+    'Rise to tank': '15',
+    'Pipe length': '300',
+  });
+  await phone.tap('Save without a pump');
+  await capture('customers-picker');
+  await phone.tap(/Abbott Dairy/);
+  await phone.getText('Choose a well').waitFor();
+  await capture('customers-well-picker');
 });
 
 test('offline', async ({ phone, capture }) => {
@@ -94,4 +84,8 @@ test('editors and the archive', async ({ phone, capture }) => {
   await phone.page.getByRole('searchbox').fill('zzzz');
   await phone.tap(/^Archived customers/);
   await capture('customers-archived');
+  await phone.tapText('Abbott Dairy');
+  await phone.tap(/Restore/);
+  await phone.tap('Back');
+  await capture('customers-archived-empty');
 });
