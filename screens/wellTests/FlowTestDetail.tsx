@@ -64,12 +64,6 @@ export function FlowTestDetail({ route }: ScreenProps<'FlowTestDetail'>): ReactE
             {status !== 'finished' && <TimerCard test={test} phase={status} />}
             <ResultsCard {...records} />
             <DrawdownCard {...records} />
-          </>
-        }
-        second={
-          <>
-            <MeasurementSection {...records} phase="pumping" />
-            {status !== 'pumping' && <MeasurementSection {...records} phase="recovery" />}
             {test.notes ? (
               <Section title={t('wellTests.notes')}>
                 <Card>
@@ -77,6 +71,12 @@ export function FlowTestDetail({ route }: ScreenProps<'FlowTestDetail'>): ReactE
                 </Card>
               </Section>
             ) : null}
+          </>
+        }
+        second={
+          <>
+            <MeasurementSection {...records} phase="pumping" />
+            {status !== 'pumping' && <MeasurementSection {...records} phase="recovery" />}
             {tester && (
               <AppText variant="secondary">
                 {t('wellTests.test.testedBy', { name: tester.name })}
