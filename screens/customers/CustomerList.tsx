@@ -8,6 +8,7 @@ import { ListPlaceholder } from '../../components/ListPlaceholder';
 import { Notice } from '../../components/Notice';
 import { SearchField } from '../../components/SearchField';
 import { useSyncRefreshControl } from '../../components/useSyncRefreshControl';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { useAppNavigation } from '../../navigation/routes';
 import type { DirectoryEntry } from '../../store/customers/directory';
 import { searchDirectory } from '../../store/customers/search';
@@ -17,7 +18,6 @@ import { spacing } from '../../styles/tokens';
 import { ScanButton } from '../equipment/ScanButton';
 import { SerialMatches } from '../equipment/SerialMatches';
 import { CustomerRow } from './CustomerRow';
-import { useIsNarrow } from './useIsNarrow';
 
 function getInitial(entry: DirectoryEntry | undefined): string | undefined {
   return entry && (/^[a-z]/.exec(entry.sortKey)?.[0].toUpperCase() ?? '#');
@@ -32,7 +32,7 @@ export function CustomerList({ directory, footer }: CustomerListProps): ReactEle
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const refreshControl = useSyncRefreshControl();
-  const isNarrow = useIsNarrow();
+  const { isNarrow } = useWindowLayout();
   const [query, setQuery] = useState('');
   const { entries, isApproximate } = useMemo(
     () => searchDirectory(directory, query),

@@ -10,6 +10,7 @@ import type { CalendarDate } from '../../domain/calendar';
 import { findNearestVisit, type NearestVisit } from '../../domain/customers/nearestVisit';
 import { joinDetails } from '../../domain/format';
 import { useToday } from '../../hooks/useToday';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { i18n } from '../../i18n';
 import type { DirectoryEntry } from '../../store/customers/directory';
 import { useRecordsBy } from '../../store/records/hooks';
@@ -18,7 +19,6 @@ import { spacing } from '../../styles/tokens';
 import { formatDate, formatDateAs } from '../../utils/format';
 import { AmountDueBadge } from '../billing/AmountDueBadge';
 import { CheckupDueBadge } from '../homeowners/CheckupDueBadge';
-import { useIsNarrow } from './useIsNarrow';
 
 function formatVisit({ date, isUpcoming }: NearestVisit, today: CalendarDate): string {
   if (!isUpcoming) {
@@ -40,7 +40,7 @@ export const CustomerRow = memo(function CustomerRow({
 }: CustomerRowProps): ReactElement {
   const { t } = useTranslation();
   const { customer, address, wellCount } = entry;
-  const isNarrow = useIsNarrow();
+  const { isNarrow, isLargeText } = useWindowLayout();
   const today = useToday();
   const visit = findNearestVisit(useRecordsBy('job', 'customerId', customer.id), today);
   const wellText =
@@ -58,7 +58,7 @@ export const CustomerRow = memo(function CustomerRow({
     <ListRow
       title={customer.name}
       subtitle={address || customer.phone}
-      leading={<InitialsTile name={customer.name} />}
+      leading={!isLargeText && <InitialsTile name={customer.name} />}
       trailing={!isNarrow && badges}
       onPress={() => onPress(customer.id)}
     >

@@ -11,9 +11,9 @@ import {
 } from '../../domain/customers/wellDrawing';
 import { formatNumber } from '../../domain/format';
 import { usePalette } from '../../hooks/useThemedStyles';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { layout } from '../../styles/layout';
 import { maxFontScales } from '../../styles/tokens';
-import { useIsNarrow } from './useIsNarrow';
 
 const drawingWidth = 132;
 const narrowDrawingWidth = 96;
@@ -121,7 +121,7 @@ function CrossSection({ geometry, height, width }: CrossSectionProps): ReactElem
 export function WellDrawing({ levels }: { levels: WellLevels }): ReactElement {
   const { t } = useTranslation();
   const window = useWindowDimensions();
-  const isNarrow = useIsNarrow();
+  const { isNarrow } = useWindowLayout();
   const fontScale = Math.min(Math.max(1, window.fontScale), maxFontScales.compact);
   const height = 216 * fontScale;
   const labelHeight = 24 * fontScale;

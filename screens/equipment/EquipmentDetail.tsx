@@ -18,6 +18,7 @@ import { ratingNamesByType } from '../../domain/equipment/ratings';
 import type { Equipment } from '../../domain/equipment/records';
 import { joinDetails } from '../../domain/format';
 import { useToggle } from '../../hooks/useToggle';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRecord } from '../../store/records/hooks';
 import { layout } from '../../styles/layout';
@@ -36,6 +37,7 @@ import { WarrantyBadge } from './WarrantyBadge';
 
 function ItemCard({ item }: { item: Equipment }): ReactElement {
   const { t } = useTranslation();
+  const { isNarrow } = useWindowLayout();
   const tone = item.status === 'installed' ? 'primary' : 'neutral';
   return (
     <Card>
@@ -54,7 +56,7 @@ function ItemCard({ item }: { item: Equipment }): ReactElement {
       <Hairline />
       <View style={styles.ratings}>
         {ratingNamesByType[item.type].map(name => (
-          <View key={name} style={styles.rating}>
+          <View key={name} style={[styles.rating, isNarrow && styles.halfWidth]}>
             <MetricTile
               label={t(`equipment.fields.${name}`)}
               value={formatRating(item, name)}
@@ -120,5 +122,6 @@ export function EquipmentDetail({ route }: ScreenProps<'EquipmentDetail'>): Reac
 const styles = StyleSheet.create({
   ratings: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.small },
   rating: { minWidth: '33%', paddingRight: spacing.small },
+  halfWidth: { minWidth: '50%' },
   photo: { height: 200, borderRadius: radii.card },
 });

@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { equipmentTypes, type EquipmentType } from '../../domain/equipment/records';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { layout } from '../../styles/layout';
 import { radii, sizes, spacing } from '../../styles/tokens';
 import type { Palette } from '../../theme';
@@ -18,6 +19,7 @@ interface TypeGridProps {
 export function TypeGrid({ value, onChange }: TypeGridProps): ReactElement {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
+  const { isLargeText } = useWindowLayout();
   return (
     <View role="radiogroup" aria-label={t('equipment.fields.type')} style={layout.wrappingRow}>
       {equipmentTypes.map(type => {
@@ -31,6 +33,7 @@ export function TypeGrid({ value, onChange }: TypeGridProps): ReactElement {
             onPress={() => onChange(type)}
             style={({ pressed }) => [
               styles.option,
+              isLargeText && styles.halfWidth,
               isSelected && styles.selected,
               pressed && layout.pressed,
             ]}
@@ -61,5 +64,6 @@ const createStyles = (palette: Palette) =>
       borderRadius: radii.control,
       backgroundColor: palette.surface,
     },
+    halfWidth: { minWidth: '47%' },
     selected: { borderColor: palette.primary, backgroundColor: palette.primaryTint },
   });
