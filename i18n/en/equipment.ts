@@ -9,7 +9,7 @@ export const equipment = {
     pipe: 'Pipe',
   },
   units: { volts: 'V', gallons: 'gal', gauge: 'AWG' },
-  phases: { single: 'Single', three: 'Three phase' },
+  phases: { single: 'Single', three: 'Three' },
   fields: {
     type: 'Type',
     make: 'Make',

@@ -11,7 +11,7 @@ export const customers: Translation['customers'] = {
   wellCount_other: '{{formattedCount}} pozos',
   list: {
     none: 'Aún no hay clientes',
-    search: 'Nombre, teléfono o dirección',
+    search: 'Nombre, tel. o dirección',
     searchWithSerial: 'Nombre, tel., dirección o serie',
     add: 'Agregar cliente',
     emptyTitle: 'Agregue su primer cliente',

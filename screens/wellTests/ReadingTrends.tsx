@@ -52,11 +52,13 @@ export function ReadingTrends({ readings }: { readings: WellReading[] }): ReactE
 
   return (
     <>
-      <FilterChips
-        options={availableNames.map(value => ({ value, label: getLabel(value) }))}
-        value={chartName}
-        onChange={setChosenName}
-      />
+      {availableNames.length > 1 && (
+        <FilterChips
+          options={availableNames.map(value => ({ value, label: getLabel(value) }))}
+          value={chartName}
+          onChange={setChosenName}
+        />
+      )}
       <Card>
         <LineChart
           layOut={size =>

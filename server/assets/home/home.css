@@ -121,7 +121,7 @@ main:not(:has(.pinned)) {
   display: flex;
 }
 .well-drawing svg {
-  width: min(132px, 38%);
+  width: clamp(72px, 100% - 184px, 132px);
   fill: none;
 }
 .well-drawing .ground {
