@@ -52,7 +52,7 @@ test('a forgotten PIN is recovered by sign-in, and an unsent change survives', a
   backend,
 }) => {
   await turnOnAppLock(phone, '4829');
-  await phone.setOffline(true);
+  await phone.page.route('/sync', route => route.abort());
   await phone.tap('Back');
   await phone.tap('Back');
   await phone.tap(/Olive Owner/);
@@ -63,7 +63,7 @@ test('a forgotten PIN is recovered by sign-in, and an unsent change survives', a
   await phone.tap('Forgot your PIN?');
   await phone.tap('Sign in again');
   await phone.fill({ Email: owner.account.email, Password: owner.password });
-  await phone.setOffline(false);
+  await phone.page.unroute('/sync');
   await phone.tap('Sign in');
   await phone.fill({ '6-digit code': await backend.readCode(owner.smsPhone) });
   await phone.tap('Verify');
@@ -74,6 +74,16 @@ test('a forgotten PIN is recovered by sign-in, and an unsent change survives', a
   await expect
     .poll(async () => (await owner.call('GET', `/members/${owner.memberId}`)).name)
     .toBe('Olive Dalton');
+});
+
+test('PIN recovery cannot end the session offline', async ({ phone }) => {
+  await turnOnAppLock(phone, '4829');
+  await phone.setOffline(true);
+  await leaveAppFor(phone, 5);
+
+  await phone.tap('Forgot your PIN?');
+
+  await expect(phone.getButton('Sign in again')).toBeDisabled();
 });
 
 test('the dark theme also applies at sign-in after a restart', async ({ phone }) => {

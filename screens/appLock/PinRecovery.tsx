@@ -17,6 +17,7 @@ interface PinRecoveryProps {
   onCancel?(): void;
 }
 
+/** Signing in again ends the session, so offline it would leave the member with no way in. */
 export function PinRecovery({ title, onCancel }: PinRecoveryProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
@@ -36,6 +37,7 @@ export function PinRecovery({ title, onCancel }: PinRecoveryProps): ReactElement
       <ErrorNotice text={request.errorText} />
       <ActionButton
         title={t('appLock.recovery.signIn')}
+        isDisabled={isOffline}
         isLoading={request.isPending}
         onPress={request.run}
       />
