@@ -137,6 +137,14 @@ describe('a device', () => {
     return devices.find(device => !device.isCurrent).id;
   }
 
+  test('is listed first on itself', async () => {
+    const { api, otherApi } = await createAccount();
+
+    const responses = [await api.get('/account/security'), await otherApi.get('/account/security')];
+
+    expect(responses.map(({ body }) => body.devices[0].isCurrent)).toEqual([true, true]);
+  });
+
   test('is signed out by revoking it', async () => {
     const account = await createAccount();
 

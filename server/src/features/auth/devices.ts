@@ -28,6 +28,7 @@ function isNotDeactivated({
   );
 }
 
+/** The device of `session` is first, and the others follow by their last use. */
 export async function listDevices(database: Database, session: Session): Promise<Device[]> {
   const rows = await database
     .selectFrom('sessions')
@@ -35,6 +36,7 @@ export async function listDevices(database: Database, session: Session): Promise
     .where('userId', '=', session.userId)
     .where('lastUsedAt', '>', new Date(Date.now() - sessionIdleTimeoutMs).toISOString())
     .where(isNotDeactivated)
+    .orderBy(eb => eb('id', '=', session.id), 'desc')
     .orderBy('lastUsedAt', 'desc')
     .execute();
   return rows.map(row => ({ ...row, isCurrent: row.id === session.id }));
