@@ -16,8 +16,8 @@ export const team = {
     used: '{{usedCount}} of {{seatCount}}',
     free: '{{count}} free',
     full: 'Plan is full',
-    fullHint:
-      'Every seat is taken. Add seats to your plan on the web, revoke an invite, or deactivate someone.',
+    add: 'Add seats',
+    fullHint: 'Every seat is taken. Add one, revoke an invite, or deactivate someone.',
     members_one: '{{count}} member',
     members_other: '{{count}} members',
     invites_one: '{{count}} invite waiting',
@@ -69,7 +69,7 @@ export const team = {
     warning:
       'Make sure that it is really {{name}} asking. We tell them and every owner that you did this.',
     submit: 'Reset and show code',
-    handOver:
+    instructions:
       'Give this code to {{name}} in person or on a call, not by email. They sign in with their password, enter it, and set up two-step sign-in again.',
     shownOnce: 'It is shown only now. If it gets lost, reset again.',
   },

@@ -69,7 +69,7 @@ export const auth: Translation['auth'] = {
     alreadyMember: 'Ya pertenece a una empresa, así que no puede usar esta invitación.',
     code: 'Código de invitación',
     codeHint: 'Está en su correo de invitación. También puede abrir el enlace de ese correo.',
-    invitedAs: 'Le invitó como {{role}}',
+    invitedAs: 'Invitación para el puesto de {{role}}',
     submit: 'Unirme a la empresa',
     createInstead: 'Registrar mi empresa',
   },

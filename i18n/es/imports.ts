@@ -6,19 +6,19 @@ export const imports: Translation['imports'] = {
   kinds: { customers: 'Clientes', items: 'Precios' },
   intro: {
     customers: {
-      title: 'Traiga a sus clientes',
+      title: 'Importe sus clientes',
       message:
         'Con sus sitios, pozos, bombas y saldos pendientes. Use un archivo de Jobber, Housecall Pro o QuickBooks, o su propia hoja de cálculo.',
     },
     items: {
-      title: 'Traiga sus precios',
+      title: 'Importe sus precios',
       message:
         'Use la lista de productos y servicios de QuickBooks, o su propia hoja con un nombre y un precio en cada fila.',
     },
   },
   formats: 'CSV, texto con tabulaciones o Excel (.xlsx), hasta 20 MB',
-  previewPromise: 'Verá una vista previa antes de agregar nada',
-  silencePromise: 'Sus clientes no reciben mensajes',
+  previewFirst: 'Nada se agrega sin una vista previa',
+  noMessages: 'Sus clientes no reciben mensajes',
   chooseFile: 'Elegir un archivo',
   uploading: 'Enviando el archivo',
   reading: 'Leyendo el archivo',
@@ -44,8 +44,8 @@ export const imports: Translation['imports'] = {
   nothingNew: 'Todo lo de este archivo ya está en Wellhead.',
   nothingUsable: 'No se puede agregar nada. Vea abajo las filas omitidas.',
   noNameColumn: 'Ninguna columna está asignada al nombre.',
-  unusedColumns_one: '{{count}} columna no se importa.',
-  unusedColumns_other: '{{count}} columnas no se importan.',
+  unusedColumns_one: '{{count}} columna no se importará.',
+  unusedColumns_other: '{{count}} columnas no se importarán.',
   reviewColumns: 'Revisar',
   running: 'Agregando sus registros',
   runningHint: 'Puede salir de esta pantalla. La importación continúa.',

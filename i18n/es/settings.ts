@@ -20,7 +20,7 @@ export const settings: Translation['settings'] = {
   accounting: 'Contabilidad',
   export: 'Exportar para su contador',
   plan: 'Administrar plan',
-  planHint: 'Usuarios y complementos, en la web',
+  planHint: 'Lugares y complementos, en la web',
   help: 'Ayuda',
   profile: {
     title: 'Su perfil',

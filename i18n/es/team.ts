@@ -19,8 +19,8 @@ export const team: Translation['team'] = {
     used: '{{usedCount}} de {{seatCount}}',
     free: '{{count}} sin usar',
     full: 'Plan lleno',
-    fullHint:
-      'No quedan lugares. Agregue más a su plan en la web, cancele una invitación o desactive a alguien.',
+    add: 'Agregar lugares',
+    fullHint: 'No quedan lugares. Agregue uno, cancele una invitación o desactive a alguien.',
     members_one: '{{count}} miembro',
     members_other: '{{count}} miembros',
     invites_one: '{{count}} invitación pendiente',
@@ -72,7 +72,7 @@ export const team: Translation['team'] = {
     warning:
       'Asegúrese de que quien lo pide sea {{name}}. Avisaremos a esa persona y a todos los dueños que usted lo hizo.',
     submit: 'Restablecer y ver código',
-    handOver:
+    instructions:
       'Dé este código a {{name}} en persona o por llamada, no por correo. Debe iniciar sesión con su contraseña, ingresarlo y configurar de nuevo la verificación en dos pasos.',
     shownOnce: 'Solo se muestra ahora. Si se pierde, restablezca otra vez.',
   },

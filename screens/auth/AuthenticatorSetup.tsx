@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { layout } from '../../styles/layout';
 import { openExternalUrl } from '../../utils/externalLinks';
 import { QrCode } from './QrCode';
 
@@ -13,8 +14,10 @@ export function AuthenticatorSetup({ secret, uri }: { secret: string; uri: strin
     <Card>
       <QrCode text={uri} label={t('auth.code.qrCode')} />
       <View>
-        <AppText variant="secondary">{t('auth.code.setupKey')}</AppText>
-        <AppText variant="amount" selectable testID="setup-key">
+        <AppText variant="secondary" style={layout.centeredText}>
+          {t('auth.code.setupKey')}
+        </AppText>
+        <AppText variant="amount" selectable style={styles.setupKey} testID="setup-key">
           {secret.replace(/(.{4})(?!$)/g, '$1 ')}
         </AppText>
       </View>
@@ -28,3 +31,8 @@ export function AuthenticatorSetup({ secret, uri }: { secret: string; uri: strin
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // Narrow enough that the eight groups of the key wrap into even lines.
+  setupKey: { maxWidth: 210, alignSelf: 'center', textAlign: 'center' },
+});

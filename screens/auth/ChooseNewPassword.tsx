@@ -6,6 +6,7 @@ import { Notice } from '../../components/Notice';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { useApi } from '../../store/hooks';
+import { formatWrappableEmail } from '../../utils/emailText';
 import { CodeField, parseCode } from './CodeField';
 import { NewPasswordField } from './NewPasswordField';
 import { StepScreen } from './StepScreen';
@@ -31,7 +32,7 @@ export function ChooseNewPassword({ route }: ScreenProps<'ChooseNewPassword'>): 
       submitTitle={t('common.continue')}
       onSubmit={handleSubmit}
     >
-      <AppText>{t('auth.confirmEmail.message', { email })}</AppText>
+      <AppText>{t('auth.confirmEmail.message', { email: formatWrappableEmail(email) })}</AppText>
       <CodeField hint={t('auth.confirmEmail.hint')} onSubmit={() => form.setFocus('newPassword')} />
       <NewPasswordField />
       <Notice tone="primary" text={t('auth.passwordReset.nextStep')} />

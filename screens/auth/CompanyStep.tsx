@@ -6,6 +6,7 @@ import { OverflowMenu } from '../../components/MenuSheet';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { signOut } from '../../store/session/actions';
+import { formatWrappableEmail } from '../../utils/emailText';
 import { StepScreen, type StepScreenProps } from './StepScreen';
 
 interface CompanyStepProps<Values extends FieldValues> extends StepScreenProps<Values> {
@@ -21,7 +22,7 @@ export function CompanyStep<Values extends FieldValues>(
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
-  const email = useAppSelector(state => state.session.account?.email ?? '');
+  const email = formatWrappableEmail(useAppSelector(state => state.session.account?.email ?? ''));
   return (
     <StepScreen
       {...stepProps}

@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { useApi } from '../../store/hooks';
+import { formatWrappableEmail } from '../../utils/emailText';
 import { CodeField, parseCode } from './CodeField';
 import { StepScreen } from './StepScreen';
 
@@ -32,7 +33,7 @@ export function ConfirmEmail({ route }: ScreenProps<'ConfirmEmail'>): ReactEleme
       submitTitle={t('common.continue')}
       onSubmit={handleSubmit}
     >
-      <AppText>{t('auth.confirmEmail.message', { email })}</AppText>
+      <AppText>{t('auth.confirmEmail.message', { email: formatWrappableEmail(email) })}</AppText>
       <CodeField hint={t('auth.confirmEmail.hint')} onSubmit={handleSubmit} />
     </StepScreen>
   );

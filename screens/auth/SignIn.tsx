@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
 import { BrandMark } from '../../components/BrandMark';
+import { FieldScrollView } from '../../components/forms/FieldScrollView';
 import { Form } from '../../components/forms/Form';
 import { PasswordField } from '../../components/forms/PasswordField';
 import { SubmitButton } from '../../components/forms/SubmitButton';
@@ -41,7 +42,7 @@ export function SignIn(): ReactElement {
   return (
     <KeyboardAvoidingView behavior="padding" style={layout.fill}>
       <SafeAreaView style={layout.fill}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <FieldScrollView contentStyle={styles.content}>
           <View style={styles.brand}>
             <BrandMark size={72} />
             <AppText role="heading" variant="headline" color="primary">
@@ -78,7 +79,7 @@ export function SignIn(): ReactElement {
               navigation.navigate('ForgotPassword', { email: form.getValues('email') })
             }
           />
-        </ScrollView>
+        </FieldScrollView>
       </SafeAreaView>
     </KeyboardAvoidingView>
   );

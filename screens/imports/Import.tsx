@@ -32,7 +32,7 @@ function Introduction({ kind }: { kind: ImportKind }): ReactElement {
         {t(`imports.intro.${kind}.title`)}
       </AppText>
       <AppText color="muted">{t(`imports.intro.${kind}.message`)}</AppText>
-      {(['formats', 'previewPromise', 'silencePromise'] as const).map(fact => (
+      {(['formats', 'previewFirst', 'noMessages'] as const).map(fact => (
         <View key={fact} style={layout.row}>
           <Icon name="checkmark-circle" color="success" />
           <AppText style={layout.shrink}>{t(`imports.${fact}`)}</AppText>

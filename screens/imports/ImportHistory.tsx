@@ -1,5 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
@@ -8,10 +7,10 @@ import { Section } from '../../components/Section';
 import { StatusBadge } from '../../components/StatusBadge';
 import { joinDetails } from '../../domain/format';
 import { useDateFormat } from '../../hooks/useDateFormat';
+import { useFocusedRequest } from '../../hooks/useFocusedRequest';
 import { useAppNavigation } from '../../navigation/routes';
-import { useApi } from '../../store/hooks';
+import type { ApiClient } from '../../services/apiClient';
 import type { Tone } from '../../styles/tokens';
-import { formatError } from '../../utils/errorText';
 import type { ImportSummary } from './importApi';
 
 const tonesByStatus: Record<ImportSummary['status'], Tone> = {
@@ -22,31 +21,27 @@ const tonesByStatus: Record<ImportSummary['status'], Tone> = {
   undone: 'neutral',
 };
 
+function loadHistory(api: ApiClient): Promise<ImportSummary[]> {
+  return api.get('/imports', {});
+}
+
 /** Renders nothing until the company has started an import. */
 export function ImportHistory(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const api = useApi();
   const { formatDayOfInstant } = useDateFormat();
-  const [summaries, setSummaries] = useState<ImportSummary[]>([]);
-  const [errorText, setErrorText] = useState<string | null>(null);
+  const { data: summaries, errorText, reload } = useFocusedRequest(loadHistory);
 
-  const loadHistory = useCallback(() => {
-    setErrorText(null);
-    api.get('/imports', {}).then(setSummaries, error => setErrorText(formatError(error)));
-  }, [api]);
-  useFocusEffect(loadHistory);
-
-  if (!errorText && summaries.length === 0) {
+  if (!errorText && !summaries?.length) {
     return null;
   }
   return (
     <Section title={t('imports.history')}>
       {errorText ? (
-        <RetryNotice text={errorText} onRetry={loadHistory} />
+        <RetryNotice text={errorText} onRetry={reload} />
       ) : (
         <RowGroup>
-          {summaries.map(({ id, fileName, kind, status, createdAt }) => (
+          {summaries?.map(({ id, fileName, kind, status, createdAt }) => (
             <ListRow
               key={id}
               title={fileName}

@@ -5,6 +5,7 @@ import { ActionButton } from '../../components/ActionButton';
 import { ErrorNotice, Notice } from '../../components/Notice';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { TwoPane } from '../../components/TwoPane';
 import { formatNumber } from '../../domain/format';
 import type { ImportField } from '../../domain/imports/fields';
 import { useRequest } from '../../hooks/useRequest';
@@ -115,11 +116,15 @@ export function ImportPreview({ summary, onChange }: ImportPreviewProps): ReactE
           onChange={handleFieldsChange}
         />
       ) : (
-        <>
-          {addedCount > 0 && <RecordCounts title={t('imports.toAdd')} summary={summary} />}
-          <PreviewNotices summary={summary} onReviewColumns={() => setTab('columns')} />
-          <RowResults summary={summary} />
-        </>
+        <TwoPane
+          first={
+            <>
+              {addedCount > 0 && <RecordCounts title={t('imports.toAdd')} summary={summary} />}
+              <PreviewNotices summary={summary} onReviewColumns={() => setTab('columns')} />
+            </>
+          }
+          second={<RowResults summary={summary} />}
+        />
       )}
     </ScreenLayout>
   );

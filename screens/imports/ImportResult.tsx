@@ -6,6 +6,7 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { ListPlaceholder } from '../../components/ListPlaceholder';
 import { ErrorNotice, Notice } from '../../components/Notice';
 import { ScreenLayout } from '../../components/ScreenLayout';
+import { TwoPane } from '../../components/TwoPane';
 import { useRequest } from '../../hooks/useRequest';
 import { useToggle } from '../../hooks/useToggle';
 import { useAppNavigation } from '../../navigation/routes';
@@ -42,14 +43,18 @@ function Outcome({ summary }: { summary: ImportSummary }): ReactElement {
     );
   }
   return (
-    <>
-      <Notice tone="success" text={t('imports.done')} />
-      <RecordCounts title={t('imports.added')} summary={summary} />
-      {skippedCount > 0 && (
-        <Notice tone="warning" text={t('imports.doneWithSkipped', { count: skippedCount })} />
-      )}
-      <RowResults summary={summary} />
-    </>
+    <TwoPane
+      first={
+        <>
+          <Notice tone="success" text={t('imports.done')} />
+          <RecordCounts title={t('imports.added')} summary={summary} />
+          {skippedCount > 0 && (
+            <Notice tone="warning" text={t('imports.doneWithSkipped', { count: skippedCount })} />
+          )}
+        </>
+      }
+      second={<RowResults summary={summary} />}
+    />
   );
 }
 

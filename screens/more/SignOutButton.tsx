@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { ErrorNotice } from '../../components/Notice';
 import { useRequest } from '../../hooks/useRequest';
 import { useToggle } from '../../hooks/useToggle';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -19,6 +20,7 @@ export function SignOutButton(): ReactElement {
   const request = useRequest(() => dispatch(signOut()));
   return (
     <>
+      <ErrorNotice text={request.errorText} />
       <ActionButton
         title={t('auth.signOut')}
         icon="log-out-outline"

@@ -7,10 +7,12 @@ import { LoadingRows } from '../../components/LoadingRows';
 import { RetryNotice } from '../../components/RetryNotice';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { Section } from '../../components/Section';
+import { TwoPane } from '../../components/TwoPane';
 import { useFocusedRequest } from '../../hooks/useFocusedRequest';
 import { useAppNavigation } from '../../navigation/routes';
 import type { ApiClient, ApiSchemas } from '../../services/apiClient';
 import { useAppSelector } from '../../store/hooks';
+import { formatWrappableEmail } from '../../utils/emailText';
 import { DeviceRow } from './DeviceRow';
 
 function loadSecurity(api: ApiClient): Promise<ApiSchemas['AccountSecurity']> {
@@ -61,30 +63,34 @@ export function AccountSecurity(): ReactElement {
   const email = useAppSelector(state => state.session.account?.email);
   const { data: security, errorText, reload } = useFocusedRequest(loadSecurity);
   return (
-    <ScreenLayout title={t('security.title')} subtitle={email}>
+    <ScreenLayout title={t('security.title')} subtitle={email && formatWrappableEmail(email)}>
       {errorText && <RetryNotice text={errorText} onRetry={reload} />}
       {!security && !errorText && <LoadingRows />}
       {security && (
-        <>
-          <SignInSection security={security} />
-          <Section title={t('security.devices.title')}>
-            <RowGroup>
-              {security.devices.map(device => (
-                <DeviceRow key={device.id} device={device} onRevoked={reload} />
-              ))}
-            </RowGroup>
-          </Section>
-          <Section title={t('security.account')}>
-            <RowGroup>
-              <ListRow
-                title={t('security.deletion.title')}
-                titleColor="error"
-                leading={<IconTile icon="trash-outline" tone="error" />}
-                onPress={() => navigate('DeleteAccount')}
-              />
-            </RowGroup>
-          </Section>
-        </>
+        <TwoPane
+          first={<SignInSection security={security} />}
+          second={
+            <>
+              <Section title={t('security.devices.title')}>
+                <RowGroup>
+                  {security.devices.map(device => (
+                    <DeviceRow key={device.id} device={device} onRevoked={reload} />
+                  ))}
+                </RowGroup>
+              </Section>
+              <Section title={t('security.account')}>
+                <RowGroup>
+                  <ListRow
+                    title={t('security.deletion.title')}
+                    titleColor="error"
+                    leading={<IconTile icon="trash-outline" tone="error" />}
+                    onPress={() => navigate('DeleteAccount')}
+                  />
+                </RowGroup>
+              </Section>
+            </>
+          }
+        />
       )}
     </ScreenLayout>
   );

@@ -35,7 +35,7 @@ export function NewRecoveryCodes({ codes, onSaved }: NewRecoveryCodesProps): Rea
       <AppText>{t('security.recovery.purpose')}</AppText>
       <Notice tone="warning" text={t('security.recovery.shownOnce')} />
       <Card>
-        <View style={layout.wrappingRow}>
+        <View style={styles.codes}>
           {codes.map(code => (
             <AppText
               key={code}
@@ -60,4 +60,8 @@ export function NewRecoveryCodes({ codes, onSaved }: NewRecoveryCodesProps): Rea
   );
 }
 
-const styles = StyleSheet.create({ code: { minWidth: 158, flexGrow: 1, textAlign: 'center' } });
+const styles = StyleSheet.create({
+  // At most two columns, so that the ten codes fill every row.
+  codes: { ...layout.wrappingRow, maxWidth: 400, alignSelf: 'center' },
+  code: { minWidth: 158, flexGrow: 1, textAlign: 'center' },
+});

@@ -35,7 +35,7 @@ export function FeedbackPhotosField(): ReactElement {
       hint={t('settings.feedback.photosHint', { count: maxFeedbackPhotoCount })}
       errorText={addRequest.errorText ?? removeRequest.errorText ?? fieldState.error?.message}
     >
-      <View style={layout.wrappingRow}>
+      <View style={[layout.wrappingRow, fileIds.length > 0 && styles.photos]}>
         {fileIds.map((fileId, index) => (
           <View key={fileId}>
             <StoredImage
@@ -73,6 +73,7 @@ export function FeedbackPhotosField(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  photos: { marginBottom: spacing.small },
   photo: { width: 136, height: 136, borderRadius: radii.card },
   removeButton: { position: 'absolute', top: spacing.tiny, right: spacing.tiny },
 });

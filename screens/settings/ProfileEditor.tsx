@@ -8,6 +8,7 @@ import { useRecordEditor } from '../../hooks/useRecordEditor';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRecord } from '../../store/records/hooks';
 import { useActor } from '../../store/session/hooks';
+import { formatWrappableEmail } from '../../utils/emailText';
 import { trimValues } from '../../utils/formValues';
 
 export function ProfileEditor({ route }: ScreenProps<'ProfileEditor'>): ReactElement {
@@ -24,7 +25,7 @@ export function ProfileEditor({ route }: ScreenProps<'ProfileEditor'>): ReactEle
   return (
     <FormScreen
       title={t('settings.profile.title')}
-      subtitle={member?.email}
+      subtitle={member && formatWrappableEmail(member.email)}
       form={form}
       onSave={values => editor.save(trimValues(values))}
     >

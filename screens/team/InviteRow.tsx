@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { MenuSheet } from '../../components/MenuSheet';
@@ -11,6 +12,8 @@ import { useDateFormat } from '../../hooks/useDateFormat';
 import { useToggle } from '../../hooks/useToggle';
 import { usePermission } from '../../store/session/hooks';
 import { useServerAction } from '../../hooks/useServerAction';
+import { layout } from '../../styles/layout';
+import { formatWrappableEmail } from '../../utils/emailText';
 
 export function InviteRow({ invite }: { invite: Invite }): ReactElement {
   const { id, email, role, sentAt } = invite;
@@ -22,21 +25,22 @@ export function InviteRow({ invite }: { invite: Invite }): ReactElement {
   return (
     <>
       <ListRow
-        title={email}
+        title={formatWrappableEmail(email)}
         subtitle={joinDetails(
           t(`common.roles.${role}`),
           t('team.invite.sentOn', { day: formatDayOfInstant(sentAt) }),
         )}
         leading={<IconTile icon="mail-outline" tone="warning" />}
-        trailing={
-          !isInvitePending(invite, new Date()) && (
-            <StatusBadge tone="error" label={t('team.invite.expired')} />
-          )
-        }
         onPress={canEdit ? menu.open : undefined}
-      />
+      >
+        {!isInvitePending(invite, new Date()) && (
+          <View style={layout.row}>
+            <StatusBadge tone="error" label={t('team.invite.expired')} />
+          </View>
+        )}
+      </ListRow>
       <MenuSheet
-        title={email}
+        title={formatWrappableEmail(email)}
         isOpen={menu.isOpen}
         onClose={menu.close}
         items={[

@@ -5,10 +5,12 @@ import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { ScreenLayout } from '../../components/ScreenLayout';
+import { TwoPane } from '../../components/TwoPane';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRecord } from '../../store/records/hooks';
 import { usePermission } from '../../store/session/hooks';
+import { formatWrappableEmail } from '../../utils/emailText';
 import { startCall, startEmail } from '../../utils/externalLinks';
 import { MemberKioskSection } from '../kiosk/MemberKioskSection';
 import { MemberAccess } from './MemberAccess';
@@ -28,33 +30,43 @@ export function MemberDetail({ route }: ScreenProps<'MemberDetail'>): ReactEleme
   const hasAccount = email !== '';
   return (
     <ScreenLayout title={name} subtitle={t('team.title')} body="refresh">
-      {!active && (
-        <Notice
-          tone="warning"
-          text={t(hasAccount ? 'team.member.isDeactivated' : 'team.member.isDeleted')}
-        />
-      )}
-      {hasAccount && (
-        <RowGroup>
-          <ListRow
-            title={email}
-            leading={<IconTile icon="mail-outline" />}
-            hasChevron={false}
-            onPress={() => startEmail(email)}
-          />
-          {phone !== '' && (
-            <ListRow
-              title={phone}
-              leading={<IconTile icon="call-outline" />}
-              hasChevron={false}
-              onPress={() => startCall(phone)}
-            />
-          )}
-        </RowGroup>
-      )}
-      <MemberAssignments member={member} />
-      {canEdit && active && <MemberKioskSection memberId={member.id} />}
-      {canEdit && hasAccount && <MemberAccess member={member} />}
+      <TwoPane
+        first={
+          <>
+            {!active && (
+              <Notice
+                tone="warning"
+                text={t(hasAccount ? 'team.member.isDeactivated' : 'team.member.isDeleted')}
+              />
+            )}
+            {hasAccount && (
+              <RowGroup>
+                <ListRow
+                  title={formatWrappableEmail(email)}
+                  leading={<IconTile icon="mail-outline" />}
+                  hasChevron={false}
+                  onPress={() => startEmail(email)}
+                />
+                {phone !== '' && (
+                  <ListRow
+                    title={phone}
+                    leading={<IconTile icon="call-outline" />}
+                    hasChevron={false}
+                    onPress={() => startCall(phone)}
+                  />
+                )}
+              </RowGroup>
+            )}
+          </>
+        }
+        second={
+          <>
+            <MemberAssignments member={member} />
+            {canEdit && active && <MemberKioskSection memberId={member.id} />}
+            {canEdit && hasAccount && <MemberAccess member={member} />}
+          </>
+        }
+      />
     </ScreenLayout>
   );
 }

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InitialsTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
-import { StatusBadge } from '../../components/StatusBadge';
 import type { Member } from '../../domain/company/records';
 import { joinDetails } from '../../domain/format';
 import { useAppNavigation } from '../../navigation/routes';
@@ -18,9 +17,12 @@ export function MemberRow({ member }: { member: Member }): ReactElement {
     <ListRow
       title={member.name}
       titleColor={member.active ? 'text' : 'muted'}
-      subtitle={joinDetails(t(`common.roles.${member.role}`), crew?.name)}
+      subtitle={joinDetails(
+        member.id === memberId && t('team.you'),
+        t(`common.roles.${member.role}`),
+        crew?.name,
+      )}
       leading={<InitialsTile name={member.name} />}
-      trailing={member.id === memberId && <StatusBadge tone="primary" label={t('team.you')} />}
       onPress={() => navigate('MemberDetail', { memberId: member.id })}
     />
   );

@@ -14,6 +14,7 @@ import { useRecords } from '../../store/records/hooks';
 import { useCompany, usePermission } from '../../store/session/hooks';
 import { syncRequested } from '../../store/sync/slice';
 import { showSuccessToast } from '../../utils/toasts';
+import { useOpenWebAccount } from '../settings/useOpenWebAccount';
 import { RoleOptions } from './RoleOptions';
 
 interface InviteValues {
@@ -26,6 +27,7 @@ export function NewInvite(): ReactElement {
   const dispatch = useAppDispatch();
   const api = useApi();
   const canEdit = usePermission('team.edit');
+  const openWebAccount = useOpenWebAccount();
   const { plan } = useCompany();
   const { usedCount } = calculateSeatUsage(useRecords('member'), useRecords('invite'), new Date());
   const form = useForm<InviteValues>({ defaultValues: { email: '', role: 'tech' } });
@@ -47,7 +49,14 @@ export function NewInvite(): ReactElement {
       submitTitle={t('team.invite.send')}
       onSave={handleSave}
     >
-      {usedCount >= plan.seats && <Notice tone="warning" text={t('team.seats.fullHint')} />}
+      {usedCount >= plan.seats && (
+        <Notice
+          tone="warning"
+          text={t('team.seats.fullHint')}
+          trailingText={t('team.seats.add')}
+          onPress={openWebAccount}
+        />
+      )}
       <TextField
         name="email"
         label={t('auth.email')}

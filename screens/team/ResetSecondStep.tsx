@@ -52,7 +52,7 @@ export function ResetSecondStep({ route }: ScreenProps<'ResetSecondStep'>): Reac
             {resetCode}
           </AppText>
         </Card>
-        <AppText>{t('team.reset.handOver', { name })}</AppText>
+        <AppText>{t('team.reset.instructions', { name })}</AppText>
         <Notice tone="warning" text={t('team.reset.shownOnce')} />
       </ScreenLayout>
     );

@@ -4,6 +4,7 @@ import { ActionButton } from '../../components/ActionButton';
 import { RowGroup } from '../../components/Card';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { Section } from '../../components/Section';
+import { TwoPane } from '../../components/TwoPane';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
 import type { Member } from '../../domain/company/records';
 import { calculateSeatUsage } from '../../domain/team/seats';
@@ -50,30 +51,43 @@ export function Team(): ReactElement {
   }
   return (
     <ScreenLayout title={t('team.title')} subtitle={company.name} body="refresh">
-      <SeatCard
-        usage={calculateSeatUsage(members, invites, new Date())}
-        seatCount={company.plan.seats}
-      />
-      {canEdit && (
-        <ActionButton
-          title={t('team.invite.title')}
-          icon="person-add-outline"
-          onPress={() => navigate('NewInvite')}
-        />
-      )}
-      {invites.length > 0 && (
-        <Section title={t('team.invited')}>
-          <RowGroup>
-            {sortByText(invites, invite => invite.email).map(invite => (
-              <InviteRow key={invite.id} invite={invite} />
-            ))}
-          </RowGroup>
-        </Section>
-      )}
-      <MemberSection title={t('team.members')} members={members.filter(member => member.active)} />
-      <MemberSection
-        title={t('team.deactivated')}
-        members={members.filter(member => !member.active)}
+      <TwoPane
+        first={
+          <>
+            <SeatCard
+              usage={calculateSeatUsage(members, invites, new Date())}
+              seatCount={company.plan.seats}
+            />
+            {canEdit && (
+              <ActionButton
+                title={t('team.invite.title')}
+                icon="person-add-outline"
+                onPress={() => navigate('NewInvite')}
+              />
+            )}
+            {invites.length > 0 && (
+              <Section title={t('team.invited')}>
+                <RowGroup>
+                  {sortByText(invites, invite => invite.email).map(invite => (
+                    <InviteRow key={invite.id} invite={invite} />
+                  ))}
+                </RowGroup>
+              </Section>
+            )}
+          </>
+        }
+        second={
+          <>
+            <MemberSection
+              title={t('team.members')}
+              members={members.filter(member => member.active)}
+            />
+            <MemberSection
+              title={t('team.deactivated')}
+              members={members.filter(member => !member.active)}
+            />
+          </>
+        }
       />
     </ScreenLayout>
   );
