@@ -1,13 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { TOTP } from 'otpauth';
 import { test } from '../support/fixtures';
+import { readSetupKey } from '../support/team';
 
 test('sign-up and setup', async ({ phone, backend, capture }) => {
-  const email = `${randomUUID().slice(0, 8)}@example.com`;
+  const email = `ray.${randomUUID().slice(0, 8)}@daltonwellandpump.example`;
   await phone.launch();
   await capture('auth-sign-in');
   await phone.fill({ Email: email, Password: 'wrong' });
   await phone.tap('Sign in');
+  await phone.getText(/do not match/).waitFor();
   await capture('auth-sign-in-error');
   await phone.tap('Create an account');
   await phone.fill({ 'Your name': 'Ray Dalton', Email: email, Password: 'short' });
@@ -22,7 +24,7 @@ test('sign-up and setup', async ({ phone, backend, capture }) => {
   await capture('auth-second-step');
   await phone.tapText('Authenticator app');
   await phone.tap('Continue');
-  const secret = (await phone.page.getByTestId('setup-key').textContent()).replaceAll(' ', '');
+  const secret = await readSetupKey(phone);
   await capture('auth-authenticator');
   await phone.fill({ '6-digit code': new TOTP({ secret }).generate() });
   await phone.tap('Verify');
@@ -31,6 +33,9 @@ test('sign-up and setup', async ({ phone, backend, capture }) => {
   await phone.tap('I saved them');
   await phone.fill({ 'Company name': 'Dalton Wells' });
   await capture('auth-create-company');
+  await phone.tap(/^Time zone/);
+  await capture('auth-time-zone');
+  await phone.tap('Close');
   await phone.tap('Create company');
   await phone.tap('Add a logo');
   await phone.pickImage(() => phone.tap('Choose from library'), 'e2e/files/logo.png');

@@ -11,11 +11,16 @@ const file = buildCsvFile('Hill Country wells and customers, all years (final co
   ',512-555-0118,3 Farm Rd 12,,,,,',
 ]);
 
+/** Changes what the app reads when it polls an import, since a small file finishes at once. */
+function overrideImport({ page }, fields) {
+  return page.route('/imports/*', async route => {
+    const summary = await (await route.fetch()).json();
+    await route.fulfill({ json: { ...summary, ...fields } });
+  });
+}
+
 test('importing a spreadsheet', async ({ phone, backend, capture }) => {
   await openImport(phone, await backend.createOwner());
-  await phone.tap('Back');
-  await capture('imports-0-entry');
-  await phone.tap('Import a spreadsheet');
   await chooseFile(phone, buildCsvFile('empty.csv', ['Name']));
   await phone.getText(/nothing to import/).waitFor();
   await capture('imports-1-refused');
@@ -30,9 +35,11 @@ test('importing a spreadsheet', async ({ phone, backend, capture }) => {
   await phone.tap(/^Route/);
   await capture('imports-5-fields');
   await phone.tapText('Customer notes');
+  await overrideImport(phone, { status: 'running', progress: 0.45 });
   await phone.tap('Import 2 rows');
-  await phone.getText('Adding your records').waitFor();
+  await phone.getText('45%').waitFor();
   await capture('imports-6-running');
+  await phone.page.unrouteAll({ behavior: 'wait' });
   await phone.getText('Lee Brandt').waitFor();
   await capture('imports-7-done');
   await phone.tap('Undo import');
@@ -44,6 +51,21 @@ test('importing a spreadsheet', async ({ phone, backend, capture }) => {
   await capture('imports-9-history');
   await phone.setOffline(true);
   await capture('imports-offline');
+});
+
+test('price items, with unknown titles and a failed run', async ({ phone, backend, capture }) => {
+  await openImport(phone, await backend.createOwner());
+  await phone.tapText('Price items');
+  await chooseFile(phone, buildCsvFile('prices.csv', ['What,Price', 'Check valve,42']));
+  await phone.getText(/has no item name/).waitFor();
+  await capture('imports-items-no-name');
+  await phone.tap(/No column is matched/);
+  await phone.tap(/^What/);
+  await phone.tapText('Item name');
+  await overrideImport(phone, { status: 'failed' });
+  await phone.tap('Import 1 row');
+  await phone.getText('Not everything was added').waitFor();
+  await capture('imports-failed');
 });
 
 test.describe('in Spanish', () => {

@@ -1,4 +1,4 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomBytes, randomInt } from 'node:crypto';
 import express, { Router } from 'express';
 import { insertUser } from '../../dev/demo/demoCompany';
 import { demoPassword } from '../../dev/demo/logins';
@@ -7,6 +7,15 @@ import { addMember, createCompany } from '../../src/features/company/membership'
 import { runCompanyWrite } from '../../src/records/companyWrite';
 import { selectRecords } from '../../src/records/recordQueries';
 import { recordTables } from '../../src/records/recordTables';
+
+/** Unique, and like a real address, because screenshots show it. */
+function generateEmail(name) {
+  const firstName = name
+    .toLowerCase()
+    .split(' ')[0]
+    .replace(/[^a-z]/g, '');
+  return `${firstName}.${randomBytes(4).toString('hex')}@example.com`;
+}
 
 /** Lets the end-to-end tests arrange members and read PostgreSQL without going through the app. */
 export function createFixtureRouter(services) {
@@ -33,7 +42,7 @@ export function createFixtureRouter(services) {
       const smsPhone = `+1737${randomInt(2_000_000, 9_999_999)}`;
       const userId = await insertUser(services, {
         name,
-        email: `${randomUUID()}@example.com`,
+        email: generateEmail(name),
         smsPhone,
         role,
       });
