@@ -137,7 +137,7 @@ describe('a device', () => {
     return devices.find(device => !device.isCurrent).id;
   }
 
-  test('is listed first on itself', async () => {
+  test('is first in the list that it requests', async () => {
     const { api, otherApi } = await createAccount();
 
     const responses = [await api.get('/account/security'), await otherApi.get('/account/security')];
