@@ -10,7 +10,7 @@ import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { useAppDispatch } from '../../store/hooks';
 import { saveThemePreference, type ThemePreference } from '../../store/preferences/themePreference';
 import { layout } from '../../styles/layout';
-import { radii, spacing } from '../../styles/tokens';
+import { maxFontScales, radii, spacing } from '../../styles/tokens';
 import type { Palette } from '../../theme';
 
 const options: { value: ThemePreference; icon: IconName }[] = [
@@ -47,7 +47,7 @@ export function ThemeTiles(): ReactElement {
               ]}
             >
               <Icon name={icon} size={24} color={color} />
-              <AppText variant="rowTitle" color={color}>
+              <AppText variant="rowTitle" color={color} maxFontSizeMultiplier={maxFontScales.title}>
                 {t(`settings.themes.${value}`)}
               </AppText>
             </Pressable>

@@ -24,7 +24,7 @@ export function SeatCard({
   const freeCount = Math.max(0, seatCount - usedCount);
   return (
     <Card>
-      <View style={layout.spreadRow}>
+      <View style={styles.summary}>
         <View>
           <AppText variant="secondary">{t('team.seats.title')}</AppText>
           <AppText variant="headline">{t('team.seats.used', { usedCount, seatCount })}</AppText>
@@ -52,6 +52,7 @@ export function SeatCard({
 
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
+    summary: { ...layout.spreadRow, flexWrap: 'wrap' },
     track: {
       height: 8,
       flexDirection: 'row',
