@@ -52,7 +52,7 @@ test('a forgotten PIN is recovered by sign-in, and an unsent change survives', a
   backend,
 }) => {
   await turnOnAppLock(phone, '4829');
-  await phone.page.route('/sync', route => route.abort());
+  await phone.page.route('/sync', route => route.fulfill({ status: 503 }));
   await phone.tap('Back');
   await phone.tap('Back');
   await phone.tap(/Olive Owner/);
