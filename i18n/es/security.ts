@@ -29,7 +29,7 @@ export const security: Translation['security'] = {
     saved: 'Ya los guardé',
   },
   devices: {
-    title: 'Dispositivos con sesión',
+    title: 'Sesiones abiertas',
     unnamed: 'Dispositivo sin nombre',
     current: 'Este dispositivo',
     lastUsed: 'Último uso: {{day}}',
@@ -42,7 +42,7 @@ export const security: Translation['security'] = {
   deletion: {
     title: 'Eliminar cuenta',
     message:
-      'Esto elimina para siempre su acceso, su correo y su teléfono, y cierra todas sus sesiones. No cancela una suscripción comprada en la tienda de apps de su teléfono.',
+      'Esto elimina para siempre su acceso, su correo y su número, y cierra todas sus sesiones. No cancela una suscripción comprada en la tienda de apps de su teléfono.',
     leavesCompany:
       '{{companyName}} conserva sus registros, con el nombre de usted en sus trabajos, facturas y horas anteriores.',
     closesCompany:

@@ -58,7 +58,7 @@ export const team: Translation['team'] = {
     deactivated: '{{name}} ya no tiene acceso',
     confirmTitle: '¿Desactivar a {{name}}?',
     confirmMessage:
-      'Su acceso termina ahora. Cuando su teléfono se conecte, borrará los registros de la empresa y los cambios que no haya enviado, salvo sus marcas de entrada y salida. Su trabajo anterior se conserva, y puede reactivar a esta persona después.',
+      'Esta persona pierde el acceso ahora. Al conectarse, su teléfono borrará los registros de la empresa y los cambios sin enviar, salvo las marcas de entrada y salida. Su trabajo anterior se conserva, y puede reactivarla después.',
     confirmSelfMessage:
       'Su acceso termina ahora, y este teléfono borra los registros de la empresa. Solo otro dueño puede devolverle el acceso.',
     reactivate: 'Reactivar',
