@@ -32,7 +32,7 @@ export function AppLockSettings(): ReactElement {
   });
 
   return (
-    <ScreenLayout title={t('appLock.title')}>
+    <ScreenLayout isSingleColumn title={t('appLock.title')}>
       <RowGroup>
         <SwitchRow
           label={t('appLock.requirePin')}

@@ -33,6 +33,6 @@ export function AuthenticatorSetup({ secret, uri }: { secret: string; uri: strin
 }
 
 const styles = StyleSheet.create({
-  // Narrow enough that the eight groups of the key wrap into even lines.
+  // Narrow enough that the eight groups of the key wrap into two similar lines.
   setupKey: { maxWidth: 210, alignSelf: 'center', textAlign: 'center' },
 });

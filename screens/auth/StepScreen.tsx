@@ -19,7 +19,11 @@ export function StepScreen<Values extends FieldValues>(
   const { form, submitTitle, onSubmit, children, ...heading } = props;
   return (
     <Form form={form}>
-      <ScreenLayout {...heading} footer={<SubmitButton title={submitTitle} onPress={onSubmit} />}>
+      <ScreenLayout
+        isSingleColumn
+        {...heading}
+        footer={<SubmitButton title={submitTitle} onPress={onSubmit} />}
+      >
         {children}
       </ScreenLayout>
     </Form>

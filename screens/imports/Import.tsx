@@ -99,7 +99,7 @@ export function Import({ route }: ScreenProps<'Import'>): ReactElement {
     </View>
   );
   return (
-    <ScreenLayout title={t('imports.title')} footer={footer}>
+    <ScreenLayout isSingleColumn title={t('imports.title')} footer={footer}>
       <SegmentedControl
         options={importKinds.map(value => ({ value, label: t(`imports.kinds.${value}`) }))}
         value={kind}

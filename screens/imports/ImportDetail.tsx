@@ -26,7 +26,7 @@ export function ImportDetail({ route }: ScreenProps<'ImportDetail'>): ReactEleme
     return <ImportResult summary={summary} onChange={setSummary} />;
   }
   return (
-    <ScreenLayout title={t('imports.titles.running')} subtitle={summary.fileName}>
+    <ScreenLayout isSingleColumn title={t('imports.titles.running')} subtitle={summary.fileName}>
       <Card>
         <ImportProgress label={t('imports.running')} progress={summary.progress} />
         <AppText variant="secondary">{t('imports.runningHint')}</AppText>

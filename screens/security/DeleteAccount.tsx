@@ -43,6 +43,7 @@ function DeletionForm({ companyName, closesCompany }: DeletionFormProps): ReactE
   return (
     <Form form={form}>
       <ScreenLayout
+        isSingleColumn
         title={t('security.deletion.title')}
         footer={
           <>

@@ -22,6 +22,7 @@ export function NewRecoveryCodes({ codes, onSaved }: NewRecoveryCodesProps): Rea
   );
   return (
     <ScreenLayout
+      isSingleColumn
       icon="help-buoy-outline"
       title={t('security.recovery.title')}
       footer={

@@ -15,11 +15,11 @@ function formatCityName(timeZone: string): string {
 export function TimeZoneField(): ReactElement {
   const { t } = useTranslation();
   const selectedZone: string = useWatch({ name: 'timeZone' });
-  const namedOptions = namedTimeZones.map(value => ({
-    value: value as string,
-    label: t(`setup.timeZone.names.${value}`),
-    detail: formatCityName(value),
-  }));
+  const namedOptions = namedTimeZones.map(value => {
+    const label = t(`setup.timeZone.names.${value}`);
+    const cityName = formatCityName(value);
+    return { value: value as string, label, detail: cityName === label ? undefined : cityName };
+  });
   const otherOptions = [...new Set([selectedZone, getDeviceTimeZone()])]
     .filter(value => !namedOptions.some(option => option.value === value))
     .map(value => ({ value, label: formatCityName(value) }));

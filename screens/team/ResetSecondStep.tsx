@@ -35,6 +35,7 @@ export function ResetSecondStep({ route }: ScreenProps<'ResetSecondStep'>): Reac
   if (resetCode) {
     return (
       <ScreenLayout
+        isSingleColumn
         {...heading}
         footer={<ActionButton title={t('common.done')} onPress={navigation.goBack} />}
       >
