@@ -44,7 +44,12 @@ export function PumpBrands(): ReactElement {
     );
   }
   return (
-    <ScreenLayout title={t('brands.title')} subtitle={t('brands.subtitle')} body="refresh">
+    <ScreenLayout
+      title={t('brands.title')}
+      subtitle={t('brands.subtitle')}
+      body="refresh"
+      isSingleColumn
+    >
       <PlanBrandNotice />
       <RowGroup>
         {brands.map(brand => (

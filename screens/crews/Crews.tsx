@@ -58,6 +58,7 @@ export function Crews(): ReactElement {
       title={t('crews.title')}
       subtitle={t('crews.subtitle')}
       body="refresh"
+      isSingleColumn
       actions={<IconAction icon="add" label={t('crews.add')} onPress={handleAdd} />}
     >
       {activeCrews.length === 0 && (

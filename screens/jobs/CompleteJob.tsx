@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../components/Card';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { TextField } from '../../components/forms/TextField';
-import { TwoPane } from '../../components/TwoPane';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
 import type { Mutation } from '../../domain/mutations';
 import type { ScreenProps } from '../../navigation/routes';
@@ -40,13 +39,6 @@ export function CompleteJob({ route }: ScreenProps<'CompleteJob'>): ReactElement
   if (!job) {
     return <UnavailableScreen title={t('jobs.job')} reason="missing" />;
   }
-  const signatureFields = (
-    <>
-      <TextField name="signerName" label={t('jobs.signature.signerName')} kind="name" />
-      <SignatureField name="svgPath" />
-    </>
-  );
-
   return (
     <FormScreen
       title={t('jobs.actions.complete')}
@@ -55,21 +47,16 @@ export function CompleteJob({ route }: ScreenProps<'CompleteJob'>): ReactElement
       submitTitle={t('jobs.actions.confirmComplete')}
       onSave={handleSave}
     >
-      {lines.length === 0 ? (
-        signatureFields
-      ) : (
-        <TwoPane
-          first={
-            <RowGroup>
-              {lines.map(line => (
-                <LineRow key={line.id} line={line} />
-              ))}
-              <SubtotalRow lines={lines} />
-            </RowGroup>
-          }
-          second={signatureFields}
-        />
+      {lines.length > 0 && (
+        <RowGroup>
+          {lines.map(line => (
+            <LineRow key={line.id} line={line} />
+          ))}
+          <SubtotalRow lines={lines} />
+        </RowGroup>
       )}
+      <TextField name="signerName" label={t('jobs.signature.signerName')} kind="name" />
+      <SignatureField name="svgPath" />
     </FormScreen>
   );
 }

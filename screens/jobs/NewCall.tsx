@@ -6,7 +6,6 @@ import { RowGroup } from '../../components/Card';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { InitialsTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
-import { TwoPane } from '../../components/TwoPane';
 import type { Mutation } from '../../domain/mutations';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { useAppDispatch, useAppSelector, usePlatform } from '../../store/hooks';
@@ -60,29 +59,6 @@ export function NewCall({ route }: ScreenProps<'NewCall'>): ReactElement {
     dispatch(submitMutations([...customerMutations, ...buildNewJobMutations(values, ids)]));
   }
 
-  const callerFields = existingCustomer ? (
-    <>
-      <RowGroup>
-        <ListRow
-          title={existingCustomer.name}
-          subtitle={existingCustomer.phone}
-          leading={<InitialsTile name={existingCustomer.name} />}
-          trailing={
-            <ActionButton
-              title={t('jobs.newCall.changeCustomer')}
-              variant="plain"
-              isCompact
-              onPress={() => selectCustomer(null)}
-            />
-          }
-        />
-      </RowGroup>
-      <LocationFieldset customerId={existingCustomer.id} />
-    </>
-  ) : (
-    <CallerFieldset onSelectCustomer={selectCustomer} />
-  );
-
   return (
     <FormScreen
       title={t('jobs.newCall.title')}
@@ -92,15 +68,30 @@ export function NewCall({ route }: ScreenProps<'NewCall'>): ReactElement {
       onSave={handleSave}
       onSaved={() => navigation.replace('JobDetail', { jobId })}
     >
-      <TwoPane
-        first={
-          <>
-            {callerFields}
-            <ProblemFieldset />
-          </>
-        }
-        second={<ScheduleFieldset />}
-      />
+      {existingCustomer ? (
+        <>
+          <RowGroup>
+            <ListRow
+              title={existingCustomer.name}
+              subtitle={existingCustomer.phone}
+              leading={<InitialsTile name={existingCustomer.name} />}
+              trailing={
+                <ActionButton
+                  title={t('jobs.newCall.changeCustomer')}
+                  variant="plain"
+                  isCompact
+                  onPress={() => selectCustomer(null)}
+                />
+              }
+            />
+          </RowGroup>
+          <LocationFieldset customerId={existingCustomer.id} />
+        </>
+      ) : (
+        <CallerFieldset onSelectCustomer={selectCustomer} />
+      )}
+      <ProblemFieldset />
+      <ScheduleFieldset />
     </FormScreen>
   );
 }

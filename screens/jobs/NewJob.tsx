@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormScreen } from '../../components/forms/FormScreen';
-import { TwoPane } from '../../components/TwoPane';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
 import type { NewJobInput } from '../../domain/jobs/jobDetailRules';
 import type { ServiceRequest } from '../../domain/jobs/records';
@@ -81,15 +80,9 @@ export function NewJob({ route }: ScreenProps<'NewJob'>): ReactElement {
       onSave={handleSave}
       onSaved={() => navigation.replace('JobDetail', { jobId })}
     >
-      <TwoPane
-        first={
-          <>
-            <LocationFieldset customerId={customer.id} />
-            <ProblemFieldset />
-          </>
-        }
-        second={<ScheduleFieldset />}
-      />
+      <LocationFieldset customerId={customer.id} />
+      <ProblemFieldset />
+      <ScheduleFieldset />
     </FormScreen>
   );
 }

@@ -8,7 +8,6 @@ import { FieldRow } from '../../components/forms/FieldFrame';
 import { TextField } from '../../components/forms/TextField';
 import { Section } from '../../components/Section';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { TwoPane } from '../../components/TwoPane';
 import { getFlowRange } from '../../domain/pumps/companyCurves';
 import {
   canDrawCurve,
@@ -34,8 +33,8 @@ export function CurveRowFields(): ReactElement {
     clearErrors();
   }
 
-  const pointFields = (
-    <>
+  return (
+    <Section title={t('sizing.curves.curve')}>
       <SegmentedControl
         options={entryModes.map(value => ({ value, label: t(`sizing.curves.${value}.title`) }))}
         value={entryMode}
@@ -75,29 +74,19 @@ export function CurveRowFields(): ReactElement {
           onPress={() => append(blankCurveRow)}
         />
       )}
-    </>
-  );
-
-  return (
-    <Section title={t('sizing.curves.curve')}>
-      <TwoPane
-        first={pointFields}
-        second={
-          <Card>
-            {canDrawCurve(curve) ? (
-              <CurveChart
-                pump={{
-                  model: values.model,
-                  curve,
-                  ...getFlowRange({ curve, minGpm: null, maxGpm: null }),
-                }}
-              />
-            ) : (
-              <AppText color="muted">{t('sizing.curves.chartEmpty')}</AppText>
-            )}
-          </Card>
-        }
-      />
+      <Card>
+        {canDrawCurve(curve) ? (
+          <CurveChart
+            pump={{
+              model: values.model,
+              curve,
+              ...getFlowRange({ curve, minGpm: null, maxGpm: null }),
+            }}
+          />
+        ) : (
+          <AppText color="muted">{t('sizing.curves.chartEmpty')}</AppText>
+        )}
+      </Card>
     </Section>
   );
 }
