@@ -50,5 +50,5 @@ export function SignatureField({ name }: { name: string }): ReactElement {
 
 const styles = StyleSheet.create({
   // The pad takes every touch, so in landscape it must leave room to scroll the form.
-  field: { maxWidth: 456 },
+  field: { maxWidth: 440 },
 });

@@ -48,7 +48,7 @@ export function TdhCard({ design }: { design: SystemDesign | null }): ReactEleme
             <View key={label} style={{ flexGrow: feet, backgroundColor: color }} />
           ))}
       </View>
-      <View style={layout.wrappingRow}>
+      <View style={styles.legend}>
         {parts.map(({ label, feet, color }) => (
           <View key={label} accessible style={styles.part}>
             <View style={styles.partLabel}>
@@ -74,6 +74,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     overflow: 'hidden',
   },
+  legend: { ...layout.wrappingRow, columnGap: spacing.tiny },
   part: { flexGrow: 1 },
   partLabel: { flexDirection: 'row', alignItems: 'center', gap: spacing.tiny },
   dot: { width: 8, height: 8, borderRadius: radii.pill },

@@ -17,27 +17,33 @@ import { JobStatusBadge } from '../jobs/JobStatusBadge';
 import { formatArrivalWindow } from '../jobs/jobText';
 import { VisitButtons } from '../jobs/VisitButtons';
 
+/** A longer title would wrap onto three or more lines beside the badges. */
+const maxInlineTitleLength = 32;
+
 export function CurrentJobCard({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const customer = useRecord('customer', job.customerId);
   const site = useRecord('site', job.siteId);
   const { isLargeText } = useWindowLayout();
+  const isStacked = isLargeText || job.title.length > maxInlineTitleLength;
+  const arrivalWindow = formatArrivalWindow(job);
   return (
     <Card>
       <View>
-        <View style={isLargeText ? styles.stackedHeading : styles.heading}>
-          <View style={!isLargeText && layout.fill}>
+        <View style={isStacked ? styles.stackedHeading : styles.heading}>
+          <View style={!isStacked && layout.fill}>
             <AppText variant="pushedTitle" maxFontSizeMultiplier={maxFontScales.body}>
               {job.title}
             </AppText>
-            <AppText>{joinDetails(customer?.name, formatArrivalWindow(job))}</AppText>
+            <AppText>{customer?.name}</AppText>
           </View>
-          <View style={isLargeText ? layout.wrappingRow : styles.badges}>
+          <View style={isStacked ? layout.wrappingRow : styles.badges}>
             <JobStatusBadge status={job.status} />
             {job.isEmergency && <StatusBadge tone="error" label={t('jobs.emergency')} />}
           </View>
         </View>
+        {arrivalWindow && <AppText>{t('jobs.detail.arrive', { arrivalWindow })}</AppText>}
         <AppText variant="secondary" numberOfLines={3}>
           {joinDetails(site?.address, site?.accessNotes)}
         </AppText>
