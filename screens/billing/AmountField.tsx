@@ -9,8 +9,7 @@ export function AmountField(): ReactElement {
     <TextField
       name="cents"
       label={t('billing.payments.amount')}
-      kind="decimal"
-      unit="$"
+      kind="currency"
       selectTextOnFocus
     />
   );

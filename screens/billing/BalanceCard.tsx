@@ -19,6 +19,7 @@ import { useCompany } from '../../store/session/hooks';
 import { layout } from '../../styles/layout';
 import { radii } from '../../styles/tokens';
 import type { Palette } from '../../theme';
+import { AmountHeadline } from './AmountHeadline';
 import { formatPhraseDate } from './billingText';
 import { DocumentStatusBadge } from './DocumentStatusBadge';
 
@@ -61,17 +62,11 @@ export function BalanceCard({ document }: { document: BillingDocument }): ReactE
 
   return (
     <Card>
-      <View style={[layout.spreadRow, styles.heading]}>
-        <View style={layout.shrink}>
-          <AppText variant="secondary">
-            {t(isQuote(document) ? 'billing.detail.quoteTotal' : 'billing.detail.balanceDue')}
-          </AppText>
-          <AppText variant="headline">
-            {formatCents(isQuote(document) ? document.total : getBalanceCents(document))}
-          </AppText>
-        </View>
-        <DocumentStatusBadge status={status} />
-      </View>
+      <AmountHeadline
+        label={t(isQuote(document) ? 'billing.detail.quoteTotal' : 'billing.detail.balanceDue')}
+        cents={isQuote(document) ? document.total : getBalanceCents(document)}
+        badge={<DocumentStatusBadge status={status} />}
+      />
       {caption !== '' && (
         <View style={layout.tightStack}>
           {hasProgress && (
@@ -88,7 +83,6 @@ export function BalanceCard({ document }: { document: BillingDocument }): ReactE
 
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
-    heading: { flexWrap: 'wrap' },
     track: { height: 8, borderRadius: radii.pill, backgroundColor: palette.inputFill },
     paid: {
       height: 8,

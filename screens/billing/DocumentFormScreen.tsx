@@ -3,6 +3,7 @@ import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { TextField } from '../../components/forms/TextField';
+import { TwoPane } from '../../components/TwoPane';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
 import type { BillingDocument, DocumentType } from '../../domain/billing/records';
 import { formatCents } from '../../domain/format';
@@ -17,7 +18,9 @@ interface DocumentFormScreenProps<Values extends FieldValues> {
   onSave(values: Values): void;
   /** Leaves the screen after a new document is saved. */
   onCreated(): void;
-  /** The fields above the notes and terms. */
+  /** The fields that say whom the document is for. A wide window has them beside `children`. */
+  detailFields: ReactNode;
+  /** The lines, and any other amounts. */
   children: ReactNode;
 }
 
@@ -25,7 +28,7 @@ interface DocumentFormScreenProps<Values extends FieldValues> {
 export function DocumentFormScreen<Values extends FieldValues>(
   props: DocumentFormScreenProps<Values>,
 ): ReactElement {
-  const { type, document, totalCents, form, onSave, onCreated, children } = props;
+  const { type, document, totalCents, form, onSave, onCreated, detailFields, children } = props;
   const { t } = useTranslation();
   const canEdit = usePermission('documents.edit');
   const title = t(document ? `billing.editTitles.${type}` : `billing.newTitles.${type}`);
@@ -42,9 +45,11 @@ export function DocumentFormScreen<Values extends FieldValues>(
       onSave={onSave}
       onSaved={document ? undefined : onCreated}
     >
-      {children}
-      <TextField name="notes" label={t('billing.editor.notes')} kind="multiline" />
-      <TextField name="terms" label={t('billing.editor.terms')} kind="multiline" />
+      <TwoPane first={detailFields} second={children} />
+      <TwoPane
+        first={<TextField name="notes" label={t('billing.editor.notes')} kind="multiline" />}
+        second={<TextField name="terms" label={t('billing.editor.terms')} kind="multiline" />}
+      />
     </FormScreen>
   );
 }

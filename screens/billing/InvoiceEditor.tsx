@@ -99,13 +99,17 @@ export function InvoiceEditor({ route }: ScreenProps<'InvoiceEditor'>): ReactEle
       form={form}
       onSave={handleSave}
       onCreated={openNewInvoice}
+      detailFields={
+        <>
+          <CustomerField isFixed={Boolean(invoice ?? jobId)} />
+          {!(invoice?.jobId ?? jobId) && <SiteField />}
+          <FieldRow>
+            <DateTimeField name="issueDate" label={t('billing.editor.issueDate')} mode="date" />
+            <DateTimeField name="dueDate" label={t('billing.editor.dueDate')} mode="date" />
+          </FieldRow>
+        </>
+      }
     >
-      <CustomerField isFixed={Boolean(invoice ?? jobId)} />
-      {!(invoice?.jobId ?? jobId) && <SiteField />}
-      <FieldRow>
-        <DateTimeField name="issueDate" label={t('billing.editor.issueDate')} mode="date" />
-        <DateTimeField name="dueDate" label={t('billing.editor.dueDate')} mode="date" />
-      </FieldRow>
       <LinesField taxRate={taxRate} />
     </DocumentFormScreen>
   );

@@ -1,7 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { RowGroup } from '../../components/Card';
+import { useErrorScrollTarget } from '../../components/forms/Form';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { ErrorNotice } from '../../components/Notice';
@@ -24,6 +26,7 @@ export function LinesField({ taxRate }: { taxRate: number }): ReactElement {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ name: 'lines' });
   const lines: LineFields[] = field.value;
+  const errorRef = useErrorScrollTarget(fieldState.invalid);
   const picker = useToggle();
   const sheet = useToggle();
   const [edited, setEdited] = useState({ line: blankLine, index: 0, isNew: true });
@@ -56,7 +59,11 @@ export function LinesField({ taxRate }: { taxRate: number }): ReactElement {
         />
         <TotalsPanel totals={calculateTotals(lines, taxRate)} taxRate={taxRate} />
       </RowGroup>
-      <ErrorNotice text={fieldState.error?.message} />
+      {fieldState.error && (
+        <View ref={errorRef}>
+          <ErrorNotice text={fieldState.error.message} />
+        </View>
+      )}
       <PriceItemPickerSheet
         isOpen={picker.isOpen}
         onClose={picker.close}

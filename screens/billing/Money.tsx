@@ -67,7 +67,6 @@ export function Money(): ReactElement {
           {canEditSettings && (
             <IconAction
               icon="settings-outline"
-              variant="plain"
               label={t('billing.settings.title')}
               onPress={() => navigation.navigate('BillingSettingsEditor', {})}
             />

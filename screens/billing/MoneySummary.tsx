@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { MetricRow, MetricTile } from '../../components/MetricTile';
+import { TwoPane } from '../../components/TwoPane';
 import { getMonthStart, type CalendarDate } from '../../domain/calendar';
 import { useToday } from '../../hooks/useToday';
 import { selectMonthlyIncome, selectReceivables } from '../../store/billing/summary';
@@ -21,25 +22,25 @@ export function MoneySummary(): ReactElement {
   const selectedMonth = chosenMonth ?? getMonthStart(today);
   const paidCents = months.find(month => month.monthStart === selectedMonth)?.cents ?? 0;
 
-  return (
-    <Card>
-      <MetricRow>
-        <MetricTile label={t('billing.money.owed')} value={formatDollars(owedCents)} />
+  const metrics = (
+    <MetricRow>
+      <MetricTile label={t('billing.money.owed')} value={formatDollars(owedCents)} />
+      <MetricTile
+        label={t('billing.statuses.overdue')}
+        value={formatDollars(overdueCents)}
+        color={overdueCents > 0 ? 'error' : undefined}
+      />
+      {canReadPayments && (
         <MetricTile
-          label={t('billing.statuses.overdue')}
-          value={formatDollars(overdueCents)}
-          color={overdueCents > 0 ? 'error' : undefined}
+          label={t('billing.money.paidIn', { month: formatDateAs(selectedMonth, 'shortMonth') })}
+          value={formatDollars(paidCents)}
         />
-        {canReadPayments && (
-          <MetricTile
-            label={t('billing.money.paidIn', { month: formatDateAs(selectedMonth, 'shortMonth') })}
-            value={formatDollars(paidCents)}
-          />
-        )}
-      </MetricRow>
-      {months.some(month => month.cents !== 0) && (
-        <IncomeChart months={months} selectedMonth={selectedMonth} onSelect={setChosenMonth} />
       )}
-    </Card>
+    </MetricRow>
   );
+  const chart = (
+    <IncomeChart months={months} selectedMonth={selectedMonth} onSelect={setChosenMonth} />
+  );
+  const hasIncome = months.some(month => month.cents !== 0);
+  return <Card>{hasIncome ? <TwoPane first={metrics} second={chart} /> : metrics}</Card>;
 }

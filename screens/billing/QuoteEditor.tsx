@@ -83,22 +83,25 @@ export function QuoteEditor({ route }: ScreenProps<'QuoteEditor'>): ReactElement
       form={form}
       onSave={handleSave}
       onCreated={() => navigation.replace('QuoteDetail', { quoteId: recordId })}
+      detailFields={
+        <>
+          <CustomerField isFixed={quote !== undefined} />
+          <SiteField />
+          <WellField />
+          <TextField
+            name="title"
+            label={t('billing.editor.title')}
+            placeholder={t('billing.editor.titlePlaceholder')}
+          />
+        </>
+      }
     >
-      <CustomerField isFixed={quote !== undefined} />
-      <SiteField />
-      <WellField />
-      <TextField
-        name="title"
-        label={t('billing.editor.title')}
-        placeholder={t('billing.editor.titlePlaceholder')}
-      />
       <LinesField taxRate={taxRate} />
       <TextField
         name="depositCents"
         label={t('billing.editor.deposit')}
         hint={t('billing.editor.depositHint')}
-        kind="decimal"
-        unit="$"
+        kind="currency"
         action={
           <ActionButton
             title={t('billing.editor.half')}

@@ -12,6 +12,7 @@ import { parseCentsInput, parseNumberInput } from '../../domain/numberInput';
 import { useSheetChoice } from '../../hooks/useSheetChoice';
 import { formatCentsInput, formatNumberInput } from '../../utils/format';
 import { trimValues } from '../../utils/formValues';
+import { PriceField } from './PriceField';
 
 type LineValues = Omit<LineFields, 'qty' | 'unitCents'> & { qty: string; unitCents: string };
 
@@ -74,13 +75,7 @@ export function LineSheet(props: LineSheetProps): ReactElement {
         <TextField name="qty" label={t('jobs.lines.quantity')} kind="decimal" selectTextOnFocus />
         <TextField name="unit" label={t('jobs.lines.unit')} autoCapitalize="none" />
       </FieldRow>
-      <TextField
-        name="unitCents"
-        label={t('jobs.lines.unitPrice')}
-        kind="signedOrFraction"
-        unit="$"
-        hint={t('jobs.lines.discountHint')}
-      />
+      <PriceField name="unitCents" label={t('jobs.lines.unitPrice')} />
       <SwitchField name="taxable" label={t('jobs.lines.taxable')} />
       {onRemove && (
         <ActionButton

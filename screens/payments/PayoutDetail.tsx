@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card, RowGroup } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { Section } from '../../components/Section';
+import { TwoPane } from '../../components/TwoPane';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
 import type { Payment } from '../../domain/billing/records';
 import { getRefundedCents } from '../../domain/billing/status';
@@ -16,7 +16,7 @@ import type { Payout } from '../../domain/payments/records';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { useRuleLookup } from '../../store/billing/hooks';
 import { useRecord } from '../../store/records/hooks';
-import { layout } from '../../styles/layout';
+import { AmountHeadline } from '../billing/AmountHeadline';
 import { formatPaymentName } from '../billing/billingText';
 import { ValueRow } from '../billing/ValueRow';
 import { PayoutStatusBadge, useArrivalText } from './PayoutRow';
@@ -70,28 +70,33 @@ function PayoutContent({ payout }: { payout: Payout }): ReactElement {
           onPress={() => navigation.navigate('PaymentsSetup')}
         />
       )}
-      <Card>
-        <View style={layout.spreadRow}>
-          <View style={layout.shrink}>
-            <AppText variant="secondary">{t('payments.payouts.amount')}</AppText>
-            <AppText variant="headline" numberOfLines={1} adjustsFontSizeToFit>
-              {formatCents(cents)}
-            </AppText>
-          </View>
-          <PayoutStatusBadge status={status} />
-        </View>
-        <ValueRow label={t('payments.payouts.beforeFees')} value={formatCents(cents + feeCents)} />
-        <ValueRow label={t('payments.payouts.fees')} value={formatCents(feeCents)} />
-      </Card>
-      {payments.length > 0 && (
-        <Section title={t('billing.payments.title')}>
-          <RowGroup>
-            {payments.map(payment => (
-              <PayoutPaymentRow key={payment.id} payment={payment} />
-            ))}
-          </RowGroup>
-        </Section>
-      )}
+      <TwoPane
+        first={
+          <Card>
+            <AmountHeadline
+              label={t('payments.payouts.amount')}
+              cents={cents}
+              badge={<PayoutStatusBadge status={status} />}
+            />
+            <ValueRow
+              label={t('payments.payouts.beforeFees')}
+              value={formatCents(cents + feeCents)}
+            />
+            <ValueRow label={t('payments.payouts.fees')} value={formatCents(-feeCents)} />
+          </Card>
+        }
+        second={
+          payments.length > 0 && (
+            <Section title={t('billing.payments.title')}>
+              <RowGroup>
+                {payments.map(payment => (
+                  <PayoutPaymentRow key={payment.id} payment={payment} />
+                ))}
+              </RowGroup>
+            </Section>
+          )
+        }
+      />
     </ScreenLayout>
   );
 }

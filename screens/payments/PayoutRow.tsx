@@ -8,6 +8,7 @@ import type { Payout } from '../../domain/payments/records';
 import { useToday } from '../../hooks/useToday';
 import { useAppNavigation } from '../../navigation/routes';
 import type { Tone } from '../../styles/tokens';
+import { capitalize } from '../../utils/format';
 import { AmountColumn } from '../billing/AmountColumn';
 import { formatPhraseDate } from '../billing/billingText';
 
@@ -38,8 +39,8 @@ export const PayoutRow = memo(function PayoutRow({ payout }: { payout: Payout })
   const count = payout.paymentExternalIds.length;
   return (
     <ListRow
-      title={payout.bankLabel}
-      subtitle={joinDetails(t('payments.payouts.paymentCount', { count }), arrivalText)}
+      title={capitalize(arrivalText)}
+      subtitle={joinDetails(t('payments.payouts.paymentCount', { count }), payout.bankLabel)}
       trailing={
         <AmountColumn>
           <AppText variant="amount">{formatCents(payout.cents)}</AppText>

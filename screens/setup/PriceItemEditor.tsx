@@ -14,6 +14,7 @@ import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { useRecord } from '../../store/records/hooks';
 import { formatCentsInput } from '../../utils/format';
 import { trimValues } from '../../utils/formValues';
+import { PriceField } from '../lines/PriceField';
 
 export function PriceItemEditor({ route }: ScreenProps<'PriceItemEditor'>): ReactElement {
   const { priceItemId, rejectedId } = route.params;
@@ -77,13 +78,7 @@ export function PriceItemEditor({ route }: ScreenProps<'PriceItemEditor'>): Reac
     >
       <TextField name="name" label={t('setup.priceItem.name')} />
       <FieldRow>
-        <TextField
-          name="priceCents"
-          label={t('setup.priceItem.price')}
-          hint={t('jobs.lines.discountHint')}
-          kind="signedOrFraction"
-          unit="$"
-        />
+        <PriceField name="priceCents" label={t('setup.priceItem.price')} />
         <TextField
           name="unit"
           label={t('setup.priceItem.unit')}
