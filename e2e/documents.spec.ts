@@ -32,6 +32,22 @@ test("a quote's PDF is shared with no payment account", async ({ phone }) => {
   expect(text).toContain('Total\n$108.00');
 });
 
+test('an opening balance is shared, although it has no number', async ({ phone, backend }) => {
+  const { id } = await createInvoice(owner);
+  await owner.call('POST', '/handovers', { type: 'invoice', documentId: id });
+  await backend.queryDatabase(
+    "update invoices set kind = 'openingBalance', number = null where id = $1",
+    [id],
+  );
+  await phone.launch(owner);
+  await phone.openTab('Money');
+  await phone.tap(/Opening balance/);
+
+  const { fileName } = await sharePdf(phone, 'Share PDF');
+
+  expect(fileName).toBe('Invoice opening balance.pdf');
+});
+
 test('offline, the share button gives its reason', async ({ phone }) => {
   await createInvoice(owner);
   await phone.launch(owner);

@@ -1,4 +1,5 @@
 import { createPaidCustomer, openSetting, setLedgerFault } from '../support/accounting';
+import { chooseMenuItem } from '../support/billing';
 import { expect, test } from '../support/fixtures';
 import { signInOnWeb } from '../support/webAccount';
 
@@ -20,8 +21,22 @@ test('accounting sync', async ({ phone, backend, request, capture }) => {
   await phone.tap('Retry');
   await expect(phone.getButton('Sync now')).toBeVisible();
   await capture('accounting-synced');
+  await chooseMenuItem(phone, 'Disconnect');
+  await phone.getText(/^Disconnect your/).waitFor();
+  await capture('accounting-disconnect');
+  await phone.tap('Cancel');
   await phone.setOffline(true);
   await capture('accounting-offline');
+});
+
+test('a server with no accounting service', async ({ phone, backend, capture }) => {
+  await phone.page.route('**/accounting/availability', route =>
+    route.fulfill({ json: { isAvailable: false } }),
+  );
+  await phone.launch(await backend.createOwner());
+  await openSetting(phone, 'Accounting sync');
+  await phone.getText('Not available').waitFor();
+  await capture('accounting-unavailable');
 });
 
 test('export for the bookkeeper', async ({ phone, backend, capture }) => {

@@ -1,8 +1,5 @@
-import { randomUUID } from 'node:crypto';
-import { readFileSync } from 'node:fs';
-import { createCustomerWithWell } from '../support/backend';
+import { buildLargeDocument, createContractor } from '../support/contractor';
 import { test } from '../support/fixtures';
-import { photoFile } from '../support/jobs';
 import {
   connectPayments,
   payByBankTransfer,
@@ -10,34 +7,6 @@ import {
   runSandboxAction,
   sendLink,
 } from '../support/payments';
-
-const lines = [
-  { desc: 'Submersible pump, 1 hp', qty: 1, unit: 'each', unitCents: 134_000, taxable: true },
-  { desc: 'Drop pipe, 1″ PE', qty: 200, unit: 'ft', unitCents: 170, taxable: true },
-  { desc: 'Pull and set labor', qty: 4, unit: 'hr', unitCents: 16_250, taxable: false },
-];
-
-async function createContractor(backend, page) {
-  const owner = await backend.createOwner();
-  const logoFileId = randomUUID();
-  await page.request.put(`/files/${logoFileId}`, {
-    headers: { Authorization: `Bearer ${owner.token}` },
-    multipart: {
-      file: { name: 'logo.png', mimeType: 'image/png', buffer: readFileSync(photoFile) },
-    },
-    failOnStatusCode: true,
-  });
-  await owner.call('PATCH', '/company', {
-    name: 'Hill Country Pump & Well Service',
-    phone: '(512) 555-0100',
-    licenseNo: '54821-PK',
-    logoFileId,
-  });
-  await connectPayments(owner);
-  const { customer, site } = await createCustomerWithWell(owner);
-  const terms = 'One year on parts and labor.';
-  return { owner, fields: { customerId: customer.id, siteId: site.id, lines, terms } };
-}
 
 test('the quote page', async ({ page, backend, capture }) => {
   const { owner, fields } = await createContractor(backend, page);
@@ -62,6 +31,11 @@ test('the quote page', async ({ page, backend, capture }) => {
   await backend.queryDatabase("update quotes set valid_until = '2024-05-11' where id = $1", [id]);
   await page.reload();
   await capture('payments-page-quote-4-expired', page);
+  await openQuote();
+  await page.getByText('Decline this quote').click();
+  await page.getByRole('button', { name: 'Yes, decline it' }).click();
+  await page.getByText(/^Declined on/).waitFor();
+  await capture('payments-page-quote-5-declined', page);
 });
 
 test('the pay page', async ({ page, backend, capture }) => {
@@ -90,6 +64,39 @@ test('the pay page', async ({ page, backend, capture }) => {
   await owner.call('POST', `/invoices/${invoice.id}/void`, {});
   await page.goto(url);
   await capture('payments-page-pay-5-void', page);
+});
+
+test('a large invoice, and the other hosted pages', async ({ page, backend, capture }) => {
+  const { owner } = await createContractor(backend, page);
+  const invoice = await owner.create('/invoices', await buildLargeDocument(owner));
+  await page.goto(await sendLink(backend, owner, 'invoice', invoice));
+  await page.getByLabel('Amount to pay').fill('2,000,000');
+  await page.getByRole('button', { name: 'Pay by card' }).click();
+  await page.getByRole('alert').waitFor();
+  await capture('payments-page-pay-6-large-refused', page);
+  await page.goto('/pay/unknown');
+  await capture('payments-page-unknown-link', page);
+  await page.goto('/pay/setup-done');
+  await capture('payments-page-setup-done', page);
+});
+
+test('a failed payout, as the office sees it', async ({ page, phone, backend, capture }) => {
+  const { owner, fields } = await createContractor(backend, page);
+  const invoice = await owner.create('/invoices', fields);
+  await page.goto(await sendLink(backend, owner, 'invoice', invoice));
+  await payByCard(page);
+  await runSandboxAction(page, owner, 'createPayout');
+  await owner.call('POST', '/payment-account/refresh');
+  const { items: payouts } = await owner.call('GET', '/payouts');
+  await runSandboxAction(page, owner, 'failPayout', payouts[0].id);
+  await phone.launch(await backend.createMember(owner, 'office'));
+  await phone.openTab('Money');
+  await phone.tapText('Payouts');
+  await phone.tap(/1 payment.*Failed/);
+  await capture('payments-app-9-payout-failed');
+  await phone.tap(/Check the bank account/);
+  await phone.getText('Payouts go to').waitFor();
+  await capture('payments-app-10-office');
 });
 
 test('Payments setup', async ({ phone, backend, capture }) => {
