@@ -107,6 +107,20 @@ test('editing an invoice updates its total', async ({ phone }) => {
   await expect.poll(() => listItems(owner, '/invoices')).toMatchObject([{ total: 21_600 }]);
 });
 
+test('moving the issue date moves the due date with it', async ({ phone }) => {
+  const { id } = await createInvoice(owner);
+  await phone.launch(owner);
+  await openDocument(phone, 'INV-0001');
+  await chooseMenuItem(phone, 'Edit invoice');
+
+  await phone.pickDateTime('Issue date', '2024-03-01');
+  await phone.tap('Save draft');
+
+  await expect
+    .poll(() => owner.call('GET', `/invoices/${id}`))
+    .toMatchObject({ issueDate: '2024-03-01', dueDate: '2024-03-31' });
+});
+
 test('a finished job is invoiced with its lines', async ({ phone }) => {
   const { site } = await createCustomerWithWell(owner);
   const job = await owner.create('/jobs', { siteId: site.id, title: 'No water' });

@@ -45,6 +45,7 @@ export const billing = {
     },
     add: 'New quote or invoice',
     owed: 'Owed to you',
+    overdue: 'Overdue',
     paidIn: 'Paid in {{month}}',
     search: 'Name, address or number',
     emptyTitles: { quote: 'No quotes yet', invoice: 'No invoices yet' },

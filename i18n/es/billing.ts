@@ -45,6 +45,7 @@ export const billing: Translation['billing'] = {
     },
     add: 'Nueva cotización o factura',
     owed: 'Por cobrar',
+    overdue: 'Vencido',
     paidIn: 'Cobros {{month}}',
     search: 'Nombre, dirección o número',
     emptyTitles: { quote: 'Aún no hay cotizaciones', invoice: 'Aún no hay facturas' },

@@ -77,7 +77,7 @@ function AccountSummary({ customerId }: CustomerProps): ReactElement {
           <MetricTile label={t('billing.detail.balanceDue')} value={formatCents(owedCents)} />
           {overdueCents > 0 && (
             <MetricTile
-              label={t('billing.statuses.overdue')}
+              label={t('billing.money.overdue')}
               value={formatCents(overdueCents)}
               color="error"
             />

@@ -1,8 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-import { DateTimeField } from '../../components/forms/DateTimeField';
-import { FieldRow } from '../../components/forms/FieldFrame';
 import { listJobLines } from '../../domain/billing/invoiceRules';
 import type { InvoiceFields, Quote } from '../../domain/billing/records';
 import { addDays } from '../../domain/calendar';
@@ -17,6 +14,7 @@ import { runRuleSteps } from '../../store/records/queries';
 import { trimValues } from '../../utils/formValues';
 import { CustomerField } from './CustomerField';
 import { DocumentFormScreen } from './DocumentFormScreen';
+import { InvoiceDateFields } from './InvoiceDateFields';
 import { LinesField, reuseUnchangedLines } from './LinesField';
 import { SiteField } from './SiteFields';
 
@@ -52,7 +50,6 @@ function useBlankInvoice(
 
 export function InvoiceEditor({ route }: ScreenProps<'InvoiceEditor'>): ReactElement {
   const { invoiceId, jobId = '', rejectedId } = route.params;
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const invoice = useRecord('invoice', invoiceId);
   const [quote] = useRecordsBy('quote', 'jobId', jobId);
@@ -103,10 +100,7 @@ export function InvoiceEditor({ route }: ScreenProps<'InvoiceEditor'>): ReactEle
         <>
           <CustomerField isFixed={Boolean(invoice ?? jobId)} />
           {!(invoice?.jobId ?? jobId) && <SiteField />}
-          <FieldRow>
-            <DateTimeField name="issueDate" label={t('billing.editor.issueDate')} mode="date" />
-            <DateTimeField name="dueDate" label={t('billing.editor.dueDate')} mode="date" />
-          </FieldRow>
+          <InvoiceDateFields />
         </>
       }
     >

@@ -26,7 +26,7 @@ export function MoneySummary(): ReactElement {
     <MetricRow>
       <MetricTile label={t('billing.money.owed')} value={formatDollars(owedCents)} />
       <MetricTile
-        label={t('billing.statuses.overdue')}
+        label={t('billing.money.overdue')}
         value={formatDollars(overdueCents)}
         color={overdueCents > 0 ? 'error' : undefined}
       />

@@ -11,8 +11,12 @@ interface ValueRowProps {
 
 export function ValueRow({ label, value, isEmphasized }: ValueRowProps): ReactElement {
   return (
-    <View style={layout.spreadRow}>
-      <AppText variant={isEmphasized ? 'rowTitle' : 'body'} color={isEmphasized ? 'text' : 'muted'}>
+    <View style={[layout.spreadRow, styles.row]}>
+      <AppText
+        variant={isEmphasized ? 'rowTitle' : 'body'}
+        color={isEmphasized ? 'text' : 'muted'}
+        style={layout.shrink}
+      >
         {label}
       </AppText>
       <AppText variant={isEmphasized ? 'metric' : 'body'} style={styles.value}>
@@ -23,5 +27,7 @@ export function ValueRow({ label, value, isEmphasized }: ValueRowProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  value: { flexShrink: 1, textAlign: 'right', fontVariant: ['tabular-nums'] },
+  // A value that does not fit beside its label moves under it.
+  row: { flexWrap: 'wrap', rowGap: 0 },
+  value: { flexShrink: 1, marginLeft: 'auto', textAlign: 'right', fontVariant: ['tabular-nums'] },
 });
