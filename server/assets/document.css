@@ -51,6 +51,10 @@ progress.paid::-moz-progress-bar {
   max-width: 100%;
   overflow-wrap: break-word;
 }
+/* Moves to the next line whole, and wraps only if it is wider than a line. */
+.unbroken {
+  display: inline-block;
+}
 .multiline {
   white-space: pre-line;
 }
