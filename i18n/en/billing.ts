@@ -86,7 +86,7 @@ export const billing = {
     quoteTotal: 'Quote total',
     paidOf: '{{paid}} of {{total}} paid',
     depositPaidOf: '{{paid}} of {{total}} deposit paid',
-    depositOnAcceptance: '{{amount}} deposit when accepted',
+    depositAmount: '{{amount}} deposit',
     processing: '{{amount}} by bank transfer is processing.',
     numberPending: 'It gets its number when this phone syncs.',
     send: 'Send',

@@ -64,11 +64,13 @@ export const payments = {
     amount: 'To your bank',
     beforeFees: 'Before fees',
     fees: 'Fees',
+    review: 'Review',
     failure: '{{reason}} Check the bank account in Payments setup.',
   },
   refund: {
     title: 'Refund',
-    message: 'The money goes back to: {{name}}. The amount is owed again. This cannot be undone.',
+    message:
+      'The money goes back to {{name}}, and the amount is owed again. This cannot be undone.',
     submit: 'Refund {{amount}}',
     offline: 'You need a signal to send a refund.',
     done: 'Refund sent',

@@ -87,7 +87,7 @@ export const billing: Translation['billing'] = {
     quoteTotal: 'Total cotizado',
     paidOf: 'Pagado: {{paid}} de {{total}}',
     depositPaidOf: 'Anticipo pagado: {{paid}} de {{total}}',
-    depositOnAcceptance: 'Anticipo de {{amount}} al aceptar',
+    depositAmount: 'Anticipo de {{amount}}',
     processing: 'Hay una transferencia de {{amount}} en proceso.',
     numberPending: 'Recibe su número cuando este teléfono se sincronice.',
     send: 'Enviar',

@@ -67,12 +67,13 @@ export const payments: Translation['payments'] = {
     amount: 'A su banco',
     beforeFees: 'Antes de comisiones',
     fees: 'Comisiones',
+    review: 'Revisar',
     failure: '{{reason}} Revise la cuenta bancaria en Pagos en línea.',
   },
   refund: {
     title: 'Reembolsar',
     message:
-      'El dinero se devuelve a: {{name}}. El monto se vuelve a deber. Esto no se puede deshacer.',
+      'El dinero se devuelve a {{name}} y el monto se vuelve a deber. Esto no se puede deshacer.',
     submit: 'Reembolsar {{amount}}',
     offline: 'Necesita señal para reembolsar.',
     done: 'Reembolso enviado',

@@ -19,6 +19,7 @@ import { useCompany } from '../../store/session/hooks';
 import { layout } from '../../styles/layout';
 import { radii } from '../../styles/tokens';
 import type { Palette } from '../../theme';
+import { capitalize } from '../../utils/format';
 import { AmountHeadline } from './AmountHeadline';
 import { formatPhraseDate } from './billingText';
 import { DocumentStatusBadge } from './DocumentStatusBadge';
@@ -50,8 +51,7 @@ export function BalanceCard({ document }: { document: BillingDocument }): ReactE
   const hasProgress = requestedCents > 0 && isPayable;
   const isDepositUpcoming = isQuote(document) && requestedCents > 0 && isQuoteOpen(document, today);
   const caption = joinDetails(
-    isDepositUpcoming &&
-      t('billing.detail.depositOnAcceptance', { amount: formatCents(requestedCents) }),
+    isDepositUpcoming && t('billing.detail.depositAmount', { amount: formatCents(requestedCents) }),
     hasProgress &&
       t(isQuote(document) ? 'billing.detail.depositPaidOf' : 'billing.detail.paidOf', {
         paid: formatCents(paidCents),
@@ -74,7 +74,7 @@ export function BalanceCard({ document }: { document: BillingDocument }): ReactE
               <View style={[styles.paid, { width: `${(100 * paidCents) / requestedCents}%` }]} />
             </View>
           )}
-          <AppText variant="secondary">{caption}</AppText>
+          <AppText variant="secondary">{capitalize(caption)}</AppText>
         </View>
       )}
     </Card>

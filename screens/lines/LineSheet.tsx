@@ -70,7 +70,7 @@ export function LineSheet(props: LineSheetProps): ReactElement {
       onHidden={onHidden}
       onSave={handleSave}
     >
-      <TextField name="desc" label={t('jobs.lines.description')} />
+      <TextField name="desc" label={t('jobs.lines.description')} kind="multiline" />
       <FieldRow>
         <TextField name="qty" label={t('jobs.lines.quantity')} kind="decimal" selectTextOnFocus />
         <TextField name="unit" label={t('jobs.lines.unit')} autoCapitalize="none" />

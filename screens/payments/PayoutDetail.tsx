@@ -67,6 +67,7 @@ function PayoutContent({ payout }: { payout: Payout }): ReactElement {
         <Notice
           tone="error"
           text={t('payments.payouts.failure', { reason: payout.failureReason })}
+          trailingText={t('payments.payouts.review')}
           onPress={() => navigation.navigate('PaymentsSetup')}
         />
       )}
