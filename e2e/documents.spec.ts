@@ -33,7 +33,11 @@ test("a quote's PDF is shared with no payment account", async ({ phone }) => {
 });
 
 test('an opening balance is shared, although it has no number', async ({ phone, backend }) => {
-  const { id } = await createInvoice(owner);
+  const { id: customerId } = await owner.create('/customers', { name: 'Dana Whitfield' });
+  const { id } = await owner.create('/invoices', {
+    customerId,
+    lines: [{ ...pumpLine, taxable: false }],
+  });
   await owner.call('POST', '/handovers', { type: 'invoice', documentId: id });
   await backend.queryDatabase(
     "update invoices set kind = 'openingBalance', number = null where id = $1",

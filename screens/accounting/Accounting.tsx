@@ -87,6 +87,7 @@ function AccountingScreen(): ReactElement {
     );
   return (
     <ScreenLayout
+      isSingleColumn
       title={t('accounting.title')}
       body="refresh"
       actions={

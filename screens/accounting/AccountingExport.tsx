@@ -55,7 +55,7 @@ export function AccountingExport(): ReactElement {
   }
   return (
     <Form form={form}>
-      <ScreenLayout title={t('accounting.export.title')}>
+      <ScreenLayout isSingleColumn title={t('accounting.export.title')}>
         <FilterChips<ExportPeriod | undefined>
           options={exportPeriods.map(value => ({
             value,

@@ -3,7 +3,6 @@ import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { TextField } from '../../components/forms/TextField';
-import { TwoPane } from '../../components/TwoPane';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
 import type { BillingDocument, DocumentType } from '../../domain/billing/records';
 import { formatCents } from '../../domain/format';
@@ -18,9 +17,7 @@ interface DocumentFormScreenProps<Values extends FieldValues> {
   onSave(values: Values): void;
   /** Leaves the screen after a new document is saved. */
   onCreated(): void;
-  /** The fields that say whom the document is for. A wide window has them beside `children`. */
-  detailFields: ReactNode;
-  /** The lines, and any other amounts. */
+  /** The fields above the notes and terms. */
   children: ReactNode;
 }
 
@@ -28,7 +25,7 @@ interface DocumentFormScreenProps<Values extends FieldValues> {
 export function DocumentFormScreen<Values extends FieldValues>(
   props: DocumentFormScreenProps<Values>,
 ): ReactElement {
-  const { type, document, totalCents, form, onSave, onCreated, detailFields, children } = props;
+  const { type, document, totalCents, form, onSave, onCreated, children } = props;
   const { t } = useTranslation();
   const canEdit = usePermission('documents.edit');
   const title = t(document ? `billing.editTitles.${type}` : `billing.newTitles.${type}`);
@@ -45,11 +42,9 @@ export function DocumentFormScreen<Values extends FieldValues>(
       onSave={onSave}
       onSaved={document ? undefined : onCreated}
     >
-      <TwoPane first={detailFields} second={children} />
-      <TwoPane
-        first={<TextField name="notes" label={t('billing.editor.notes')} kind="multiline" />}
-        second={<TextField name="terms" label={t('billing.editor.terms')} kind="multiline" />}
-      />
+      {children}
+      <TextField name="notes" label={t('billing.editor.notes')} kind="multiline" />
+      <TextField name="terms" label={t('billing.editor.terms')} kind="multiline" />
     </FormScreen>
   );
 }

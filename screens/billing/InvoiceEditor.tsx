@@ -96,14 +96,10 @@ export function InvoiceEditor({ route }: ScreenProps<'InvoiceEditor'>): ReactEle
       form={form}
       onSave={handleSave}
       onCreated={openNewInvoice}
-      detailFields={
-        <>
-          <CustomerField isFixed={Boolean(invoice ?? jobId)} />
-          {!(invoice?.jobId ?? jobId) && <SiteField />}
-          <InvoiceDateFields />
-        </>
-      }
     >
+      <CustomerField isFixed={Boolean(invoice ?? jobId)} />
+      {!(invoice?.jobId ?? jobId) && <SiteField />}
+      <InvoiceDateFields />
       <LinesField taxRate={taxRate} />
     </DocumentFormScreen>
   );

@@ -111,6 +111,7 @@ function PaymentForm(props: PaymentFormProps): ReactElement {
   return (
     <Form form={form}>
       <ScreenLayout
+        isSingleColumn
         title={t(isQuote(document) ? 'billing.payments.recordDeposit' : 'billing.payments.record')}
         subtitle={joinDetails(formatDocumentTitle(document), customer?.name)}
         footer={<SubmitButton title={t('billing.payments.review')} onPress={handleReview} />}

@@ -83,19 +83,15 @@ export function QuoteEditor({ route }: ScreenProps<'QuoteEditor'>): ReactElement
       form={form}
       onSave={handleSave}
       onCreated={() => navigation.replace('QuoteDetail', { quoteId: recordId })}
-      detailFields={
-        <>
-          <CustomerField isFixed={quote !== undefined} />
-          <SiteField />
-          <WellField />
-          <TextField
-            name="title"
-            label={t('billing.editor.title')}
-            placeholder={t('billing.editor.titlePlaceholder')}
-          />
-        </>
-      }
     >
+      <CustomerField isFixed={quote !== undefined} />
+      <SiteField />
+      <WellField />
+      <TextField
+        name="title"
+        label={t('billing.editor.title')}
+        placeholder={t('billing.editor.titlePlaceholder')}
+      />
       <LinesField taxRate={taxRate} />
       <TextField
         name="depositCents"

@@ -51,6 +51,7 @@ export function PaymentsSetup(): ReactElement {
   const status = account?.status;
   return (
     <ScreenLayout
+      isSingleColumn
       title={t('payments.setup.title')}
       actions={
         status === 'pending' && (

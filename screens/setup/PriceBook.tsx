@@ -55,6 +55,7 @@ export function PriceBook({ route }: ScreenProps<'PriceBook'>): ReactElement {
   );
   return (
     <ScreenLayout
+      isSingleColumn
       title={t('setup.priceBook.title')}
       subtitle={
         isGuided
