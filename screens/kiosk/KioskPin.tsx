@@ -27,6 +27,7 @@ export function KioskPin({ route }: ScreenProps<'KioskPin'>): ReactElement {
 
   return (
     <ScreenLayout
+      isSingleColumn
       title={t(memberId ? 'kiosk.pin.resetTitle' : 'kiosk.pin.ownTitle')}
       subtitle={member?.name ?? t('kiosk.pin.ownHint')}
     >

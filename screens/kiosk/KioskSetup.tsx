@@ -71,6 +71,7 @@ export function KioskSetup(): ReactElement {
   return (
     <Form form={form}>
       <ScreenLayout
+        isSingleColumn
         title={t('kiosk.setup.title')}
         footer={<SubmitButton title={t('kiosk.setup.start')} onPress={handleSubmit} />}
       >

@@ -75,6 +75,7 @@ export function LoadListDetail({ route }: ScreenProps<'LoadListDetail'>): ReactE
   }
   return (
     <ScreenLayout
+      isSingleColumn
       title={t('mechanics.loads.title')}
       subtitle={
         truck

@@ -26,7 +26,7 @@ export function Mechanics({ route }: ScreenProps<'Mechanics'>): ReactElement {
   const [panelName, setPanelName] = useState(route.params?.panelName ?? 'trucks');
   const Panel = panels[panelName];
   return (
-    <ScreenLayout title={t('more.mechanics')} body="refresh">
+    <ScreenLayout isSingleColumn title={t('more.mechanics')} body="refresh">
       {hasAddOn || hasShopRecords ? (
         <>
           <AddOnNotice />

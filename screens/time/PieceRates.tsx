@@ -30,6 +30,7 @@ export function PieceRates(): ReactElement {
   }
   return (
     <ScreenLayout
+      isSingleColumn
       title={t('time.rates.title')}
       subtitle={t('time.rates.subtitle')}
       actions={<IconAction icon="add" label={t('time.rates.add')} onPress={openEditor} />}

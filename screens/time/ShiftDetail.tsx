@@ -104,6 +104,7 @@ export function ShiftDetail({ route }: ScreenProps<'ShiftDetail'>): ReactElement
 
   return (
     <ScreenLayout
+      isSingleColumn
       title={formatWorkDay(toCalendarDate(shift.inAt, timeZone))}
       subtitle={member?.name}
     >

@@ -85,6 +85,7 @@ export function TimeExport({ route }: ScreenProps<'TimeExport'>): ReactElement {
   return (
     <Form form={form}>
       <ScreenLayout
+        isSingleColumn
         title={t('time.export.title')}
         footer={<SubmitButton title={t('time.export.share')} onPress={handleShare} />}
       >
