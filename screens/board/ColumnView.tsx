@@ -88,7 +88,7 @@ export function ColumnView(props: ColumnViewProps): ReactElement {
       <View style={[styles.colorBar, { backgroundColor: column.crew?.color ?? palette.muted }]} />
       {hasHeading && (
         <View style={[layout.spreadRow, styles.heading]}>
-          <AppText role="heading" variant="sectionTitle" numberOfLines={1} style={layout.shrink}>
+          <AppText role="heading" variant="sectionTitle" style={layout.fill}>
             {formatColumnName(column)}
           </AppText>
           <AppText variant="secondary">{t('board.jobCount', { count: column.jobCount })}</AppText>

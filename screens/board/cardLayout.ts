@@ -55,7 +55,7 @@ function layOutCard(
   const { margin, borderWidth, paddingHorizontal, paddingVertical, gap, handleWidth } = cardSpacing;
   const { rowTitle, secondary, badge } = textStyles;
   const width = columnWidth - 2 * (margin + borderWidth + paddingHorizontal);
-  const location = joinDetails(customer?.name, site?.address, crew?.name);
+  const location = joinDetails(crew?.name, customer?.name, site?.address);
   const arrivalTime = job.arrivalStart && formatTimeOfDay(job.arrivalStart);
   const hasHandle = canEdit && canMoveJob(job);
   // The card's position already says that a job is scheduled, and Emergency needs the width.
