@@ -2,6 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { RowList } from '../../components/Card';
 import { selectActiveDirectory } from '../../store/customers/directory';
 import { searchDirectory } from '../../store/customers/search';
 import { useAppSelector } from '../../store/hooks';
@@ -24,9 +25,11 @@ export function CustomerSearchResults({
   const { entries } = useMemo(() => searchDirectory(directory, query), [directory, query]);
   return (
     <View>
-      {entries.slice(0, maxShownCount).map(entry => (
-        <CustomerRow key={entry.customer.id} entry={entry} onPress={onSelect} />
-      ))}
+      <RowList>
+        {entries.slice(0, maxShownCount).map(entry => (
+          <CustomerRow key={entry.customer.id} entry={entry} onPress={onSelect} />
+        ))}
+      </RowList>
       {entries.length === 0 && (
         <AppText color="muted">
           {t(directory.length > 0 ? 'common.noMatches' : 'customers.list.none')}

@@ -11,6 +11,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useApi, useAppDispatch } from '../../store/hooks';
 import { useRecord, useRecordsBy } from '../../store/records/hooks';
 import { syncRequested } from '../../store/sync/slice';
+import { formatWrappableEmail } from '../../utils/emailText';
 import { showSuccessToast } from '../../utils/toasts';
 import { formatRecipient } from './formatRecipient';
 
@@ -64,7 +65,9 @@ export function HomeownerInvite({ route }: ScreenProps<'HomeownerInvite'>): Reac
       {link?.linkedAt && recipient !== formatRecipient(link) && (
         <Notice
           tone="warning"
-          text={t('homeowners.invite.replacesLink', { recipient: formatRecipient(link) })}
+          text={t('homeowners.invite.replacesLink', {
+            recipient: formatWrappableEmail(formatRecipient(link)),
+          })}
         />
       )}
       <AppText color="muted">{t('homeowners.invite.visibility')}</AppText>

@@ -16,6 +16,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { useRecord, useRecordsBy } from '../../store/records/hooks';
 import { useCompany, usePermission } from '../../store/session/hooks';
 import { layout } from '../../styles/layout';
+import { formatWrappableEmail } from '../../utils/emailText';
 import { ConnectOffNotice } from './ConnectOffNotice';
 import { formatRecipient } from './formatRecipient';
 
@@ -25,7 +26,10 @@ function LinkRow({ link }: { link: HomeownerLink }): ReactElement {
   const state = link.linkedAt ? 'linked' : 'invited';
   const day = formatDayOfInstant(link.linkedAt ?? link.invitedAt);
   return (
-    <ListRow title={formatRecipient(link)} subtitle={t(`homeowners.link.${state}On`, { day })}>
+    <ListRow
+      title={formatWrappableEmail(formatRecipient(link))}
+      subtitle={t(`homeowners.link.${state}On`, { day })}
+    >
       <View style={layout.wrappingRow}>
         <StatusBadge
           tone={link.linkedAt ? 'success' : 'warning'}

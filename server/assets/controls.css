@@ -18,6 +18,11 @@
   white-space: nowrap;
   cursor: pointer;
 }
+/* A full-width button cannot grow with large text, so its label wraps. */
+.stack > .button {
+  text-align: center;
+  white-space: normal;
+}
 .button:hover {
   opacity: 0.9;
 }

@@ -134,7 +134,9 @@ small,
   border-radius: 50%;
   background: var(--primary-tint);
   color: var(--primary);
-  font: 800 2.75rem var(--heading-font);
+  font: 800 41px var(--heading-font);
+  -webkit-text-size-adjust: 100%;
+  text-size-adjust: 100%;
 }
 
 @media (min-width: 700px) {

@@ -19,17 +19,9 @@ main:not(:has(.pinned)) {
 .segments {
   max-width: none;
 }
-.stack > .button {
-  text-align: center;
-  white-space: normal;
-}
 /* A badge moves under the text before the text gets narrower than this. */
 .rows .row-text {
   flex-basis: 190px;
-}
-.placeholder-mark {
-  -webkit-text-size-adjust: 100%;
-  text-size-adjust: 100%;
 }
 .pinned {
   position: sticky;

@@ -72,8 +72,8 @@ export async function loadWellPage(
     well: summarizeWell(well, records),
     drawing: { ...drawingSize, ...layOutWellDrawing(levels, drawingSize), formatNumber },
     metrics: [
-      { label: 'Casing', value: well.casingIn, unit: 'in' },
-      { label: 'Yield', value: well.yieldGpm, unit: 'gpm' },
+      { label: 'Casing', value: well.casingIn && formatNumber(well.casingIn), unit: 'in' },
+      { label: 'Yield', value: well.yieldGpm && formatNumber(well.yieldGpm), unit: 'gpm' },
       { label: 'Drilled', value: well.drilledYear, unit: '' },
     ].filter(({ value }) => value !== null),
     nextVisit: summarizeNextVisit(jobs, records),
