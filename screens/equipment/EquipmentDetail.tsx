@@ -18,7 +18,6 @@ import { ratingNamesByType } from '../../domain/equipment/ratings';
 import type { Equipment } from '../../domain/equipment/records';
 import { joinDetails } from '../../domain/format';
 import { useToggle } from '../../hooks/useToggle';
-import { useWindowLayout } from '../../hooks/useWindowLayout';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRecord } from '../../store/records/hooks';
 import { layout } from '../../styles/layout';
@@ -37,7 +36,6 @@ import { WarrantyBadge } from './WarrantyBadge';
 
 function ItemCard({ item }: { item: Equipment }): ReactElement {
   const { t } = useTranslation();
-  const { isNarrow } = useWindowLayout();
   const tone = item.status === 'installed' ? 'primary' : 'neutral';
   return (
     <Card>
@@ -56,7 +54,7 @@ function ItemCard({ item }: { item: Equipment }): ReactElement {
       <Hairline />
       <View style={styles.ratings}>
         {ratingNamesByType[item.type].map(name => (
-          <View key={name} style={[styles.rating, isNarrow && styles.halfWidth]}>
+          <View key={name} style={styles.rating}>
             <MetricTile
               label={t(`equipment.fields.${name}`)}
               value={formatRating(item, name)}
@@ -121,7 +119,6 @@ export function EquipmentDetail({ route }: ScreenProps<'EquipmentDetail'>): Reac
 
 const styles = StyleSheet.create({
   ratings: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.small },
-  rating: { minWidth: '33%', paddingRight: spacing.small },
-  halfWidth: { minWidth: '50%' },
+  rating: { minWidth: '50%', paddingRight: spacing.small },
   photo: { height: 200, borderRadius: radii.card },
 });
