@@ -7,7 +7,11 @@ import { spacing } from '../../styles/tokens';
 /** A row's amount above its badges. With large text they are under the row's text, side by side. */
 export function AmountColumn({ children }: { children: ReactNode }): ReactElement {
   const { isLargeText } = useWindowLayout();
-  return <View style={isLargeText ? layout.wrappingRow : styles.column}>{children}</View>;
+  return (
+    <View style={isLargeText ? [layout.wrappingRow, layout.shrink] : styles.column}>
+      {children}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
