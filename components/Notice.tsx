@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.small,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: '60%' },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: '60%', minWidth: 0 },
   // A count still fits beside the text. The name of an action moves under it.
   wideText: { flexBasis: '80%' },
 });
