@@ -10,8 +10,6 @@ import { Icon } from './Icon';
 interface ListRowProps {
   title: string;
   titleColor?: ColorName;
-  /** Ends a long title in an ellipsis. For a row that opens the whole text. */
-  maxTitleLineCount?: number;
   subtitle?: string;
   leading?: ReactNode;
   /** A row with `onPress` is one element to a screen reader, so it must hold no other control. */
@@ -27,14 +25,14 @@ interface ListRowProps {
 
 export function ListRow(props: ListRowProps): ReactElement {
   const { title, titleColor, subtitle, leading, trailing, children, onPress } = props;
-  const { hasChevron = onPress !== undefined, isSelected, maxTitleLineCount } = props;
+  const { hasChevron = onPress !== undefined, isSelected } = props;
   const { isLargeText } = useWindowLayout();
   const content = (
     <>
       {leading}
       <View style={[styles.body, isLargeText && styles.wrappingBody]}>
         <View style={[styles.text, isLargeText && styles.wideText]}>
-          <AppText variant="rowTitle" color={titleColor} numberOfLines={maxTitleLineCount}>
+          <AppText variant="rowTitle" color={titleColor}>
             {title}
           </AppText>
           {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
