@@ -60,6 +60,17 @@ test('a large team with two owners', async ({ phone, backend, capture }) => {
   await capture('kiosk-locked-out');
 });
 
+test('a member who is deactivated at the PIN pad', async ({ phone, backend, capture }) => {
+  const { owner, tech } = await createKioskCompany(backend);
+  await launchKiosk(phone, backend, owner);
+  await phone.setOffline(true);
+  await phone.tapText('Cody Marsh');
+  await owner.call('POST', `/members/${tech.memberId}/deactivate`);
+  await phone.setOffline(false);
+  await phone.getText('This name is no longer on the kiosk').waitFor();
+  await capture('kiosk-name-removed');
+});
+
 test('a kiosk whose first sync fails', async ({ phone, backend, capture }) => {
   const { owner } = await createKioskCompany(backend);
   await phone.launch(owner);

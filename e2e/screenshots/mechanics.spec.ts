@@ -13,6 +13,9 @@ test('a mechanic’s trucks', async ({ phone, backend, capture }) => {
   await capture('mechanics-03-truck-log');
   await phone.tap('Log service');
   await capture('mechanics-04-log-service');
+  await phone.tap(/^Service: /);
+  await capture('mechanics-04-service-picker');
+  await phone.tap('Close');
   await phone.tap('Back');
   await phone.tap('Add interval');
   await phone.tap('Save');
@@ -42,7 +45,9 @@ test('the menus of a truck', async ({ phone, backend, capture }) => {
   await capture('mechanics-25-delete-interval');
   await phone.tap('Delete');
   await phone.getButton('Log service').waitFor();
-  await chooseMenuItem(phone, 'Retire truck');
+  await phone.tap('More actions');
+  await capture('mechanics-25-truck-menu');
+  await phone.tapText('Retire truck');
   await phone.getText(/This truck is retired/).waitFor();
   await phone.tap('Back');
   await openShop(phone);
@@ -95,6 +100,9 @@ test('shop orders', async ({ phone, backend, capture }) => {
   await capture('mechanics-13-request');
   await phone.tap(/^Job: /);
   await capture('mechanics-13-request-job');
+  await phone.tap('Close');
+  await phone.tap(/^Truck: /);
+  await capture('mechanics-13-request-truck');
 });
 
 test('a technician’s truck', async ({ phone, backend, capture }) => {

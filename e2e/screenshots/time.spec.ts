@@ -92,6 +92,9 @@ test('a company with no time', async ({ phone, backend, capture }) => {
   await chooseMenuItem(phone, 'Add a missing shift');
   await phone.tap('Save');
   await capture('time-18-add-shift');
+  await phone.tap(/^Person: /);
+  await capture('time-18-person-picker');
+  await phone.tap('Close');
   await phone.tap('Back');
   await chooseMenuItem(phone, 'Piece rates');
   await capture('time-19-rates-empty');
