@@ -69,6 +69,19 @@ test('acceptance 11: with 2 seats and 2 active members, a third invite fails wit
   await expect(phone.getField('Email')).toHaveValue('third@example.com');
 });
 
+test('a full plan leads from the invite form to the web account', async ({ phone, backend }) => {
+  const owner = await backend.createOwner();
+  await setSeats(backend, owner, 1);
+  await phone.launch(owner);
+  await openTeam(phone);
+  await phone.tap('Invite someone');
+
+  const opening = phone.page.context().waitForEvent('page');
+  await phone.tap(/Add seats/);
+
+  await expect((await opening).getByRole('heading', { name: 'Manage your plan' })).toBeVisible();
+});
+
 test('an invited person signs up, is led to join, and appears on the team', async ({
   phone,
   openPhone,

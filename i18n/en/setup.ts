@@ -27,7 +27,7 @@ export const setup = {
     taxIdHint: 'Only owners can see this. It is never printed.',
     licenseNo: 'License number',
     insurance: 'Insurance',
-    insurancePlaceholder: 'Insurer and policy number',
+    insuranceHint: 'Your insurer and policy number.',
     logo: 'Logo',
     addLogo: 'Add a logo',
     changeLogo: 'Change',

@@ -36,6 +36,7 @@ export const team = {
     revoked: 'Invite revoked',
   },
   member: {
+    contact: 'Contact',
     assignments: 'Role and crew',
     roleOf: 'Role for {{name}}',
     changeRole: 'Change role',

@@ -29,7 +29,7 @@ export const setup: Translation['setup'] = {
     taxIdHint: 'Solo los dueños pueden verlo. Nunca se imprime.',
     licenseNo: 'Número de licencia',
     insurance: 'Seguro',
-    insurancePlaceholder: 'Aseguradora y número de póliza',
+    insuranceHint: 'Su aseguradora y número de póliza.',
     logo: 'Logo',
     addLogo: 'Agregar un logo',
     changeLogo: 'Cambiar',

@@ -29,7 +29,7 @@ export const team: Translation['team'] = {
   invite: {
     title: 'Invitar a alguien',
     emailHint:
-      'Recibirá un enlace y un código válidos por {{dayCount}} días. La invitación ocupa un lugar.',
+      'La persona recibirá un enlace y un código válidos por {{dayCount}} días. La invitación ocupa un lugar.',
     send: 'Enviar invitación',
     sent: 'Invitación enviada a {{email}}',
     sentOn: 'Enviada: {{day}}',
@@ -39,6 +39,7 @@ export const team: Translation['team'] = {
     revoked: 'Invitación cancelada',
   },
   member: {
+    contact: 'Contacto',
     assignments: 'Puesto y cuadrilla',
     roleOf: 'Puesto de {{name}}',
     changeRole: 'Cambiar puesto',

@@ -71,7 +71,7 @@ export function CompanyDetailsEditor({ route }: ScreenProps<'CompanyDetailsEdito
         <TextField
           name="insurance"
           label={t('setup.details.insurance')}
-          placeholder={t('setup.details.insurancePlaceholder')}
+          hint={t('setup.details.insuranceHint')}
           kind="name"
         />
         <ImageField

@@ -5,6 +5,7 @@ import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { ScreenLayout } from '../../components/ScreenLayout';
+import { Section } from '../../components/Section';
 import { TwoPane } from '../../components/TwoPane';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
 import type { ScreenProps } from '../../navigation/routes';
@@ -40,22 +41,24 @@ export function MemberDetail({ route }: ScreenProps<'MemberDetail'>): ReactEleme
               />
             )}
             {hasAccount && (
-              <RowGroup>
-                <ListRow
-                  title={formatWrappableEmail(email)}
-                  leading={<IconTile icon="mail-outline" />}
-                  hasChevron={false}
-                  onPress={() => startEmail(email)}
-                />
-                {phone !== '' && (
+              <Section title={t('team.member.contact')}>
+                <RowGroup>
                   <ListRow
-                    title={phone}
-                    leading={<IconTile icon="call-outline" />}
+                    title={formatWrappableEmail(email)}
+                    leading={<IconTile icon="mail-outline" />}
                     hasChevron={false}
-                    onPress={() => startCall(phone)}
+                    onPress={() => startEmail(email)}
                   />
-                )}
-              </RowGroup>
+                  {phone !== '' && (
+                    <ListRow
+                      title={phone}
+                      leading={<IconTile icon="call-outline" />}
+                      hasChevron={false}
+                      onPress={() => startCall(phone)}
+                    />
+                  )}
+                </RowGroup>
+              </Section>
             )}
           </>
         }
