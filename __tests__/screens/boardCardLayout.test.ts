@@ -1,6 +1,6 @@
 import { putRecord } from '../../domain/records';
 import { i18n } from '../../i18n';
-import { selectCardLayout } from '../../screens/board/cardLayout';
+import { selectCardLayoutGetter } from '../../screens/board/cardLayout';
 import { countLines } from '../../screens/board/lineCount';
 import { buildTables } from '../../store/records/tables';
 
@@ -21,7 +21,7 @@ const job = {
 
 function getLayout(jobFields = {}, fontScale = 1) {
   const context = { columnWidth: 322, fontScale, canEdit: true, t: i18n.t };
-  return selectCardLayout({ replica: { tables } }, { ...job, ...jobFields }, context);
+  return selectCardLayoutGetter({ replica: { tables } }, context)({ ...job, ...jobFields });
 }
 
 test.each([

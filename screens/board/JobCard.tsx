@@ -13,7 +13,7 @@ import { layout } from '../../styles/layout';
 import { radii } from '../../styles/tokens';
 import type { Palette } from '../../theme';
 import { JobStatusBadge } from '../jobs/JobStatusBadge';
-import { cardSpacing, selectCardLayout, type CardContext } from './cardLayout';
+import { cardSpacing, selectCardLayoutGetter, type CardContext } from './cardLayout';
 
 interface JobCardProps {
   job: Job;
@@ -32,7 +32,7 @@ export const JobCard = memo(function JobCard({
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
   const styles = useThemedStyles(createStyles);
-  const card = useAppSelector(state => selectCardLayout(state, job, context));
+  const card = useAppSelector(state => selectCardLayoutGetter(state, context)(job));
   const { height } = card;
 
   if (isLifted) {

@@ -1,4 +1,4 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import type { TFunction } from 'i18next';
 import type { Crew } from '../../domain/crews/records';
 import { canMoveJob } from '../../domain/crews/rules';
@@ -92,17 +92,29 @@ function layOutCard(
   };
 }
 
+/** A change to one customer then recalculates only that customer's cards. */
 const getCachedLayout = weakMapMemoize(layOutCard);
 
-export function selectCardLayout(state: RootState, job: Job, context: CardContext): CardLayout {
-  const { tables } = state.replica;
-  // Only the column of undated jobs mixes crews.
-  const crewId = job.date === null ? job.crewId : null;
-  return getCachedLayout(
-    context,
-    job,
-    getRecord(tables, 'customer', job.customerId),
-    getRecord(tables, 'site', job.siteId),
-    crewId === null ? undefined : getRecord(tables, 'crew', crewId),
-  );
-}
+/** The result keeps its identity until a customer, site or crew changes, and caches by job. */
+export const selectCardLayoutGetter = createSelector(
+  [
+    (state: RootState) => state.replica.tables.customer,
+    (state: RootState) => state.replica.tables.site,
+    (state: RootState) => state.replica.tables.crew,
+    (_state: RootState, context: CardContext) => context,
+  ],
+  (customer, site, crew, context) => {
+    const tables = { customer, site, crew };
+    return weakMapMemoize((job: Job): CardLayout => {
+      // Only the column of undated jobs mixes crews.
+      const crewId = job.date === null ? job.crewId : null;
+      return getCachedLayout(
+        context,
+        job,
+        getRecord(tables, 'customer', job.customerId),
+        getRecord(tables, 'site', job.siteId),
+        crewId === null ? undefined : getRecord(tables, 'crew', crewId),
+      );
+    });
+  },
+);

@@ -1,9 +1,8 @@
 import { useMemo } from 'react';
-import { shallowEqual } from 'react-redux';
 import { useAppSelector } from '../../store/hooks';
 import { sizes } from '../../styles/tokens';
 import type { BoardRow } from './boardColumns';
-import { selectCardLayout, type CardContext } from './cardLayout';
+import { selectCardLayoutGetter, type CardContext } from './cardLayout';
 
 export interface PositionedRow extends BoardRow {
   offset: number;
@@ -13,17 +12,14 @@ export interface PositionedRow extends BoardRow {
 const dayHeaderHeight = sizes.touchTarget;
 
 export function usePositionedRows(rows: BoardRow[], context: CardContext): PositionedRow[] {
-  const cardHeights = useAppSelector(
-    state => rows.map(({ job }) => job && selectCardLayout(state, job, context).height),
-    shallowEqual,
-  );
+  const getCardLayout = useAppSelector(state => selectCardLayoutGetter(state, context));
   return useMemo(() => {
     let nextOffset = 0;
-    return rows.map((row, index) => {
-      const height = cardHeights[index] ?? dayHeaderHeight;
+    return rows.map(row => {
+      const height = row.job ? getCardLayout(row.job).height : dayHeaderHeight;
       const offset = nextOffset;
       nextOffset += height;
       return { ...row, offset, height };
     });
-  }, [rows, cardHeights]);
+  }, [rows, getCardLayout]);
 }
