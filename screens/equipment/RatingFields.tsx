@@ -43,7 +43,10 @@ export function RatingFields(): ReactElement {
   return (
     <View style={isLargeText ? layout.stack : styles.grid}>
       {ratingNamesByType[type].map(name => (
-        <View key={`${type}.${name}`} style={!isLargeText && styles.cell}>
+        <View
+          key={`${type}.${name}`}
+          style={!isLargeText && [styles.cell, name === 'phase' && styles.wordCell]}
+        >
           <RatingField name={name} />
         </View>
       ))}
@@ -54,4 +57,5 @@ export function RatingFields(): ReactElement {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10, rowGap: spacing.medium },
   cell: { flexGrow: 1, flexBasis: 104 },
+  wordCell: { flexBasis: 140 },
 });
