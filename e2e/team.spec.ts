@@ -128,6 +128,27 @@ test('an invite is sent again and then revoked, which frees its seat', async ({
   await expect(phone.getText('1 of 3')).toBeVisible();
 });
 
+test('the role sheet reopens without its previous error', async ({ phone, backend }) => {
+  const owner = await backend.createOwner();
+  await backend.createMember(owner, 'tech', 'Cody Marsh');
+  await phone.launch(owner);
+  await openTeam(phone);
+  await phone.tapText('Cody Marsh');
+  await phone.setOffline(true);
+  const sheet = phone.page.getByRole('dialog');
+  await phone.tap(/Technician/);
+  await sheet.getByRole('radio', { name: /Office/ }).click();
+  await phone.tap('Change role');
+  await expect(sheet.getByRole('alert')).toBeVisible();
+  await phone.tap('Close');
+  await expect(sheet).toBeHidden();
+
+  await phone.tap(/Technician/);
+  await sheet.getByRole('radio', { name: /Office/ }).click();
+
+  await expect(sheet.getByRole('alert')).toBeHidden();
+});
+
 test('after a role change the phone gains and loses tabs and records', async ({
   phone,
   openPhone,

@@ -6,6 +6,7 @@ export interface RequestState<Args extends unknown[]> {
   run(...args: Args): Promise<void>;
   isPending: boolean;
   errorText: string | null;
+  clearError(): void;
 }
 
 /** Tracks an action that the user starts and that can be slow or fail. */
@@ -26,5 +27,5 @@ export function useRequest<Args extends unknown[]>(
       setIsPending(false);
     }
   }
-  return { run, isPending, errorText };
+  return { run, isPending, errorText, clearError: () => setErrorText(null) };
 }

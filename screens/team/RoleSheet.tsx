@@ -28,6 +28,7 @@ export function RoleSheet({
   // Syncing waits for the sheet to close: owners who demote themselves lose this screen.
   function handleHidden(): void {
     setChosenRole(null);
+    saving.clearError();
     dispatch(syncRequested());
   }
 
@@ -39,7 +40,7 @@ export function RoleSheet({
       onHidden={handleHidden}
       footer={
         <>
-          <ErrorNotice text={chosenRole && saving.errorText} />
+          <ErrorNotice text={saving.errorText} />
           <ActionButton
             title={t('team.member.changeRole')}
             isDisabled={role === member.role}
