@@ -1,9 +1,10 @@
 import { addDays } from '../calendar';
+import { findToday } from '../company/today';
 import { DomainError } from '../errors';
 import { putRecord, type RecordChange } from '../records';
 import { findRecords, requireRecord, requireUnusedId, type Rule, type RuleSteps } from '../rule';
 import { assertValid, checkEmail, checkPhone } from '../validation';
-import { assertHasLines, findToday, type StepContext } from './documents';
+import { assertHasLines, type StepContext } from './documents';
 import { assertNotVoid } from './invoiceRules';
 import { assertQuoteOpen } from './quoteRules';
 import type { BillingDocument, Delivery, DocumentReference, Invoice } from './records';

@@ -1,4 +1,3 @@
-import { toCalendarDate, type CalendarDate } from '../calendar';
 import { DomainError } from '../errors';
 import { validateLine } from '../lines';
 import { calculateTotals } from '../money';
@@ -13,10 +12,6 @@ export type StepContext = Pick<RuleContext, 'companyId' | 'occurredAt'>;
 
 const maxLineCount = 200;
 const maxAmountCents = 10_000_000_000;
-
-export function* findToday({ companyId, occurredAt }: StepContext): RuleSteps<CalendarDate> {
-  return toCalendarDate(occurredAt, (yield* requireRecord('company', companyId)).timeZone);
-}
 
 /** Reports its bounds in dollars, the unit in which an amount is typed. */
 export function checkAmountCents(cents: number, maxCents = maxAmountCents): Violation | null {

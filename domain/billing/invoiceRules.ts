@@ -1,4 +1,5 @@
 import { addDays } from '../calendar';
+import { findToday } from '../company/today';
 import { DomainError } from '../errors';
 import type { Job } from '../jobs/records';
 import { canTransitionJob, transitionJob } from '../jobs/status';
@@ -18,7 +19,6 @@ import { saveInvoice } from './account';
 import {
   buildBlankDocument,
   findJobInvoice,
-  findToday,
   priceDocument,
   requireCustomerSite,
 } from './documents';

@@ -1,11 +1,12 @@
 import type { CalendarDate } from '../calendar';
+import { findToday } from '../company/today';
 import { DomainError } from '../errors';
 import { putRecord, type RecordChange } from '../records';
 import { findRecords, requireRecord, requireUnusedId, type Rule, type RuleSteps } from '../rule';
 import { assertValid, checkText, maxLengths } from '../validation';
 import { canReadPayments, findCustomerAccount, settleAccount } from './account';
 import { issueInvoice } from './deliveryRules';
-import { checkAmountCents, findJobInvoice, findToday, type StepContext } from './documents';
+import { checkAmountCents, findJobInvoice, type StepContext } from './documents';
 import type {
   BillingDocument,
   DocumentReference,

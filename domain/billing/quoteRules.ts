@@ -1,3 +1,4 @@
+import { findToday } from '../company/today';
 import { DomainError } from '../errors';
 import { buildNewJob } from '../jobs/jobDetailRules';
 import type { Job, JobLine } from '../jobs/records';
@@ -9,7 +10,6 @@ import {
   buildBlankDocument,
   checkAmountCents,
   deriveChildId,
-  findToday,
   priceDocument,
   requireCustomerSite,
   type StepContext,

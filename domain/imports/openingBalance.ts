@@ -1,12 +1,8 @@
-import {
-  buildBlankDocument,
-  findToday,
-  priceDocument,
-  type StepContext,
-} from '../billing/documents';
+import { buildBlankDocument, priceDocument, type StepContext } from '../billing/documents';
 import type { Invoice } from '../billing/records';
 import { findBillingSettings } from '../billing/settingsRules';
 import { addDays } from '../calendar';
+import { findToday } from '../company/today';
 import { putRecord, type RecordChange } from '../records';
 import type { RuleSteps } from '../rule';
 

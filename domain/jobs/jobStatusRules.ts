@@ -1,9 +1,9 @@
 import { findJobInvoice } from '../billing/documents';
-import { toCalendarDate, type CalendarDate } from '../calendar';
+import { findToday } from '../company/today';
 import { unassignArchivedCrew } from '../crews/rules';
 import { DomainError } from '../errors';
 import { putRecord } from '../records';
-import { requireRecord, type Rule, type RuleContext, type RuleSteps } from '../rule';
+import { requireRecord, type Rule, type RuleSteps } from '../rule';
 import type { Job } from './records';
 import {
   alignStatusWithDate,
@@ -23,11 +23,6 @@ function* requireUncancelledJob(id: string): RuleSteps<Job> {
   return job;
 }
 
-function* findWorkDate({ companyId, occurredAt }: RuleContext): RuleSteps<CalendarDate> {
-  const company = yield* requireRecord('company', companyId);
-  return toCalendarDate(occurredAt, company.timeZone);
-}
-
 const startJob: Rule<{ id: string }> = {
   permission: 'jobs.edit',
   *apply({ id }, context) {
@@ -35,7 +30,7 @@ const startJob: Rule<{ id: string }> = {
     if (!canTransitionJob(job, 'start')) {
       return [putRecord('job', job)];
     }
-    const date = job.date ?? (yield* findWorkDate(context));
+    const date = job.date ?? (yield* findToday(context));
     return [
       putRecord('job', { ...transitionJob(job, 'start'), date, startedAt: context.occurredAt }),
     ];
@@ -50,7 +45,7 @@ const completeJob: Rule<{ id: string }> = {
       return [putRecord('job', job)];
     }
     // A finished job must not occupy a later day on the Board or in the well's history.
-    const workDate = yield* findWorkDate(context);
+    const workDate = yield* findToday(context);
     const date = job.date !== null && job.date < workDate ? job.date : workDate;
     const doneJob = { ...transitionJob(job, 'complete'), date, completedAt: context.occurredAt };
     const isInvoiced = (yield* findJobInvoice(id)) !== undefined;

@@ -1,4 +1,4 @@
-import { toCalendarDate } from '../calendar';
+import { findToday } from '../company/today';
 import { checkDrawdown, checkWaterLevel } from '../customers/wellRules';
 import { deleteRecord, putRecord, type RecordChange } from '../records';
 import {
@@ -28,8 +28,7 @@ export const blankReading: Omit<WellReadingFields, 'date'> = {
 
 function* validateReading(reading: WellReading, context: RuleContext): RuleSteps<void> {
   const { depthFt } = yield* requireRecord('well', reading.wellId);
-  const { timeZone } = yield* requireRecord('company', context.companyId);
-  const isInFuture = reading.date > toCalendarDate(context.occurredAt, timeZone);
+  const isInFuture = reading.date > (yield* findToday(context));
   const isEmpty = readingQuantities.every(quantity => reading[quantity] === null);
   assertValid({
     date: isInFuture ? { code: 'reading_in_future' } : null,

@@ -1,9 +1,9 @@
-import { findToday } from '@domain/billing/documents';
 import type { BillingDocument, Invoice, Payment } from '@domain/billing/records';
 import { findBillingSettings } from '@domain/billing/settingsRules';
 import { isQuote } from '@domain/billing/status';
 import type { CalendarDate } from '@domain/calendar';
 import type { Company } from '@domain/company/records';
+import { findToday } from '@domain/company/today';
 import type { Customer } from '@domain/customers/records';
 import { findIssuedInvoice } from '@domain/payments/checkout';
 import { findRecords, requireRecord, type RuleSteps } from '@domain/rule';
