@@ -33,7 +33,6 @@ export const accounting = {
   },
   lastSync: 'Last sync: {{day}} at {{time}}',
   failedRecords: 'Not sent',
-  showMore: 'Show more',
   removedCustomer: 'Removed customer',
   paymentTitle: '{{amount}} payment',
   sentRecords: 'In your books',

@@ -196,7 +196,6 @@ export const billing = {
     taxExempt: 'Tax exempt',
     taxExemptHint: 'New quotes and invoices have no tax.',
     none: { quote: 'No quotes yet.', invoice: 'No invoices yet.' },
-    showMore: 'Show more',
   },
   settings: {
     title: 'Invoice settings',

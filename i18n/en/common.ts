@@ -27,6 +27,8 @@ export const common = {
   save: 'Save',
   search: 'Search',
   searchForMore: 'Search to find the rest.',
+  showMore: 'Show more',
+  showMoreCount: 'Show more ({{count}})',
   today: 'Today',
   unknown: 'Unknown',
   noMatches: 'Nothing matches. Check the spelling, or try fewer words.',

@@ -91,7 +91,6 @@ export const imports = {
       priceItem: 'Price item',
     },
     matched: 'Already in Wellhead, or in an earlier row',
-    showMore: 'Show more',
   },
   columns: {
     hint: 'These are the titles in row {{rowNumber}}. Tap one to change what it means.',

@@ -7,7 +7,6 @@ export const jobs = {
   emergency: 'Emergency',
   unassigned: 'Unassigned',
   noDate: 'No date',
-  showMore: 'Show more ({{count}})',
   removeMessage: 'It is removed from the job for everyone, and cannot be brought back.',
   statuses: {
     requested: 'Requested',

@@ -35,7 +35,6 @@ export const accounting: Translation['accounting'] = {
   },
   lastSync: 'Última sincronización: {{day}}, {{time}}',
   failedRecords: 'Sin enviar',
-  showMore: 'Ver más',
   removedCustomer: 'Cliente eliminado',
   paymentTitle: 'Pago de {{amount}}',
   sentRecords: 'En su contabilidad',

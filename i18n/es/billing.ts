@@ -206,7 +206,6 @@ export const billing: Translation['billing'] = {
     taxExempt: 'Exento de impuesto',
     taxExemptHint: 'Las cotizaciones y facturas nuevas no llevan impuesto.',
     none: { quote: 'Aún no hay cotizaciones.', invoice: 'Aún no hay facturas.' },
-    showMore: 'Ver más',
   },
   settings: {
     title: 'Ajustes de facturas',

@@ -29,6 +29,8 @@ export const common: Translation['common'] = {
   save: 'Guardar',
   search: 'Buscar',
   searchForMore: 'Busque para encontrar el resto.',
+  showMore: 'Ver más',
+  showMoreCount: 'Ver más ({{count}})',
   today: 'Hoy',
   unknown: 'Sin dato',
   noMatches: 'No hay resultados. Revise la ortografía o use menos palabras.',

@@ -93,7 +93,6 @@ export const imports: Translation['imports'] = {
       priceItem: 'Artículo',
     },
     matched: 'Ya está en Wellhead o en una fila anterior',
-    showMore: 'Ver más',
   },
   columns: {
     hint: 'Estos son los títulos de la fila {{rowNumber}}. Toque uno para cambiar lo que significa.',

@@ -9,7 +9,6 @@ export const jobs: Translation['jobs'] = {
   emergency: 'Urgente',
   unassigned: 'Sin asignar',
   noDate: 'Sin fecha',
-  showMore: 'Ver más ({{count}})',
   removeMessage: 'Se quita del trabajo para todos y no se puede recuperar.',
   statuses: {
     requested: 'Solicitado',

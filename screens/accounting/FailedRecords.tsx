@@ -60,7 +60,7 @@ export function FailedRecords({ links }: { links: AccountingLink[] }): ReactElem
       </RowGroup>
       {links.length > visibleCount && (
         <ActionButton
-          title={t('accounting.showMore')}
+          title={t('common.showMore')}
           variant="plain"
           onPress={() => setVisibleCount(visibleCount + pageSize)}
         />

@@ -44,7 +44,7 @@ export function AppLockGate({ children }: { children: ReactNode }): ReactElement
         <View
           collapsable={false}
           aria-hidden={isHidden}
-          style={[layout.fill, isHidden && styles.hidden]}
+          style={[layout.fill, isHidden && layout.hidden]}
         >
           {children}
         </View>
@@ -53,7 +53,3 @@ export function AppLockGate({ children }: { children: ReactNode }): ReactElement
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  hidden: { opacity: 0, pointerEvents: 'none' },
-});

@@ -49,7 +49,7 @@ function CustomerDocuments({
           ))}
           {documents.length > shownCount && (
             <ActionButton
-              title={t('billing.customer.showMore')}
+              title={t('common.showMore')}
               variant="plain"
               onPress={() => setShownCount(shownCount + pageSize)}
             />

@@ -88,7 +88,7 @@ function FilteredRows({
       {errorText ? <RetryNotice text={errorText} onRetry={() => loadPage(rows.length)} /> : null}
       {!isLoading && !errorText && rows.length < totalCount && (
         <ActionButton
-          title={t('imports.rows.showMore')}
+          title={t('common.showMore')}
           variant="plain"
           onPress={() => loadPage(rows.length)}
         />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptySectionText } from '../../components/EmptySectionText';
+import { ExpandableRows } from '../../components/ExpandableRows';
 import { Section } from '../../components/Section';
 import { joinDetails } from '../../domain/format';
 import type { Job } from '../../domain/jobs/records';
@@ -10,7 +11,6 @@ import { useAppNavigation } from '../../navigation/routes';
 import { useRecord, useRecordsBy } from '../../store/records/hooks';
 import { usePermission } from '../../store/session/hooks';
 import { sortNewestFirst } from '../../utils/sorting';
-import { ExpandableRows } from './ExpandableRows';
 import { JobRow } from './JobRow';
 import { JobStatusBadge } from './JobStatusBadge';
 

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { EmptySectionText } from '../../components/EmptySectionText';
+import { ExpandableRows } from '../../components/ExpandableRows';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { addMonths } from '../../domain/calendar';
@@ -13,7 +14,6 @@ import { useToday } from '../../hooks/useToday';
 import { useAppNavigation } from '../../navigation/routes';
 import { useRecord, useRecordsBy } from '../../store/records/hooks';
 import { sortNewestFirst } from '../../utils/sorting';
-import { ExpandableRows } from '../jobs/ExpandableRows';
 import { formatMeters } from './shopText';
 import { useShopAccess } from './useShopAccess';
 

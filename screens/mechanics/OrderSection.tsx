@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ExpandableRows } from '../../components/ExpandableRows';
 import { ListRow } from '../../components/ListRow';
 import { RecordSyncBadge } from '../../components/RecordSyncBadge';
 import { Section } from '../../components/Section';
@@ -12,7 +13,6 @@ import { useAppNavigation } from '../../navigation/routes';
 import { useRecord } from '../../store/records/hooks';
 import { layout } from '../../styles/layout';
 import { sortNewestFirst } from '../../utils/sorting';
-import { ExpandableRows } from '../jobs/ExpandableRows';
 import { formatItemSummary, formatTruckName } from './shopText';
 
 const toneByStatus = {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
+import { ExpandableRows } from '../../components/ExpandableRows';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { MenuSheet } from '../../components/MenuSheet';
@@ -13,7 +14,6 @@ import { useSubmitMutations } from '../../hooks/useSubmitMutations';
 import { useToggle } from '../../hooks/useToggle';
 import { useAppNavigation } from '../../navigation/routes';
 import { useRecord } from '../../store/records/hooks';
-import { ExpandableRows } from '../jobs/ExpandableRows';
 import { useShopAccess } from './useShopAccess';
 import { useOpenProblems } from './useTrucks';
 

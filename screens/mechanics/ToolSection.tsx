@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
 import { EmptySectionText } from '../../components/EmptySectionText';
+import { ExpandableRows } from '../../components/ExpandableRows';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { StatusBadge } from '../../components/StatusBadge';
 import type { TruckTool } from '../../domain/mechanics/records';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useAppNavigation } from '../../navigation/routes';
-import { ExpandableRows } from '../jobs/ExpandableRows';
 import { useShopAccess } from './useShopAccess';
 import { useTools } from './useTrucks';
 

@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
+import { ExpandableRows } from '../../components/ExpandableRows';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useAppSelector } from '../../store/hooks';
-import { ExpandableRows } from '../jobs/ExpandableRows';
 import { MutationDetails } from './MutationDetails';
 
 interface QueuedRow {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ExpandableRows } from '../../components/ExpandableRows';
 import { Section } from '../../components/Section';
 import type { Job } from '../../domain/jobs/records';
 import { useDateFormat } from '../../hooks/useDateFormat';
-import { ExpandableRows } from '../jobs/ExpandableRows';
 import { JobRow } from '../jobs/JobRow';
 import { JobStatusBadge } from '../jobs/JobStatusBadge';
 

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RowGroup } from '../../components/Card';
-import { Icon } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
+import { RowGroup } from './Card';
+import { Icon } from './Icon';
+import { ListRow } from './ListRow';
 
 const initialRowCount = 5;
 const rowCountStep = 20;
@@ -25,7 +25,7 @@ export function ExpandableRows<Item>({
       {items.slice(0, shownCount).map(renderRow)}
       {items.length > shownCount && (
         <ListRow
-          title={t('jobs.showMore', { count: items.length - shownCount })}
+          title={t('common.showMoreCount', { count: items.length - shownCount })}
           titleColor="link"
           trailing={<Icon name="chevron-down" size={18} color="muted" />}
           hasChevron={false}
