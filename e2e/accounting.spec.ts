@@ -1,6 +1,5 @@
 import { readFile } from 'node:fs/promises';
 import { createPaidCustomer, openSetting, setLedgerFault } from './support/accounting';
-import { chooseMenuItem } from './support/billing';
 import { expect, test } from './support/fixtures';
 import { signInOnWeb } from './support/webAccount';
 
@@ -53,7 +52,7 @@ test('the books can be disconnected', async ({ phone }) => {
   await phone.launch(owner);
   await openSetting(phone, 'Accounting sync');
 
-  await chooseMenuItem(phone, 'Disconnect');
+  await phone.chooseMenuItem('Disconnect');
   await expect(phone.getText('Disconnect your books?')).toBeVisible();
   await phone.tap('Disconnect');
 

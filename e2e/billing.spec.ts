@@ -1,7 +1,6 @@
 import { createCustomerWithWell } from './support/backend';
 import {
   addCustomLine,
-  chooseMenuItem,
   createInvoice,
   openDocument,
   pumpLine,
@@ -31,7 +30,7 @@ test('acceptance 7: a $100 quote at 8% totals $108.00, and its invoice gets a nu
   await addCustomLine(phone, 'Pressure switch', '100');
   await expect(phone.getText('$108.00')).toBeVisible();
   await phone.tap('Save draft');
-  await chooseMenuItem(phone, 'Convert to invoice');
+  await phone.chooseMenuItem('Convert to invoice');
   await expect(phone.getText('Convert this quote to an invoice?')).toBeVisible();
   await phone.tap('Convert to invoice');
 
@@ -86,7 +85,7 @@ test('a duplicate is a new draft with the same lines', async ({ phone }) => {
   await phone.launch(owner);
   await openDocument(phone, 'Q-0001');
 
-  await chooseMenuItem(phone, 'Duplicate');
+  await phone.chooseMenuItem('Duplicate');
   await phone.tap('Save draft');
 
   await expect(phone.getText('Q-0002')).toBeVisible();
@@ -98,7 +97,7 @@ test('editing an invoice updates its total', async ({ phone }) => {
   await phone.launch(owner);
   await openDocument(phone, 'INV-0001');
 
-  await chooseMenuItem(phone, 'Edit invoice');
+  await phone.chooseMenuItem('Edit invoice');
   await phone.tap(/^Pump/);
   await phone.fill({ Quantity: '2' });
   await phone.tap('Save');
@@ -111,7 +110,7 @@ test('moving the issue date moves the due date with it', async ({ phone }) => {
   const { id } = await createInvoice(owner);
   await phone.launch(owner);
   await openDocument(phone, 'INV-0001');
-  await chooseMenuItem(phone, 'Edit invoice');
+  await phone.chooseMenuItem('Edit invoice');
 
   await phone.pickDateTime('Issue date', '2024-03-01');
   await phone.tap('Save draft');

@@ -1,6 +1,6 @@
 import { readPdfPages } from '../server/test/pdfText';
 import { createCustomerWithWell } from './support/backend';
-import { chooseMenuItem, createInvoice, openDocument, pumpLine } from './support/billing';
+import { createInvoice, openDocument, pumpLine } from './support/billing';
 import { expect, test } from './support/fixtures';
 import {
   connectPayments,
@@ -70,7 +70,7 @@ test.describe('with a sent invoice of $108', () => {
   test('a revoked link no longer opens the pay page', async ({ page, phone }) => {
     await openDocument(phone, 'INV-0001');
 
-    await chooseMenuItem(phone, 'Revoke link for \\+\\d+');
+    await phone.chooseMenuItem(/^Revoke link for \+\d+$/);
     await expect(phone.getText('Revoke this link?')).toBeVisible();
     await phone.tap('Revoke link');
 

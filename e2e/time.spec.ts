@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createWellWithJob, getChoice, listEquipment } from './support/equipment';
 import { expect, test } from './support/fixtures';
 import { openWell } from './support/phone';
-import { chooseMenuItem, openMoreItem, selectWeek, shareCsv } from './support/time';
+import { openMoreItem, selectWeek, shareCsv } from './support/time';
 
 async function listShifts(member) {
   return (await member.call('GET', '/shifts')).items;
@@ -110,7 +110,7 @@ test('the office changes the first day of the week, after a warning', async ({
   await phone.launch(await backend.createOwner());
   await openMoreItem(phone, 'Timesheets');
 
-  await chooseMenuItem(phone, 'First day of the week');
+  await phone.chooseMenuItem('First day of the week');
   await phone.tap('Choose a day');
   await phone.tapText('Sunday');
 
@@ -122,7 +122,7 @@ test('the office adds a missing night shift', async ({ phone, backend }) => {
   await phone.launch(owner);
   await openMoreItem(phone, 'Timesheets');
 
-  await chooseMenuItem(phone, 'Add a missing shift');
+  await phone.chooseMenuItem('Add a missing shift');
   await phone.tap(/^Person: /);
   await phone.tap('Olive Owner');
   await phone.pickDateTime('Date', '2026-03-07');
@@ -146,7 +146,7 @@ test('a technician logs piece work at the rate that the office set', async ({
   const officePhone = await openPhone();
   await officePhone.launch(owner);
   await openMoreItem(officePhone, 'Timesheets');
-  await chooseMenuItem(officePhone, 'Piece rates');
+  await officePhone.chooseMenuItem('Piece rates');
   await officePhone.tap('Add piece rate');
   await officePhone.fill({ Name: 'Drop pipe set', Rate: '.25' });
   await officePhone.tap('Save');

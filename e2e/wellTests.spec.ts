@@ -85,8 +85,8 @@ test('deleting a reading with unsaved changes returns to the list', async ({ pho
   await phone.tap(/^May 11, 2024/);
   await phone.fill({ Amps: '8' });
 
-  await phone.tap('Delete');
-  await expect(phone.getText('Delete this reading?')).toBeVisible();
+  await phone.chooseMenuItem('Delete reading');
+  await expect(phone.getText('Delete reading?')).toBeVisible();
   await phone.tap('Delete');
 
   await expect(phone.getText('No readings yet')).toBeVisible();

@@ -1,5 +1,4 @@
 import { createPaidCustomer, openSetting, setLedgerFault } from '../support/accounting';
-import { chooseMenuItem } from '../support/billing';
 import { expect, test } from '../support/fixtures';
 import { signInOnWeb } from '../support/webAccount';
 
@@ -21,7 +20,7 @@ test('accounting sync', async ({ phone, backend, request, capture }) => {
   await phone.tap('Retry');
   await expect(phone.getButton('Sync now')).toBeVisible();
   await capture('accounting-synced');
-  await chooseMenuItem(phone, 'Disconnect');
+  await phone.chooseMenuItem('Disconnect');
   await phone.getText(/^Disconnect your/).waitFor();
   await capture('accounting-disconnect');
   await phone.tap('Cancel');

@@ -1,7 +1,6 @@
 import { es } from '../../i18n/es';
 import {
   addCustomLine,
-  chooseMenuItem,
   createInvoice,
   openDocument,
   pumpLine,
@@ -96,11 +95,11 @@ test.describe('the demo company', () => {
     await phone.tap('Mark accepted');
     await capture('billing-quote-accept');
     await phone.tap('Cancel');
-    await chooseMenuItem(phone, 'Convert to invoice');
+    await phone.chooseMenuItem('Convert to invoice');
     await phone.getText('Convert this quote to an invoice?').waitFor();
     await capture('billing-quote-convert');
     await phone.tap('Cancel');
-    await chooseMenuItem(phone, 'Mark declined');
+    await phone.chooseMenuItem('Mark declined');
     await phone.getText('Mark this quote declined?').waitFor();
     await capture('billing-quote-decline');
   });
@@ -175,9 +174,9 @@ test('a long name and a large amount', async ({ phone, backend, capture }) => {
   await owner.create('/invoices', { customerId, lines: [{ ...pumpLine, unitCents: 11_875_050 }] });
   await phone.launch(owner);
   await openDocument(phone, 'INV-0001');
-  await chooseMenuItem(phone, 'Mark as handed over');
+  await phone.chooseMenuItem('Mark as handed over');
   await capture('billing-large-invoice');
-  await chooseMenuItem(phone, 'Void invoice');
+  await phone.chooseMenuItem('Void invoice');
   await phone.getText('Void this invoice?').waitFor();
   await capture('billing-large-void');
   await phone.tap('Cancel');

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { writeFileSync } from 'node:fs';
 import { openDocument } from '../support/billing';
 import { buildLargeDocument, createContractor } from '../support/contractor';
-import { test } from '../support/fixtures';
+import { getScreenshotDirectory, test } from '../support/fixtures';
 import { payByCard, readLink } from '../support/payments';
 import { openWell } from '../support/phone';
 
@@ -29,8 +29,7 @@ test.describe('the demo company', () => {
   });
 });
 
-test('the mails and PDFs that a customer gets', async ({ page, backend, capture }, testInfo) => {
-  const directory = `build/screenshots/${testInfo.project.name.replace('screenshots-', '')}`;
+test('the mails and PDFs that a customer gets', async ({ page, backend, capture }) => {
   const { owner, fields } = await createContractor(backend, page);
 
   async function sendMail(type, { id: documentId }) {
@@ -49,7 +48,7 @@ test('the mails and PDFs that a customer gets', async ({ page, backend, capture 
     await capture(name, page);
     const headers = { Authorization: `Bearer ${owner.token}` };
     const response = await page.request.get(pdfPath, { headers, failOnStatusCode: true });
-    writeFileSync(`${directory}/${name}.pdf`, await response.body());
+    writeFileSync(`${getScreenshotDirectory()}/${name}.pdf`, await response.body());
   }
 
   const quoteFields = { ...fields, title: 'Replace well pump', depositCents: 123_220 };

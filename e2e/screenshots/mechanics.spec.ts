@@ -2,7 +2,6 @@ import { es } from '../../i18n/es';
 import { getChoice } from '../support/equipment';
 import { test } from '../support/fixtures';
 import { createShop, createTruck, getCheckbox, openShop } from '../support/mechanics';
-import { chooseMenuItem } from '../support/time';
 
 test('a mechanic’s trucks', async ({ phone, backend, capture }) => {
   await phone.launch(await backend.openDemoSession('walt'));
@@ -40,7 +39,7 @@ test('the menus of a truck', async ({ phone, backend, capture }) => {
   await capture('mechanics-24-interval-menu');
   await phone.tapText('Edit interval');
   await phone.getField('Months').waitFor();
-  await chooseMenuItem(phone, 'Delete interval');
+  await phone.chooseMenuItem('Delete interval');
   await phone.getButton('Delete').waitFor();
   await capture('mechanics-25-delete-interval');
   await phone.tap('Delete');

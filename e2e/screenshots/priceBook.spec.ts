@@ -1,4 +1,3 @@
-import { chooseMenuItem } from '../support/billing';
 import { test } from '../support/fixtures';
 
 async function openPriceBook(phone, member) {
@@ -30,7 +29,7 @@ test('editing the price book', async ({ phone, backend, capture }) => {
   await capture('priceBook-no-match');
   await phone.page.getByRole('searchbox').clear();
   await phone.tap(/Senior discount/);
-  await chooseMenuItem(phone, 'Delete item');
+  await phone.chooseMenuItem('Delete item');
   await phone.getText('Delete this item?').waitFor();
   await capture('priceBook-delete');
 });

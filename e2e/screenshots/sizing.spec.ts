@@ -2,7 +2,7 @@ import { es } from '../../i18n/es';
 import { buildDesign } from '../../test/pumps';
 import { createCustomerWithWell } from '../support/backend';
 import { sizeHouseWell } from '../support/brands';
-import { test } from '../support/fixtures';
+import { getScreenshotDirectory, test } from '../support/fixtures';
 import { openWell } from '../support/phone';
 
 async function startSizing(phone, backend) {
@@ -19,7 +19,7 @@ function scrollToTop(locator) {
 async function saveReport(phone, name) {
   const download = phone.page.waitForEvent('download');
   await phone.tap('Share sizing report');
-  await (await download).saveAs(`build/screenshots/${name}.pdf`);
+  await (await download).saveAs(`${getScreenshotDirectory()}/${name}.pdf`);
 }
 
 test('pump design', async ({ phone, backend, capture }) => {

@@ -3,7 +3,7 @@ import { es } from '../../i18n/es';
 import { createWellWithJob, getChoice } from '../support/equipment';
 import { test } from '../support/fixtures';
 import { openWell } from '../support/phone';
-import { chooseMenuItem, openMoreItem } from '../support/time';
+import { openMoreItem } from '../support/time';
 
 /** The owner has one unapproved night shift, from March 2, 2026. */
 async function createOwnerWithShift(backend) {
@@ -54,7 +54,7 @@ test('the review by the office', async ({ phone, backend, capture }) => {
   await phone.getText('Saturday').waitFor();
   await capture('time-09-week-start');
   await phone.tap('Close');
-  await chooseMenuItem(phone, 'Piece rates');
+  await phone.chooseMenuItem('Piece rates');
   await capture('time-10-rates');
   await phone.tapText('Pump pulled');
   await capture('time-11-rate-editor');
@@ -89,14 +89,14 @@ test('a company with no time', async ({ phone, backend, capture }) => {
   await capture('time-17-my-time-empty');
   await phone.tap('Back');
   await phone.tapText('Timesheets');
-  await chooseMenuItem(phone, 'Add a missing shift');
+  await phone.chooseMenuItem('Add a missing shift');
   await phone.tap('Save');
   await capture('time-18-add-shift');
   await phone.tap(/^Person: /);
   await capture('time-18-person-picker');
   await phone.tap('Close');
   await phone.tap('Back');
-  await chooseMenuItem(phone, 'Piece rates');
+  await phone.chooseMenuItem('Piece rates');
   await capture('time-19-rates-empty');
   await owner.create('/piece-kinds', { name: 'Drop pipe set', unit: 'ft', rateCents: 25 });
   await openWell(phone);

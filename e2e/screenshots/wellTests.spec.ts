@@ -1,12 +1,11 @@
 import { createCustomerWithWell } from '../support/backend';
-import { test } from '../support/fixtures';
+import { getScreenshotDirectory, test } from '../support/fixtures';
 import { createLongNamedWell, longNames } from '../support/longNames';
 import { openWell } from '../support/phone';
 import { finishTest, logLevel, shareReport, startFlowTest, stopPump } from '../support/wellTests';
 
 async function saveReport(phone, name) {
-  const variant = test.info().project.name.replace('screenshots-', '');
-  await (await shareReport(phone)).saveAs(`build/screenshots/${variant}/${name}.pdf`);
+  await (await shareReport(phone)).saveAs(`${getScreenshotDirectory()}/${name}.pdf`);
 }
 
 /** A finished test of 24 hours, whose tables take several pages. */
@@ -97,7 +96,8 @@ test('deleting the only reading', async ({ phone, backend, capture }) => {
   await phone.tap('Trends');
   await capture('wellTests-15-one-reading');
   await phone.tap(/^May 11, 2024/);
-  await phone.tap('Delete');
+  await phone.chooseMenuItem('Delete reading');
+  await phone.getText('Delete reading?').waitFor();
   await capture('wellTests-16-delete');
   await phone.tap('Delete');
   await phone.getText('No readings yet').waitFor();

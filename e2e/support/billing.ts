@@ -15,11 +15,6 @@ export async function openDocument(phone, number) {
   await phone.tap(new RegExp(number));
 }
 
-export async function chooseMenuItem(phone, title) {
-  await phone.tap('More actions');
-  await phone.tap(new RegExp(`${title}$`));
-}
-
 export async function startQuote(phone, customerName = 'Dana Whitfield') {
   await phone.openTab('Money');
   await phone.tap('New quote or invoice');

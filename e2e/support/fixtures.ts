@@ -7,6 +7,10 @@ import { createPhone } from './phone';
 
 const getVariant = testInfo => testInfo.project.name.replace('screenshots-', '');
 
+export function getScreenshotDirectory() {
+  return `build/screenshots/${getVariant(base.info())}`;
+}
+
 async function prepareContext(context, testInfo) {
   if (getVariant(testInfo) === 'large-text') {
     await context.addInitScript(enlargeText);
@@ -42,7 +46,7 @@ export const test = base.extend({
   /** Saves and audits a screen in `build/screenshots/<variant>/`. */
   async capture({ phone }, provide, testInfo) {
     const variant = getVariant(testInfo);
-    const directory = `build/screenshots/${variant}`;
+    const directory = getScreenshotDirectory();
     await provide((name, page = phone.page) => captureScreen(page, { name, variant, directory }));
     writeAuditReport(directory);
   },

@@ -79,6 +79,11 @@ export async function createPhone(context) {
     openTab: name => page.getByRole('tab', { name }).click(),
     tap: name => getButton(name).click(),
     tapText: text => getText(text).click(),
+    /** Opens the screen's "…" menu, and taps the item `title`. */
+    async chooseMenuItem(title) {
+      await getButton('More actions').click();
+      await page.getByRole('dialog').getByText(title, { exact: true }).last().click();
+    },
     async fill(valuesByLabel) {
       for (const [label, value] of Object.entries(valuesByLabel)) {
         await getField(label).fill(value);

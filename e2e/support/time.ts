@@ -5,11 +5,6 @@ export async function openMoreItem(phone, title) {
   await phone.tapText(title);
 }
 
-export async function chooseMenuItem(phone, title) {
-  await phone.tap('More actions');
-  await phone.tapText(title);
-}
-
 /** Returns the rows of the file that the export screen shares. */
 export async function shareCsv(phone) {
   const download = phone.page.waitForEvent('download');

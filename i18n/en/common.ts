@@ -27,6 +27,7 @@ export const common = {
   save: 'Save',
   search: 'Search',
   searchForMore: 'Search to find the rest.',
+  question: '{{action}}?',
   showMore: 'Show more',
   showMoreCount: 'Show more ({{count}})',
   today: 'Today',

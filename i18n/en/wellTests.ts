@@ -36,7 +36,7 @@ export const wellTests = {
     pumping: 'Pumping {{value}}',
     emptyTitle: 'No readings yet',
     emptyMessage: 'Log levels, flow and motor readings on each visit to see how the well changes.',
-    deleteTitle: 'Delete this reading?',
+    delete: 'Delete reading',
     deleteMessage: 'It is removed from the history and the trends for everyone.',
   },
   trends: {
@@ -107,7 +107,7 @@ export const wellTests = {
       pumping: 'No levels logged while pumping.',
       recovery: 'No levels logged since the pump stopped.',
     },
-    deleteTitle: 'Delete this measurement?',
+    delete: 'Delete measurement',
     deleteMessage: 'The results are calculated again without it.',
   },
 };

@@ -29,6 +29,7 @@ export const common: Translation['common'] = {
   save: 'Guardar',
   search: 'Buscar',
   searchForMore: 'Busque para encontrar el resto.',
+  question: '¿{{action}}?',
   showMore: 'Ver más',
   showMoreCount: 'Ver más ({{count}})',
   today: 'Hoy',

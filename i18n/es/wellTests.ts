@@ -40,7 +40,7 @@ export const wellTests: Translation['wellTests'] = {
     emptyTitle: 'Aún no hay lecturas',
     emptyMessage:
       'Registre niveles, caudal y lecturas del motor en cada visita para ver cómo cambia el pozo.',
-    deleteTitle: '¿Eliminar esta lectura?',
+    delete: 'Eliminar lectura',
     deleteMessage: 'Se quita del historial y de las tendencias para todos.',
   },
   trends: {
@@ -115,7 +115,7 @@ export const wellTests: Translation['wellTests'] = {
       pumping: 'No se anotaron niveles durante el bombeo.',
       recovery: 'No se han anotado niveles desde que se apagó la bomba.',
     },
-    deleteTitle: '¿Eliminar esta medición?',
+    delete: 'Eliminar medición',
     deleteMessage: 'Los resultados se calculan de nuevo sin ella.',
   },
 };

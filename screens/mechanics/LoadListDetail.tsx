@@ -48,7 +48,7 @@ function LoadListMenu({ jobId }: { jobId: string }): ReactElement {
           icon: 'trash-outline',
           isDestructive: true,
           confirmation: {
-            title: t('mechanics.loads.delete'),
+            title: t('common.question', { action: t('mechanics.loads.delete') }),
             message: t('mechanics.loads.deleteMessage'),
             confirmTitle: t('common.delete'),
           },

@@ -1,8 +1,7 @@
 import { useEffect, useState, type ComponentProps, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+import { DeleteMenu } from '../../components/DeleteMenu';
 import { FormScreen } from '../../components/forms/FormScreen';
-import { OverflowMenu } from '../../components/MenuSheet';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
 import type { Mutation } from '../../domain/mutations';
 import { useSubmitMutations } from '../../hooks/useSubmitMutations';
@@ -21,7 +20,6 @@ interface ShopFormProps<Values extends FieldValues> extends ComponentProps<
 /** The frame of every shop editor: a form with the missing state and an optional delete action. */
 export function ShopForm<Values extends FieldValues>(props: ShopFormProps<Values>): ReactElement {
   const { isMissing, deletion, children, ...screenProps } = props;
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const submit = useSubmitMutations();
   const [wasMissing] = useState(isMissing);
@@ -49,21 +47,11 @@ export function ShopForm<Values extends FieldValues>(props: ShopFormProps<Values
       {...screenProps}
       actions={
         deletion && (
-          <OverflowMenu
+          <DeleteMenu
             title={screenProps.title}
-            items={[
-              {
-                title: deletion.title,
-                icon: 'trash-outline',
-                isDestructive: true,
-                confirmation: {
-                  title: deletion.title,
-                  message: deletion.message,
-                  confirmTitle: t('common.delete'),
-                },
-                onPress: () => handleDelete(deletion.mutation),
-              },
-            ]}
+            actionTitle={deletion.title}
+            message={deletion.message}
+            onDelete={() => handleDelete(deletion.mutation)}
           />
         )
       }

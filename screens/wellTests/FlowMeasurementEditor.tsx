@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { DeleteMenu } from '../../components/DeleteMenu';
 import { FieldRow } from '../../components/forms/FieldFrame';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { TextField } from '../../components/forms/TextField';
@@ -16,7 +17,6 @@ import {
 import { useRecordEditor } from '../../hooks/useRecordEditor';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRecord, useRecordsBy } from '../../store/records/hooks';
-import { DeleteAction } from './DeleteAction';
 import { formatNumberValues, parseNumberValues } from './numberValues';
 import { useDeleteAndGoBack } from './useDeleteAndGoBack';
 
@@ -72,10 +72,11 @@ export function FlowMeasurementEditor({
       })}
       actions={
         measurement && (
-          <DeleteAction
-            title={t('wellTests.measurements.deleteTitle')}
+          <DeleteMenu
+            title={title}
+            actionTitle={t('wellTests.measurements.delete')}
             message={t('wellTests.measurements.deleteMessage')}
-            onConfirm={() =>
+            onDelete={() =>
               deleteAndGoBack({ type: 'deleteFlowMeasurement', input: { id: measurement.id } })
             }
           />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { DeleteMenu } from '../../components/DeleteMenu';
 import { AppText } from '../../components/AppText';
 import { DateTimeField } from '../../components/forms/DateTimeField';
 import { FieldRow } from '../../components/forms/FieldFrame';
@@ -17,7 +18,6 @@ import { useRecordEditor } from '../../hooks/useRecordEditor';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRecord } from '../../store/records/hooks';
-import { DeleteAction } from './DeleteAction';
 import { formatNumberValues, parseNumberValues } from './numberValues';
 import { useDeleteAndGoBack } from './useDeleteAndGoBack';
 import { getQuantityUnit } from './wellTestText';
@@ -66,10 +66,11 @@ export function WellReadingEditor({ route }: ScreenProps<'WellReadingEditor'>): 
       subtitle={well.name}
       actions={
         reading && (
-          <DeleteAction
-            title={t('wellTests.readings.deleteTitle')}
+          <DeleteMenu
+            title={title}
+            actionTitle={t('wellTests.readings.delete')}
             message={t('wellTests.readings.deleteMessage')}
-            onConfirm={() =>
+            onDelete={() =>
               deleteAndGoBack({ type: 'deleteWellReading', input: { id: reading.id } })
             }
           />
