@@ -6,14 +6,19 @@ import { selectRecordSyncState } from '../store/outbox/selectors';
 import { selectSyncProblem } from '../store/sync/slice';
 import { StatusBadge } from './StatusBadge';
 
+interface RecordSyncBadgeProps {
+  type: RecordType;
+  id: string;
+  /** Shown while there is nothing to mark. */
+  fallback?: ReactElement | null;
+}
+
 /** Marks a record whose change was rejected, or is waiting because syncing fails. */
 export function RecordSyncBadge({
   type,
   id,
-}: {
-  type: RecordType;
-  id: string;
-}): ReactElement | null {
+  fallback = null,
+}: RecordSyncBadgeProps): ReactElement | null {
   const { t } = useTranslation();
   const syncState = useAppSelector(state => selectRecordSyncState(state, type, id));
   const isStalled = useAppSelector(selectSyncProblem) !== null;
@@ -22,5 +27,7 @@ export function RecordSyncBadge({
   }
   return syncState === 'pending' && isStalled ? (
     <StatusBadge tone="warning" label={t('sync.unsent')} />
-  ) : null;
+  ) : (
+    fallback
+  );
 }

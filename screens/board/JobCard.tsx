@@ -6,6 +6,7 @@ import { IconAction } from '../../components/IconAction';
 import { RecordSyncBadge } from '../../components/RecordSyncBadge';
 import { StatusBadge } from '../../components/StatusBadge';
 import type { Job } from '../../domain/jobs/records';
+import { canTransitionJob } from '../../domain/jobs/status';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
@@ -34,6 +35,8 @@ export const JobCard = memo(function JobCard({
   const styles = useThemedStyles(createStyles);
   const card = useAppSelector(state => selectCardLayoutGetter(state, context)(job));
   const { height } = card;
+  const isStatusImplied = canTransitionJob(job, 'start');
+  const statusBadge = card.hasStatusBadge ? <JobStatusBadge status={job.status} /> : null;
 
   if (isLifted) {
     return (
@@ -62,9 +65,9 @@ export const JobCard = memo(function JobCard({
           </AppText>
         </View>
         <View style={[styles.badges, { height: card.badgesHeight }]}>
-          {/* The layout leaves no room for this badge, so it can displace the last item. */}
-          <RecordSyncBadge type="job" id={job.id} />
-          {card.hasStatusBadge && <JobStatusBadge status={job.status} />}
+          {/* The layout has no room for a sync badge, so it replaces a status that is implied. */}
+          <RecordSyncBadge type="job" id={job.id} fallback={isStatusImplied ? statusBadge : null} />
+          {!isStatusImplied && statusBadge}
           {job.isEmergency && <StatusBadge tone="error" label={t('jobs.emergency')} />}
           {card.arrivalTime && <AppText variant="secondary">{card.arrivalTime}</AppText>}
         </View>
